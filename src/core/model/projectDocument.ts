@@ -1,0 +1,55 @@
+import { createId } from './createId';
+import type { PlanDocument } from './planDocument';
+import { pricingSchema, type Pricing } from './pricing';
+import { projectSchema, type Project } from './project';
+import { reportOptionsSchema, type ReportOptions } from './reportOptions';
+
+/** Everything that one project stores, as immutable data. */
+export interface ProjectDocument {
+  readonly project: Project;
+  /** Sorted by `plan.order`. */
+  readonly plans: readonly PlanDocument[];
+  readonly reportOptions: ReportOptions;
+  readonly pricing: Pricing;
+}
+
+export function createProjectDocument(
+  fields: Pick<Project, 'name' | 'client' | 'site'> & Partial<Pick<Project, 'notes'>>,
+): ProjectDocument {
+  const id = createId();
+  const createdAt = new Date().toISOString();
+  return {
+    project: projectSchema.parse({ ...fields, id, createdAt, updatedAt: createdAt }),
+    plans: [],
+    reportOptions: reportOptionsSchema.parse({ projectId: id }),
+    pricing: pricingSchema.parse({}),
+  };
+}
+
+export function findPlanDocument(
+  document: Pick<ProjectDocument, 'plans'>,
+  planId: string,
+): PlanDocument | undefined {
+  return document.plans.find(({ plan }) => plan.id === planId);
+}
+
+/** Returns `document` itself when `transform` changes nothing. */
+export function updatePlanDocument(
+  document: ProjectDocument,
+  planId: string,
+  transform: (planDocument: PlanDocument) => PlanDocument,
+): ProjectDocument {
+  const current = findPlanDocument(document, planId);
+  if (!current) throw new Error(`planId ${planId} is not in project ${document.project.id}`);
+  const next = transform(current);
+  if (next === current) return document;
+  return { ...document, plans: document.plans.map((entry) => (entry === current ? next : entry)) };
+}
+
+/** The paths of the plan images and site photos that `plans` reference. */
+export function listFilePaths(plans: readonly Pick<PlanDocument, 'plan' | 'cameras'>[]): string[] {
+  return plans.flatMap(({ plan, cameras }) => [
+    ...(plan.imageUri === undefined ? [] : [plan.imageUri]),
+    ...cameras.flatMap((camera) => camera.photoUris ?? []),
+  ]);
+}
