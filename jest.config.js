@@ -1,3 +1,46 @@
+const reactNativePreset = require('@react-native/jest-preset/jest-preset');
+
+/** Packages that ship untranspiled source or only ES modules. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@dr.pogodin',
+  '@dariyd',
+  'lucide-react-native',
+  'standard-navigation',
+  'immer',
+  'flatbush',
+  'flatqueue',
+];
+
+const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
+const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
+const excludedPaths = process.env.SAMPLES_DIRECTORY ? [] : ['/test/samples/'];
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots,
+      testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: [...excludedPaths, '/test/browser/', '\\.browser\\.test\\.ts$'],
+      resolver: '<rootDir>/test/jest/resolver.js',
+      transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns,
+      setupFiles: ['<rootDir>/test/jest/mockNativeModules.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest/seedPropertyTests.js'],
+    },
+    {
+      displayName: 'browser',
+      roots,
+      testMatch: ['**/test/browser/**/*.test.ts', '**/*.browser.test.ts'],
+      testPathIgnorePatterns: excludedPaths,
+      transform: { '\\.[jt]s$': '<rootDir>/test/jest/esbuildTransformer.js' },
+      transformIgnorePatterns,
+    },
+  ],
 };
