@@ -8,8 +8,17 @@ import {
   shortTextSchema,
 } from './fields';
 
-export const focalLengthSchema = z.number().min(0.8).max(300);
-export const sensorSideSchema = z.number().min(1).max(50);
+export const FOCAL_LENGTH_RANGE_MM = { min: 0.8, max: 300 } as const;
+export const SENSOR_SIDE_RANGE_MM = { min: 1, max: 50 } as const;
+
+export const focalLengthSchema = z
+  .number()
+  .min(FOCAL_LENGTH_RANGE_MM.min)
+  .max(FOCAL_LENGTH_RANGE_MM.max);
+export const sensorSideSchema = z
+  .number()
+  .min(SENSOR_SIDE_RANGE_MM.min)
+  .max(SENSOR_SIDE_RANGE_MM.max);
 const resolutionSideSchema = z.int().min(160).max(16_000);
 const statedHfovSchema = z.number().positive().max(360);
 const statedVfovSchema = z.number().positive().max(140);
