@@ -1,0 +1,40 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from './theme';
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from './tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align, fontVariant: ['tabular-nums'] },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
