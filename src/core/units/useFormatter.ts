@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+import type { Formatter } from './formatter';
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+/** Formats by the phone's region and the units setting. */
+export function useFormatter(): Formatter {
+  const formatter = useContext(FormatterContext);
+  if (!formatter) throw new Error('useFormatter was called outside FormatterContext');
+  return formatter;
+}
