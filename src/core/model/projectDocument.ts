@@ -53,3 +53,20 @@ export function listFilePaths(plans: readonly Pick<PlanDocument, 'plan' | 'camer
     ...cameras.flatMap((camera) => camera.photoUris ?? []),
   ]);
 }
+
+/** Replaces every file path. A path that `mapPath` maps to undefined is dropped. */
+export function mapFilePaths(
+  document: ProjectDocument,
+  mapPath: (path: string) => string | undefined,
+): ProjectDocument {
+  const plans = document.plans.map(({ plan, cameras, ...content }) => ({
+    ...content,
+    plan: plan.imageUri === undefined ? plan : { ...plan, imageUri: mapPath(plan.imageUri) },
+    cameras: cameras.map((camera) =>
+      camera.photoUris
+        ? { ...camera, photoUris: camera.photoUris.flatMap((path) => mapPath(path) ?? []) }
+        : camera,
+    ),
+  }));
+  return { ...document, plans };
+}

@@ -52,3 +52,7 @@ export function createImagePath(extension: string): string {
 export function createTemporaryPath(fileName: string): string {
   return `${TEMPORARY_DIRECTORY}/${createId()}/${fileName}`;
 }
+
+export function getFileExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1);
+}
