@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+import { useCanvasView } from './canvasContext';
+import { ViewportTransform } from './ViewportTransform';
+
+interface LayerProps {
+  readonly children: ReactNode;
+}
+
+/**
+ * An SVG whose coordinates are screen dp of the committed viewport. Android rasterizes each layer
+ * into a bitmap of its own size, so it covers the screen and a margin, never the whole plan.
+ */
+export function CanvasLayer({ children }: LayerProps) {
+  const { viewport, size, marginDp } = useCanvasView();
+  const width = size.width + 2 * marginDp;
+  const height = size.height + 2 * marginDp;
+  return (
+    <ViewportTransform layoutViewport={viewport}>
+      <View style={{ position: 'absolute', left: -marginDp, top: -marginDp, width, height }}>
+        <Svg width={width} height={height} viewBox={`${-marginDp} ${-marginDp} ${width} ${height}`}>
+          {children}
+        </Svg>
+      </View>
+    </ViewportTransform>
+  );
+}
+
+/** A group inside a `CanvasLayer` whose coordinates are plan pixels. */
+export function PlanSpace({ children }: LayerProps) {
+  const { scale, offsetX, offsetY } = useCanvasView().viewport;
+  return <G transform={`matrix(${scale} 0 0 ${scale} ${offsetX} ${offsetY})`}>{children}</G>;
+}
