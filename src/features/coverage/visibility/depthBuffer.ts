@@ -1,0 +1,139 @@
+import type { Point } from '../../../core/geometry/point';
+import type { Segment } from '../../../core/geometry/polyline';
+import { getQuadrantAxis } from './quadrant';
+
+/** An occluder must be nearer by this fraction to replace another, so duplicates change nothing. */
+const DEPTH_TOLERANCE = 1e-9;
+
+/** A segment as one quadrant sees it: `1 / depth = intercept + gradient * direction`. */
+export interface Occluder {
+  readonly quadrant: number;
+  readonly intercept: number;
+  readonly gradient: number;
+  /** Undefined for the range limit that closes an otherwise open view. */
+  readonly segment: Segment | undefined;
+}
+
+/** A range of directions in which one occluder is the nearest. */
+export interface Span {
+  readonly start: number;
+  readonly end: number;
+  readonly occluder: Occluder;
+}
+
+/** The nearest occluder in every direction from `start` to `end`, all within one quadrant. */
+export interface DepthBuffer {
+  readonly origin: Point;
+  readonly quadrant: number;
+  readonly axis: Point;
+  readonly start: number;
+  readonly end: number;
+  /** Sorted, and without gaps. */
+  readonly spans: Span[];
+}
+
+export function createDepthBuffer(
+  origin: Point,
+  quadrant: number,
+  start: number,
+  end: number,
+  maxDepthPx: number,
+): DepthBuffer {
+  const occluder = { quadrant, intercept: 1 / maxDepthPx, gradient: 0, segment: undefined };
+  const spans = [{ start, end, occluder }];
+  return { origin, quadrant, axis: getQuadrantAxis(quadrant), start, end, spans };
+}
+
+/** Projects `segment` into the buffer's quadrant, and records it wherever it is the nearest. */
+export function drawSegment(buffer: DepthBuffer, segment: Segment): void {
+  const { x: axisX, y: axisY } = buffer.axis;
+  const { x: originX, y: originY } = buffer.origin;
+  const startX = segment.start.x - originX;
+  const startY = segment.start.y - originY;
+  const endX = segment.end.x - originX;
+  const endY = segment.end.y - originY;
+
+  // `left` is the endpoint that comes first clockwise. A segment seen edge-on hides nothing.
+  const cross = startX * endY - startY * endX;
+  if (cross === 0) return;
+  const leftX = cross > 0 ? startX : endX;
+  const leftY = cross > 0 ? startY : endY;
+  const rightX = cross > 0 ? endX : startX;
+  const rightY = cross > 0 ? endY : startY;
+
+  const leftDepth = leftX * axisX + leftY * axisY;
+  const rightDepth = rightX * axisX + rightY * axisY;
+  if (leftDepth <= 0 && rightDepth <= 0) return;
+  const leftLateral = leftY * axisX - leftX * axisY;
+  const rightLateral = rightY * axisX - rightX * axisY;
+
+  // An endpoint behind the origin means that the segment runs past that edge of the quadrant.
+  const { quadrant } = buffer;
+  let start = leftDepth > 0 ? 2 * quadrant + leftLateral / leftDepth : buffer.start;
+  let end = rightDepth > 0 ? 2 * quadrant + rightLateral / rightDepth : buffer.end;
+  if (start < buffer.start) start = buffer.start;
+  if (end > buffer.end) end = buffer.end;
+  if (start >= end) return;
+
+  const doubleArea = cross > 0 ? cross : -cross;
+  const gradient = (leftDepth - rightDepth) / doubleArea;
+  const intercept = (rightLateral - leftLateral) / doubleArea - 2 * quadrant * gradient;
+  insertOccluder(buffer.spans, start, end, { quadrant, intercept, gradient, segment });
+}
+
+/** The index of the span that contains `direction`, or of the first or last span outside them. */
+export function findSpanIndex(spans: readonly Span[], direction: number): number {
+  let lowIndex = 0;
+  let highIndex = spans.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (spans[middleIndex]!.end <= direction) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+function insertOccluder(spans: Span[], start: number, end: number, occluder: Occluder): void {
+  const { intercept, gradient } = occluder;
+  for (let index = findSpanIndex(spans, start); index < spans.length; index += 1) {
+    const span = spans[index]!;
+    if (span.start >= end) return;
+    let overlapStart = span.start > start ? span.start : start;
+    let overlapEnd = span.end < end ? span.end : end;
+
+    // The lead is positive where the new occluder is nearer, and is linear in the direction.
+    const leadIntercept = intercept - span.occluder.intercept * (1 + DEPTH_TOLERANCE);
+    const leadGradient = gradient - span.occluder.gradient * (1 + DEPTH_TOLERANCE);
+    const isNearerAtStart = leadIntercept + leadGradient * overlapStart > 0;
+    const isNearerAtEnd = leadIntercept + leadGradient * overlapEnd > 0;
+    if (!isNearerAtStart && !isNearerAtEnd) continue;
+    if (!isNearerAtStart) overlapStart = Math.max(overlapStart, -leadIntercept / leadGradient);
+    if (!isNearerAtEnd) overlapEnd = Math.min(overlapEnd, -leadIntercept / leadGradient);
+    if (overlapStart < overlapEnd) {
+      index = overwriteSpan(spans, index, { start: overlapStart, end: overlapEnd, occluder });
+    }
+  }
+}
+
+/** Writes `part` over the span at `index`, and returns the index of the last span that results. */
+function overwriteSpan(spans: Span[], index: number, part: Span): number {
+  const { start, end, occluder } = spans[index]!;
+  const previous = index > 0 ? spans[index - 1] : undefined;
+  const remainder = part.end < end ? { start: part.end, end, occluder } : undefined;
+
+  if (part.start > start) {
+    spans[index] = { start, end: part.start, occluder };
+    if (remainder) spans.splice(index + 1, 0, part, remainder);
+    else spans.splice(index + 1, 0, part);
+    return remainder ? index + 2 : index + 1;
+  }
+  if (previous?.occluder === part.occluder) {
+    spans[index - 1] = { start: previous.start, end: part.end, occluder: part.occluder };
+    if (remainder) spans[index] = remainder;
+    else spans.splice(index, 1);
+    return remainder ? index : index - 1;
+  }
+  spans[index] = part;
+  if (remainder) spans.splice(index + 1, 0, remainder);
+  return remainder ? index + 1 : index;
+}

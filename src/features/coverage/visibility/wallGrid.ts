@@ -1,0 +1,100 @@
+import { computeSegmentBounds } from '../../../core/geometry/segmentBounds';
+import type { Point } from '../../../core/geometry/point';
+import type { Segment } from '../../../core/geometry/polyline';
+import { QUADRANT_AXES } from './quadrant';
+
+const SEGMENTS_PER_CELL = 1.5;
+/** In cells. Keeps rounding from dropping a cell that a wall only just enters. */
+const CELL_MARGIN = 1e-6;
+
+/** The grid as one quadrant sees it: rows follow its depth axis and columns its lateral axis. */
+export interface GridFrame {
+  readonly minRow: number;
+  readonly maxRow: number;
+  readonly minColumn: number;
+  readonly maxColumn: number;
+  /** A cell's index is `baseIndex + row * rowStride + column * columnStride`. */
+  readonly baseIndex: number;
+  readonly rowStride: number;
+  readonly columnStride: number;
+}
+
+/** A uniform grid that lists the wall segments passing through each cell. */
+export interface WallGrid {
+  readonly origin: Point;
+  readonly cellSizePx: number;
+  readonly cells: readonly (readonly Segment[] | undefined)[];
+  /** One per entry of `QUADRANT_AXES`. */
+  readonly frames: readonly GridFrame[];
+}
+
+export function createWallGrid(segments: readonly Segment[]): WallGrid {
+  const { origin, cellSizePx, columnCount, rowCount } = chooseLayout(segments);
+  const cells = new Array<Segment[] | undefined>(columnCount * rowCount).fill(undefined);
+
+  for (const segment of segments) {
+    const isDownward = segment.start.y <= segment.end.y;
+    const top = isDownward ? segment.start : segment.end;
+    const bottom = isDownward ? segment.end : segment.start;
+    const topY = (top.y - origin.y) / cellSizePx;
+    const bottomY = (bottom.y - origin.y) / cellSizePx;
+    const topX = (top.x - origin.x) / cellSizePx;
+    const bottomX = (bottom.x - origin.x) / cellSizePx;
+
+    let entryX = topX;
+    for (let row = Math.floor(topY); row <= bottomY; row += 1) {
+      const exitX =
+        row + 1 > bottomY
+          ? bottomX
+          : topX + ((bottomX - topX) * (row + 1 - topY)) / (bottomY - topY);
+      const minX = (entryX < exitX ? entryX : exitX) - CELL_MARGIN;
+      const maxX = (entryX < exitX ? exitX : entryX) + CELL_MARGIN;
+      for (let column = Math.floor(minX); column <= maxX; column += 1) {
+        (cells[row * columnCount + column] ??= []).push(segment);
+      }
+      entryX = exitX;
+    }
+  }
+
+  const frames = QUADRANT_AXES.map((axis) => createFrame(axis, columnCount, rowCount));
+  return { origin, cellSizePx, cells, frames };
+}
+
+/** The cell count is proportional to the segment count, and half a cell pads every side. */
+function chooseLayout(segments: readonly Segment[]) {
+  if (segments.length === 0) {
+    return { origin: { x: 0, y: 0 }, cellSizePx: 1, columnCount: 0, rowCount: 0 };
+  }
+  const { minX, minY, maxX, maxY } = computeSegmentBounds(segments);
+  const widthPx = maxX - minX;
+  const heightPx = maxY - minY;
+  const cellCount = segments.length / SEGMENTS_PER_CELL;
+  const cellSizePx = Math.max(
+    Math.sqrt((widthPx * heightPx) / cellCount),
+    Math.max(widthPx, heightPx) / cellCount,
+    1,
+  );
+  return {
+    origin: { x: minX - cellSizePx / 2, y: minY - cellSizePx / 2 },
+    cellSizePx,
+    columnCount: Math.ceil(widthPx / cellSizePx) + 1,
+    rowCount: Math.ceil(heightPx / cellSizePx) + 1,
+  };
+}
+
+function createFrame(axis: Point, columnCount: number, rowCount: number): GridFrame {
+  const depthExtent = axis.x * columnCount + axis.y * rowCount;
+  const lateralExtent = axis.x * rowCount - axis.y * columnCount;
+  // The centre of the frame's cell (0, 0), in the grid's own coordinates.
+  const baseColumn = Math.floor((axis.x - axis.y) / 2);
+  const baseRow = Math.floor((axis.y + axis.x) / 2);
+  return {
+    minRow: Math.min(0, depthExtent),
+    maxRow: Math.max(0, depthExtent) - 1,
+    minColumn: Math.min(0, lateralExtent),
+    maxColumn: Math.max(0, lateralExtent) - 1,
+    baseIndex: baseRow * columnCount + baseColumn,
+    rowStride: axis.x + axis.y * columnCount,
+    columnStride: axis.x * columnCount - axis.y,
+  };
+}
