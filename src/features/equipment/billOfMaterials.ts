@@ -1,0 +1,70 @@
+import { weakMapMemoize } from 'reselect';
+import type { CustomLine } from '../../core/model/pricing';
+import type { ProjectDocument } from '../../core/model/projectDocument';
+import type { Formatter } from '../../core/units/formatter';
+import { selectCableOrders, type CableOrderSettings } from '../cabling/cableOrder';
+import { listCableLines } from './cableLines';
+import { listCameraLines } from './cameraLines';
+import { listDiskLines, listRecorderLines, listSwitchLines } from './equipmentLines';
+import { selectHeadEndLoads } from './headEndLoads';
+import type { MaterialLine } from './materialLine';
+import { computeLineTotalCents, computeTaxCents } from './money';
+import { selectStorage } from './storage';
+
+export interface BillOfMaterials {
+  /** Ordered by category. */
+  readonly lines: readonly MaterialLine[];
+  readonly currencyCode: string;
+  readonly subtotalCents: number;
+  readonly taxPct: number | undefined;
+  readonly taxCents: number;
+  readonly totalCents: number;
+  /** The number of lines that have no price and so are missing from the totals. */
+  readonly unpricedCount: number;
+}
+
+function applyPrice(line: MaterialLine, unitPriceCents: number | undefined): MaterialLine {
+  if (unitPriceCents === undefined) return line;
+  const totalCents = computeLineTotalCents(unitPriceCents, line.quantity);
+  return { ...line, unitPriceCents, totalCents };
+}
+
+function convertCustomLine({ id, unitPriceCents, ...fields }: CustomLine): MaterialLine {
+  return applyPrice({ ...fields, key: id, category: 'custom' }, unitPriceCents);
+}
+
+function computeBillOfMaterials(
+  document: Pick<ProjectDocument, 'plans' | 'pricing'>,
+  settings: CableOrderSettings,
+  formatter: Formatter,
+  includeStorage: boolean = true,
+): BillOfMaterials {
+  const { unitPricesCents, customLines, currencyCode, taxPct } = document.pricing;
+  const cameras = document.plans.flatMap((planDocument) => planDocument.cameras);
+  const loads = [...selectHeadEndLoads(document, settings).values()];
+  const derivedLines = [
+    ...listCameraLines(cameras, formatter),
+    ...listRecorderLines(loads, cameras.length),
+    ...listSwitchLines(loads),
+    ...(includeStorage ? listDiskLines(selectStorage(document), formatter) : []),
+    ...listCableLines(selectCableOrders(document, settings), settings.boxLengthM, formatter),
+  ];
+  const lines = [
+    ...derivedLines.map((line) => applyPrice(line, unitPricesCents[line.key])),
+    ...customLines.map(convertCustomLine),
+  ];
+
+  const subtotalCents = lines.reduce((sum, { totalCents = 0 }) => sum + totalCents, 0);
+  const taxCents = computeTaxCents(subtotalCents, taxPct ?? 0);
+  return {
+    lines,
+    currencyCode: currencyCode ?? formatter.locale.currencyCode,
+    subtotalCents,
+    taxPct,
+    taxCents,
+    totalCents: subtotalCents + taxCents,
+    unpricedCount: lines.filter(({ totalCents }) => totalCents === undefined).length,
+  };
+}
+
+export const selectBillOfMaterials = weakMapMemoize(computeBillOfMaterials);

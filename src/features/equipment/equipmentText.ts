@@ -1,0 +1,44 @@
+import { formatCount } from '../../core/units/formatCount';
+import type { Formatter } from '../../core/units/formatter';
+import type { HeadEndLoad } from './headEndLoads';
+
+const MIN_DISPLAYED_POWER_W = 0.1;
+
+export function formatPorts({ headEnd, usedPortCount }: HeadEndLoad): string {
+  if (headEnd.kind === 'riser') return formatCount(usedPortCount, 'cable');
+  if (headEnd.portCount === undefined) return formatCount(usedPortCount, 'port');
+  return `${usedPortCount} of ${formatCount(headEnd.portCount, 'port')}`;
+}
+
+/** "65 W", or "65 of 60 W" with a budget. */
+export function formatPowerUse(
+  powerW: number,
+  budgetW: number | undefined,
+  formatter: Formatter,
+): string {
+  if (budgetW === undefined) return formatter.formatPower(powerW);
+  return `${formatter.formatCompactNumber(powerW, 2)} of ${formatter.formatPower(budgetW)}`;
+}
+
+export function formatHeadEndPower({ headEnd, powerW }: HeadEndLoad, formatter: Formatter): string {
+  if (headEnd.kind === 'riser') return 'n/a';
+  return formatPowerUse(Number(powerW.toFixed(1)), headEnd.poeBudgetW, formatter);
+}
+
+/** A positive `excessW` never reads "0 W". */
+export function formatExcessPower(excessW: number, formatter: Formatter): string {
+  return formatter.formatPower(Math.max(Number(excessW.toFixed(1)), MIN_DISPLAYED_POWER_W));
+}
+
+export function formatBandwidth(bandwidthMbps: number, formatter: Formatter): string {
+  return `${formatter.formatCompactNumber(bandwidthMbps, 1)} Mbit/s`;
+}
+
+export function describeHeadEndLoad(load: HeadEndLoad, formatter: Formatter): string {
+  const { headEnd, bandwidthMbps } = load;
+  const figures =
+    headEnd.kind === 'riser'
+      ? [`adds ${formatter.formatLength(headEnd.extraLengthM ?? 0)}`]
+      : [formatHeadEndPower(load, formatter), formatBandwidth(bandwidthMbps, formatter)];
+  return [formatPorts(load), ...figures].join(' · ');
+}

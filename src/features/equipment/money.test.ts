@@ -1,0 +1,27 @@
+import { metricFormatter } from '../../../test/cablingFactories';
+import { createFormatter } from '../../core/units/formatter';
+import { computeLineTotalCents, computeTaxCents, formatMoney } from './money';
+
+it('rounds a half cent of a line up, where floating point rounds down', () => {
+  expect(computeLineTotalCents(50, 1.15)).toBe(58);
+});
+
+it('rounds a half cent of tax up', () => {
+  expect(computeTaxCents(1500, 8.1)).toBe(122);
+});
+
+it('stays exact at the largest price and quantity', () => {
+  expect(computeLineTotalCents(999_999_999, 99_999.5)).toBe(99_999_499_900_001);
+});
+
+describe('formatMoney', () => {
+  it('puts the symbol first in a locale with a decimal point', () => {
+    expect(formatMoney(125_005, 'GBP', metricFormatter)).toBe('£1,250.05');
+  });
+
+  it('puts the symbol last in a locale with a decimal comma', () => {
+    const locale = { ...metricFormatter.locale, decimalSeparator: ',', groupingSeparator: '.' };
+
+    expect(formatMoney(125_005, 'EUR', createFormatter(locale, 'metric'))).toBe('1.250,05\u00a0€');
+  });
+});
