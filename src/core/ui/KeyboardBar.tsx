@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import {
+  KeyboardController,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import { Button } from './Button';
+import { createThemedStyles } from './theme';
+import { MIN_TOUCH_SIZE, spacing } from './tokens';
+
+export const KEYBOARD_BAR_HEIGHT = MIN_TOUCH_SIZE;
+
+export function useIsKeyboardVisible(): boolean {
+  return useKeyboardState((state) => state.isVisible);
+}
+
+/** Previous, Next and Done above the keyboard: the iOS number pads have no return key. */
+export function KeyboardBar() {
+  const styles = useStyles();
+  if (!useIsKeyboardVisible()) return null;
+
+  return (
+    <KeyboardStickyView style={styles.bar}>
+      <Button
+        label="Previous"
+        variant="plain"
+        size="compact"
+        onPress={() => KeyboardController.setFocusTo('prev')}
+      />
+      <Button
+        label="Next"
+        variant="plain"
+        size="compact"
+        onPress={() => KeyboardController.setFocusTo('next')}
+      />
+      <View style={styles.spacer} />
+      <Button
+        label="Done"
+        variant="plain"
+        size="compact"
+        onPress={() => void KeyboardController.dismiss()}
+      />
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: KEYBOARD_BAR_HEIGHT,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surfaceMuted,
+  },
+  spacer: { flex: 1 },
+}));

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionBar } from './ActionBar';
+import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { createThemedStyles } from './theme';
+import { spacing } from './tokens';
+import { useContentStyle, usePageMargin } from './useContentStyle';
+
+/** Space kept between the caret and the keyboard: the keyboard bar and the field's error line. */
+const CARET_CLEARANCE = KEYBOARD_BAR_HEIGHT + 56;
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Buttons for the bottom bar. */
+  footer?: ReactNode;
+  /** Shown under the header; takes no space while it renders nothing. */
+  banner?: ReactNode;
+  /** Stays in view above the scrolling content. */
+  pinned?: ReactNode;
+  /** When false, the children fill the remaining space edge to edge. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  footer,
+  banner,
+  pinned,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const pageMargin = usePageMargin();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      {!!banner && <View style={{ paddingHorizontal: pageMargin }}>{banner}</View>}
+      {!!pinned && <View style={[styles.pinned, { paddingHorizontal: pageMargin }]}>{pinned}</View>}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={CARET_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={[contentStyle, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {!!footer && (
+        <ActionBar sideMargin={pageMargin} bottomInset={insets.bottom}>
+          {footer}
+        </ActionBar>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  pinned: { gap: spacing.sm, paddingBottom: spacing.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md },
+}));

@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { IconButton } from '../IconButton';
+import { XIcon } from '../icons';
+import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
+import { Scrim } from './Scrim';
+import { useEntranceProgress } from './useEntranceProgress';
+
+const ENTRANCE_DISTANCE = 80;
+const DISMISS_DRAG_DISTANCE = 72;
+
+export interface BottomPanelProps {
+  title?: string;
+  subtitle?: string;
+  /** Controls in the header, before the close button. */
+  actions?: ReactNode;
+  isFullHeight?: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The frame of sheets and menus: a scrim, and a panel that closes when its header is dragged down. */
+export function BottomPanel({
+  title,
+  subtitle,
+  actions,
+  isFullHeight,
+  onDismiss,
+  children,
+}: BottomPanelProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useEntranceProgress();
+  const dragDistance = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * ENTRANCE_DISTANCE + dragDistance.get() }],
+  }));
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: (event) => {
+      dragDistance.set(Math.max(0, event.translationY));
+    },
+    onDeactivate: (event) => {
+      if (event.translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onDismiss);
+      dragDistance.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+    },
+  });
+
+  return (
+    <View style={styles.fill}>
+      <Scrim onPress={onDismiss} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={KEYBOARD_BAR_HEIGHT}
+        style={[
+          styles.layer,
+          {
+            paddingTop: insets.top + spacing.md,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.panel, isFullHeight && styles.fill, slideStyle]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <View style={styles.header}>
+                <View style={styles.fill}>
+                  {!!title && (
+                    <Text variant="heading" role="heading" numberOfLines={2}>
+                      {title}
+                    </Text>
+                  )}
+                  {!!subtitle && (
+                    <Text variant="caption" color="textMuted" numberOfLines={2}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                {actions}
+                <IconButton
+                  icon={XIcon}
+                  accessibilityLabel="Close"
+                  color="textMuted"
+                  onPress={onDismiss}
+                />
+              </View>
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: spacing.lg,
+    paddingRight: 6,
+    paddingBottom: spacing.xs,
+  },
+}));

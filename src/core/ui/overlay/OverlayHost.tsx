@@ -1,0 +1,50 @@
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { KeyboardBar } from '../KeyboardBar';
+import { dismissTopDialog, useOverlayStore } from './overlayStore';
+import { Toast } from './Toast';
+
+interface OverlayHostProps {
+  /** Omitted for the host at the root of the app. */
+  sheetId?: string;
+  children: ReactNode;
+}
+
+/** Draws the dialogs, the toast and the keyboard bar over `children` while it is the topmost host. */
+export function OverlayHost({ sheetId, children }: OverlayHostProps) {
+  const store = useOverlayStore();
+  const { dialogs, toast, sheetIds } = useStore(store);
+  const isTopmost = sheetIds.at(-1) === sheetId;
+  const hostedDialogs = isTopmost ? dialogs : [];
+  const hasDialog = hostedDialogs.length > 0;
+
+  useEffect(() => {
+    if (!hasDialog || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      dismissTopDialog(store),
+    );
+    return () => subscription.remove();
+  }, [hasDialog, store]);
+
+  return (
+    <View style={styles.fill}>
+      <View collapsable={false} aria-hidden={hasDialog} style={styles.fill}>
+        {children}
+      </View>
+      {hostedDialogs.map((dialog) => (
+        <View
+          key={dialog.id}
+          aria-hidden={dialog !== hostedDialogs.at(-1)}
+          style={StyleSheet.absoluteFill}
+        >
+          {dialog.element}
+        </View>
+      ))}
+      {isTopmost && toast && !hasDialog && <Toast toast={toast} />}
+      {isTopmost && <KeyboardBar />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

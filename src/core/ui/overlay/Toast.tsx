@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../Icon';
+import { CircleAlertIcon } from '../icons';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
+import { Touchable } from '../Touchable';
+import { useOverlayStore, type ToastOptions } from './overlayStore';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+/** Clears a screen's bottom bar. */
+const BOTTOM_OFFSET = 88;
+
+export function Toast({ toast }: { toast: ToastOptions }) {
+  const styles = useStyles();
+  const store = useOverlayStore();
+  const { bottom } = useSafeAreaInsets();
+  const { message, action, tone } = toast;
+
+  useEffect(() => {
+    const durationMs =
+      toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeoutId = setTimeout(() => store.setState({ toast: undefined }), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [store, toast]);
+
+  return (
+    <View
+      style={[
+        styles.layer,
+        action ? styles.touchable : styles.untouchable,
+        { bottom: bottom + BOTTOM_OFFSET },
+      ]}
+    >
+      <View style={[styles.toast, tone === 'danger' && styles.dangerToast]}>
+        {tone === 'danger' && <Icon icon={CircleAlertIcon} size={18} color="background" />}
+        <Text role="status" weight="medium" color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => {
+              store.setState({ toast: undefined });
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text weight="bold" color="background">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center' },
+  touchable: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+    boxShadow: floatingShadow,
+  },
+  dangerToast: { backgroundColor: colors.danger },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginRight: -spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+}));
