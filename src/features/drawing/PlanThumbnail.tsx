@@ -1,0 +1,98 @@
+import { memo, useMemo } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import {
+  computeBoundsCentre,
+  computeVisibleBounds,
+  createViewport,
+} from '../../core/canvas/viewport';
+import type { PlanDocument } from '../../core/model/planDocument';
+import { useServices } from '../../core/services/useServices';
+import { useTheme } from '../../core/ui/theme';
+import { DrawingShapes } from './DrawingShapes';
+import { drawPlan } from './drawPlan';
+import { getDrawingPalette } from './palette';
+import { computePlanExtent } from './planExtent';
+
+const PADDING = 5;
+const GRID_SPACING = 11;
+
+interface PlanThumbnailProps {
+  readonly planDocument: PlanDocument;
+  readonly targetHeightM: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A texture that marks a plan without an image. It is not to scale. */
+function formatGridLines(width: number, height: number): string {
+  let pathData = '';
+  for (let offset = GRID_SPACING / 2; offset < Math.max(width, height); offset += GRID_SPACING) {
+    pathData += `M${offset} 0V${height}M0 ${offset}H${width}`;
+  }
+  return pathData;
+}
+
+export const PlanThumbnail = memo(function PlanThumbnail({
+  planDocument,
+  targetHeightM,
+  width,
+  height,
+}: PlanThumbnailProps) {
+  const { fileStore } = useServices();
+  const { plan } = planDocument;
+  const palette = getDrawingPalette(plan, useTheme().isDark);
+
+  const { viewport, drawing } = useMemo(() => {
+    const extent = computePlanExtent(planDocument, targetHeightM);
+    const scale = Math.min(
+      (width - 2 * PADDING) / (extent.maxX - extent.minX),
+      (height - 2 * PADDING) / (extent.maxY - extent.minY),
+    );
+    const centre = { x: width / 2, y: height / 2 };
+    const fitted = createViewport(computeBoundsCentre(extent), centre, scale);
+    const visibleBounds = computeVisibleBounds(fitted, { width, height }, 0);
+    return {
+      viewport: fitted,
+      drawing: drawPlan(planDocument, {
+        scale,
+        visibleBounds,
+        targetHeightM,
+        palette,
+        detail: 'thumbnail',
+      }),
+    };
+  }, [planDocument, targetHeightM, width, height, palette]);
+
+  return (
+    <View aria-hidden style={[styles.frame, { width, height, backgroundColor: palette.paper }]}>
+      {plan.imageUri !== undefined && (
+        <Image
+          source={{ uri: fileStore.getUri(plan.imageUri) }}
+          resizeMethod="resize"
+          resizeMode="stretch"
+          style={[
+            styles.image,
+            {
+              left: viewport.offsetX,
+              top: viewport.offsetY,
+              width: plan.widthPx * viewport.scale,
+              height: plan.heightPx * viewport.scale,
+            },
+          ]}
+        />
+      )}
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        {plan.imageUri === undefined && (
+          <Path d={formatGridLines(width, height)} stroke={palette.border} strokeWidth={0.5} />
+        )}
+        <DrawingShapes drawing={drawing} viewport={viewport} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  image: { position: 'absolute' },
+});

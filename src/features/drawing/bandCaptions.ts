@@ -1,0 +1,73 @@
+import { offsetByBearing } from '../../core/geometry/angle';
+import type { Point } from '../../core/geometry/point';
+import { isPointInRing } from '../../core/geometry/polygon';
+import type { Camera } from '../../core/model/camera';
+import { getCone } from '../coverage/coverageCache';
+import type { CoverageScene } from '../coverage/scene';
+import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../optics/doriLevels';
+import type { CaptionPlacer } from './captionPlacer';
+import { computeNightRadiusPx, computeReachPx, findBandedCamera } from './coneLayer';
+import { projectPoint, type DrawingContext } from './drawingContext';
+import { createCentredBox, measureLabel } from './markerSizes';
+import type { Rings } from './pathData';
+
+const BEARING_OFFSETS_DEG = [0, -14, 14, -28, 28, -42, 42];
+/** Positions across a band, from its inner edge (0) to its outer edge (1), best first. */
+const BAND_FRACTIONS = [0.5, 0.75, 0.25, 0.08];
+/** The editor draws the rotation handle within this screen distance ahead of the camera. */
+const HANDLE_DISTANCE = 56;
+
+function isPointInRings(point: Point, rings: Rings): boolean {
+  return rings.filter((ring) => isPointInRing(point, ring)).length % 2 === 1;
+}
+
+/** Points at the given distances from `camera` that lie inside `cone`, near its centre line first. */
+function listPointsInCone(camera: Camera, cone: Rings, distancesPx: readonly number[]): Point[] {
+  return BEARING_OFFSETS_DEG.flatMap((offsetDeg) =>
+    distancesPx.map((distancePx) =>
+      offsetByBearing(camera, camera.bearingDeg + offsetDeg, distancePx),
+    ),
+  ).filter((point) => isPointInRings(point, cone));
+}
+
+function placeCameraBands(
+  camera: Camera,
+  scene: CoverageScene,
+  placer: CaptionPlacer,
+  context: DrawingContext,
+) {
+  const { palette } = context;
+  const projectPoints = (points: Point[]) => points.map((point) => projectPoint(point, context));
+  const handle = offsetByBearing(camera, camera.bearingDeg, HANDLE_DISTANCE / context.scale);
+  placer.reserveBox(createCentredBox(projectPoint(handle, context), 26));
+
+  let innerRadiusPx = 0;
+  for (const level of DORI_LEVELS_NEAR_TO_FAR) {
+    const outerRadiusPx = computeReachPx(camera, level, scene);
+    const distancesPx = BAND_FRACTIONS.map(
+      (fraction) => innerRadiusPx + (outerRadiusPx - innerRadiusPx) * fraction,
+    );
+    placer.placeCaption(
+      `band-${level}`,
+      measureLabel(DORI_LEVELS[level].name),
+      projectPoints(listPointsInCone(camera, getCone(camera, scene, level), distancesPx)),
+      { background: palette.level[level], text: palette.onLevel[level] },
+    );
+    innerRadiusPx = outerRadiusPx;
+  }
+
+  const nightRadiusPx = computeNightRadiusPx(camera, scene);
+  if (nightRadiusPx === undefined) return;
+  placer.placeCaption(
+    'night-range',
+    measureLabel('Night range'),
+    projectPoints(listPointsInCone(camera, getCone(camera, scene, 'D'), [nightRadiusPx])),
+    { background: palette.ink, text: palette.paper },
+  );
+}
+
+/** Names the bands and the night range of the selected camera. */
+export function placeBandCaptions(placer: CaptionPlacer, context: DrawingContext): void {
+  const camera = findBandedCamera(context);
+  if (camera && context.scene) placeCameraBands(camera, context.scene, placer, context);
+}

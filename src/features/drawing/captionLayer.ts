@@ -1,0 +1,142 @@
+import { computeBounds, hasBoundsOverlap, isPointInBounds } from '../../core/geometry/bounds';
+import type { Point } from '../../core/geometry/point';
+import { isPointInRing } from '../../core/geometry/polygon';
+import type { Camera } from '../../core/model/camera';
+import type { CoverageArea } from '../../core/model/coverageArea';
+import type { HeadEnd } from '../../core/model/headEnd';
+import { placeBandCaptions } from './bandCaptions';
+import { CaptionPlacer } from './captionPlacer';
+import {
+  projectBounds,
+  projectPoint,
+  splitBySelection,
+  type DrawingContext,
+} from './drawingContext';
+import type { Marker, Markers } from './markerLayer';
+import { CAMERA_RADIUS, createCentredBox, measureLabel } from './markerSizes';
+import type { Shape } from './shapes';
+
+const MARKER_GAP = 3;
+/** Among more dots than this, a caption cannot be told from that of a neighbour. */
+const MAX_CAPTIONED_DOT_COUNT = 150;
+/** Unit steps from a marker to its caption, best first, for a caption that prefers to be above. */
+const CAPTION_DIRECTIONS = [
+  [0, -1],
+  [0, 1],
+  [1, 0],
+  [-1, 0],
+  [1, -1],
+  [-1, -1],
+  [1, 1],
+  [-1, 1],
+] as const;
+/** Positions in an area's bounding box, as fractions of its sides, best first. */
+const AREA_CAPTION_FRACTIONS = [0.5, 0.3, 0.7, 0.15, 0.85];
+
+/** A caption goes behind its camera, where it hides none of the cone. */
+function isFacingUp(entity: Camera | HeadEnd, { isTurned }: DrawingContext): boolean {
+  if (!('bearingDeg' in entity)) return false;
+  const screenBearingDeg = (entity.bearingDeg + (isTurned ? 270 : 0)) % 360;
+  return screenBearingDeg < 90 || screenBearingDeg > 270;
+}
+
+function placeMarkerCaption(
+  { entity, centre, radius }: Marker<Camera | HeadEnd>,
+  placer: CaptionPlacer,
+  context: DrawingContext,
+): boolean {
+  const size = measureLabel(entity.label);
+  const stepX = radius + MARKER_GAP + size.width / 2;
+  const stepY = (radius + MARKER_GAP + size.height / 2) * (isFacingUp(entity, context) ? -1 : 1);
+  const candidateCentres = CAPTION_DIRECTIONS.map(([directionX, directionY]) => ({
+    x: centre.x + directionX * stepX,
+    y: centre.y + directionY * stepY,
+  }));
+  const { paper, ink } = context.palette;
+  return placer.placeCaption(entity.id, size, candidateCentres, { background: paper, text: ink });
+}
+
+/** A label stays where the user put it, so it gives way only to another label. */
+function placeLabels(placer: CaptionPlacer, context: DrawingContext): number {
+  const { palette, selectedIds } = context;
+  const { selected, unselected } = splitBySelection(context.content.labels, context);
+  const screenBounds = projectBounds(context.visibleBounds, context);
+  let omittedCount = 0;
+  for (const label of [...selected, ...unselected]) {
+    const size = measureLabel(label.text);
+    const centre = projectPoint(label, context);
+    const box = createCentredBox(centre, size.width, size.height);
+    if (!hasBoundsOverlap(box, screenBounds)) continue;
+
+    if (selectedIds.has(label.id)) {
+      placer.addCaption(label.id, size, centre, {
+        background: palette.accent,
+        text: palette.onAccent,
+      });
+    } else if (placer.isFree(box)) {
+      placer.addCaption(label.id, size, centre, {
+        background: palette.paper,
+        text: palette.mutedInk,
+      });
+    } else {
+      omittedCount += 1;
+    }
+  }
+  return omittedCount;
+}
+
+function placeAreaCaption(area: CoverageArea, placer: CaptionPlacer, context: DrawingContext) {
+  const bounds = computeBounds(area.points);
+  if (!hasBoundsOverlap(bounds, context.visibleBounds)) return;
+  const suffix = context.areaCaptions?.get(area.id);
+  const size = measureLabel(suffix === undefined ? area.name : `${area.name} · ${suffix}`);
+  const box = projectBounds(bounds, context);
+  if (size.width > 1.5 * (box.maxX - box.minX)) return;
+
+  const candidates: Point[] = AREA_CAPTION_FRACTIONS.flatMap((fractionX) =>
+    AREA_CAPTION_FRACTIONS.map((fractionY) => ({
+      x: bounds.minX + (bounds.maxX - bounds.minX) * fractionX,
+      y: bounds.minY + (bounds.maxY - bounds.minY) * fractionY,
+    })),
+  );
+  placer.placeCaption(
+    area.id,
+    size,
+    candidates
+      .filter((point) => isPointInRing(point, area.points))
+      .map((point) => projectPoint(point, context)),
+    { background: context.palette.paper, text: context.palette.area },
+  );
+}
+
+/** Places captions in order of importance, and omits each one that finds no room. */
+export function drawCaptions(
+  { cameras, headEnds }: Markers,
+  context: DrawingContext,
+): { shapes: Shape[]; omittedCount: number } {
+  if (context.isThumbnail) return { shapes: [], omittedCount: 0 };
+
+  const placer = new CaptionPlacer(projectBounds(context.visibleBounds, context));
+  let omittedCount = placeLabels(placer, context);
+
+  const markers = [...headEnds, ...cameras];
+  const dotCount = cameras.filter(({ radius }) => radius < CAMERA_RADIUS).length;
+  const isOverview = dotCount > MAX_CAPTIONED_DOT_COUNT;
+  const captioned = markers.filter(({ entity }) => isPointInBounds(entity, context.visibleBounds));
+  if (!isOverview) {
+    for (const { centre, radius } of markers)
+      placer.reserveBox(createCentredBox(centre, 2 * radius));
+  }
+
+  for (const marker of captioned) {
+    if (marker.isSelected && !placeMarkerCaption(marker, placer, context)) omittedCount += 1;
+  }
+  placeBandCaptions(placer, context);
+  for (const marker of captioned) {
+    if (marker.isSelected) continue;
+    if (isOverview || !placeMarkerCaption(marker, placer, context)) omittedCount += 1;
+  }
+  for (const area of context.content.areas) placeAreaCaption(area, placer, context);
+
+  return { shapes: placer.listShapes(), omittedCount };
+}

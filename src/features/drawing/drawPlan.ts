@@ -1,0 +1,29 @@
+import type { PlanDocument } from '../../core/model/planDocument';
+import { drawCaptions } from './captionLayer';
+import { drawCones } from './coneLayer';
+import { drawCoverageMap } from './coverageMapLayer';
+import { createDrawingContext, type DrawingOptions } from './drawingContext';
+import { drawAreas, drawCables, drawWalls } from './lineLayers';
+import { drawMarkers, layOutMarkers } from './markerLayer';
+import type { Drawing } from './shapes';
+
+/**
+ * Turns a plan into shapes for the canvas, thumbnails and the report. The number of paths is
+ * constant, whatever the plan holds; the number of texts is bounded by the visible area.
+ */
+export function drawPlan(document: PlanDocument, options: DrawingOptions): Drawing {
+  const context = createDrawingContext(document, options);
+  const markers = layOutMarkers(context);
+  const captions = drawCaptions(markers, context);
+  return {
+    planShapes: [
+      ...drawCoverageMap(context),
+      ...drawCones(context),
+      ...drawAreas(context),
+      ...drawWalls(context),
+      ...drawCables(context),
+    ],
+    screenShapes: [...captions.shapes, ...drawMarkers(markers, context)],
+    omittedCaptionCount: captions.omittedCount,
+  };
+}

@@ -1,0 +1,106 @@
+import { expandBounds, type Bounds } from '../../core/geometry/bounds';
+import type { Point } from '../../core/geometry/point';
+import type { DoriLevel } from '../../core/model/fields';
+import type { LayerName } from '../../core/model/plan';
+import type { PlanContent, PlanDocument } from '../../core/model/planDocument';
+import { getCoverageScene } from '../coverage/coverageCache';
+import type { CoverageScene } from '../coverage/scene';
+import type { DrawingPalette } from './palette';
+import type { Rings } from './pathData';
+
+/** Keeps a marker or a stroke whose centre lies just outside the visible bounds. */
+const CULL_MARGIN = 20;
+
+export interface DrawingOptions {
+  /** Screen units per plan pixel. */
+  readonly scale: number;
+  /** In plan pixels. */
+  readonly visibleBounds: Bounds;
+  readonly targetHeightM: number;
+  readonly palette: DrawingPalette;
+  readonly hiddenLayers?: readonly LayerName[];
+  readonly selectedIds?: ReadonlySet<string>;
+  /** Entities that another layer draws, for example during a drag. */
+  readonly excludedIds?: ReadonlySet<string>;
+  /** When present, only these entities are drawn. All walls still clip the cones. */
+  readonly includedIds?: ReadonlySet<string>;
+  /** A thumbnail has thin walls, cones and a dot per camera. */
+  readonly detail?: 'full' | 'thumbnail';
+  /** Replaces the cones of unselected cameras. */
+  readonly coverageMap?: {
+    readonly levelOutlines: Readonly<Record<DoriLevel, Rings>>;
+    readonly blindOutlines: Rings;
+  };
+  /** Text that follows an area's name, by area id. */
+  readonly areaCaptions?: ReadonlyMap<string, string>;
+  /** The renderer turns the plan 90° anticlockwise; markers and captions stay upright. */
+  readonly isTurned?: boolean;
+}
+
+/** The options of one `drawPlan` call, with what every layer derives from them. */
+export interface DrawingContext extends DrawingOptions {
+  /** The entities to draw. */
+  readonly content: PlanContent;
+  readonly plan: PlanDocument['plan'];
+  /** Absent when the plan is not calibrated. */
+  readonly scene: CoverageScene | undefined;
+  readonly selectedIds: ReadonlySet<string>;
+  readonly cullBounds: Bounds;
+  readonly isThumbnail: boolean;
+}
+
+export function createDrawingContext(
+  document: PlanDocument,
+  options: DrawingOptions,
+): DrawingContext {
+  const { hiddenLayers = [], excludedIds, includedIds } = options;
+  const isThumbnail = options.detail === 'thumbnail';
+
+  function listDrawn<Entity extends { id: string }>(layer: LayerName, entities: readonly Entity[]) {
+    if (hiddenLayers.includes(layer)) return [];
+    if (isThumbnail && layer !== 'cameras' && layer !== 'walls') return [];
+    if (!excludedIds && !includedIds) return entities;
+    return entities.filter(({ id }) => !excludedIds?.has(id) && (includedIds?.has(id) ?? true));
+  }
+
+  return {
+    ...options,
+    content: {
+      cameras: listDrawn('cameras', document.cameras),
+      routes: listDrawn('cables', document.routes),
+      headEnds: listDrawn('cables', document.headEnds),
+      labels: listDrawn('labels', document.labels),
+      walls: listDrawn('walls', document.walls),
+      areas: listDrawn('areas', document.areas),
+    },
+    plan: document.plan,
+    scene: getCoverageScene(document, options.targetHeightM),
+    selectedIds: options.selectedIds ?? new Set(),
+    cullBounds: expandBounds(options.visibleBounds, CULL_MARGIN / options.scale),
+    isThumbnail,
+  };
+}
+
+type Projection = Pick<DrawingOptions, 'scale' | 'isTurned'>;
+
+export function projectPoint({ x, y }: Point, { scale, isTurned }: Projection): Point {
+  return isTurned ? { x: y * scale, y: -x * scale } : { x: x * scale, y: y * scale };
+}
+
+export function projectBounds(bounds: Bounds, { scale, isTurned }: Projection): Bounds {
+  const { minX, minY, maxX, maxY } = bounds;
+  return isTurned
+    ? { minX: minY * scale, minY: -maxX * scale, maxX: maxY * scale, maxY: -minX * scale }
+    : { minX: minX * scale, minY: minY * scale, maxX: maxX * scale, maxY: maxY * scale };
+}
+
+export function splitBySelection<Entity extends { id: string }>(
+  entities: readonly Entity[],
+  { selectedIds }: DrawingContext,
+): { selected: readonly Entity[]; unselected: readonly Entity[] } {
+  if (selectedIds.size === 0) return { selected: [], unselected: entities };
+  return {
+    selected: entities.filter(({ id }) => selectedIds.has(id)),
+    unselected: entities.filter(({ id }) => !selectedIds.has(id)),
+  };
+}

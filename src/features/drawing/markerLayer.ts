@@ -1,0 +1,143 @@
+import { isPointInBounds } from '../../core/geometry/bounds';
+import type { Point } from '../../core/geometry/point';
+import type { Camera } from '../../core/model/camera';
+import type { HeadEnd } from '../../core/model/headEnd';
+import { projectPoint, splitBySelection, type DrawingContext } from './drawingContext';
+import { CAMERA_GLYPH, HEAD_END_GLYPHS } from './glyphs';
+import { CAMERA_RADIUS, createCentredBox, HEAD_END_HALF_SIDE } from './markerSizes';
+import { OccupancyGrid } from './occupancyGrid';
+import { formatMove, formatRelativeCircle, formatRoundedBox } from './pathData';
+import { mergePaths, type PathShape } from './shapes';
+
+const DOT_RADIUS = 4.5;
+const THUMBNAIL_DOT_RADIUS = 2;
+const HALO_RADIUS = 21;
+/** Markers whose centres are closer than this hide each other's glyph. */
+const MIN_MARKER_SPACING = 19;
+/** When more cameras than this share overlap, all are dots; a mix of both sizes is hard to read. */
+const MAX_OVERLAPPING_FRACTION = 0.25;
+const MIN_CROWD_SIZE = 8;
+
+export interface Marker<Entity> {
+  readonly entity: Entity;
+  /** In screen units. */
+  readonly centre: Point;
+  readonly radius: number;
+  readonly isSelected: boolean;
+}
+
+export interface Markers {
+  /** Selected cameras come first. */
+  readonly cameras: readonly Marker<Camera>[];
+  readonly headEnds: readonly Marker<HeadEnd>[];
+}
+
+function listVisibleMarkers<Entity extends Point & { id: string }>(
+  entities: readonly Entity[],
+  radius: number,
+  context: DrawingContext,
+): Marker<Entity>[] {
+  const { selected, unselected } = splitBySelection(entities, context);
+  return [...selected, ...unselected]
+    .filter((entity) => isPointInBounds(entity, context.cullBounds))
+    .map((entity) => ({
+      entity,
+      centre: projectPoint(entity, context),
+      radius,
+      isSelected: context.selectedIds.has(entity.id),
+    }));
+}
+
+/** A camera that would hide another camera's marker shrinks to a dot. */
+function shrinkOverlappingMarkers(markers: readonly Marker<Camera>[]): Marker<Camera>[] {
+  const grid = new OccupancyGrid();
+  const overlapping = new Set(
+    markers.filter(({ centre }) => !grid.claimBox(createCentredBox(centre, MIN_MARKER_SPACING))),
+  );
+  const isCrowded =
+    overlapping.size >= MIN_CROWD_SIZE &&
+    overlapping.size > markers.length * MAX_OVERLAPPING_FRACTION;
+  return markers.map((marker) =>
+    overlapping.has(marker) || (isCrowded && !marker.isSelected)
+      ? { ...marker, radius: DOT_RADIUS }
+      : marker,
+  );
+}
+
+export function layOutMarkers(context: DrawingContext): Markers {
+  const { cameras, headEnds } = context.content;
+  return {
+    cameras: context.isThumbnail
+      ? listVisibleMarkers(cameras, THUMBNAIL_DOT_RADIUS, context)
+      : shrinkOverlappingMarkers(listVisibleMarkers(cameras, CAMERA_RADIUS, context)),
+    headEnds: listVisibleMarkers(headEnds, HEAD_END_HALF_SIDE, context),
+  };
+}
+
+function repeatAtCentres(markers: readonly Marker<unknown>[], relativePathData: string): string[] {
+  return markers.map(({ centre }) => formatMove(centre) + relativePathData);
+}
+
+function drawCameras(
+  key: string,
+  markers: readonly Marker<Camera>[],
+  colors: { fill: string; glyph: string; rim: string },
+): PathShape[] {
+  const discs = markers.filter(({ radius }) => radius === CAMERA_RADIUS);
+  const dots = markers.filter(({ radius }) => radius === DOT_RADIUS);
+  const style = { fill: colors.fill, stroke: colors.rim };
+  return [
+    ...mergePaths(key, repeatAtCentres(discs, formatRelativeCircle(CAMERA_RADIUS)), {
+      ...style,
+      strokeWidth: 2,
+    }),
+    ...mergePaths(`${key}-glyphs`, repeatAtCentres(discs, CAMERA_GLYPH), {
+      stroke: colors.glyph,
+      strokeWidth: 1.4,
+    }),
+    ...mergePaths(`${key}-dots`, repeatAtCentres(dots, formatRelativeCircle(DOT_RADIUS)), {
+      ...style,
+      strokeWidth: 1.5,
+    }),
+  ];
+}
+
+export function drawMarkers({ cameras, headEnds }: Markers, context: DrawingContext): PathShape[] {
+  const { palette } = context;
+  if (context.isThumbnail) {
+    const dots = repeatAtCentres(cameras, formatRelativeCircle(THUMBNAIL_DOT_RADIUS));
+    return mergePaths('cameras', dots, { fill: palette.accent });
+  }
+
+  const selectedCameras = cameras.filter(({ isSelected }) => isSelected);
+  const unselectedCameras = cameras.slice(selectedCameras.length);
+  const selectedMarkers = [...selectedCameras, ...headEnds.filter(({ isSelected }) => isSelected)];
+  return [
+    ...mergePaths('halos', repeatAtCentres(selectedMarkers, formatRelativeCircle(HALO_RADIUS)), {
+      fill: palette.accent,
+      fillOpacity: 0.25,
+    }),
+    ...mergePaths(
+      'head-ends',
+      headEnds.map(({ centre, radius }) =>
+        formatRoundedBox(createCentredBox(centre, 2 * radius), 7),
+      ),
+      { fill: palette.cable, stroke: palette.paper, strokeWidth: 2 },
+    ),
+    ...mergePaths(
+      'head-end-glyphs',
+      headEnds.map(({ centre, entity }) => formatMove(centre) + HEAD_END_GLYPHS[entity.kind]),
+      { stroke: palette.onCable, strokeWidth: 1.4 },
+    ),
+    ...drawCameras('cameras', unselectedCameras, {
+      fill: palette.ink,
+      glyph: palette.paper,
+      rim: palette.paper,
+    }),
+    ...drawCameras('selected-cameras', selectedCameras, {
+      fill: palette.accent,
+      glyph: palette.onAccent,
+      rim: palette.paper,
+    }),
+  ];
+}
