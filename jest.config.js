@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'flatbush',
   'flatqueue',
+  'image-dimensions',
+  'exifreader',
 ];
 
 const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
