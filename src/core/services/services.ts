@@ -110,7 +110,7 @@ export interface DatabaseSource {
   openAdapter(): Promise<DatabaseAdapter>;
 }
 
-export type SkiaApi = Pick<typeof Skia, 'Data' | 'Image' | 'Surface' | 'Paint' | 'Color'>;
+export type SkiaApi = Pick<typeof Skia, 'Data' | 'Image' | 'Surface' | 'Paint' | 'Path' | 'Color'>;
 
 /** Everything that the app needs from the device. Each entry point builds one. */
 export interface Services {

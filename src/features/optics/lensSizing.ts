@@ -20,15 +20,25 @@ export interface LensSizing {
   readonly lineOfSightM: number;
 }
 
+type Sensor = Pick<Optics, 'sensorWidthMm' | 'resW'>;
+
+export function computeRequiredFocalLengthMm(
+  { sensorWidthMm, resW }: Sensor,
+  lineOfSightM: number,
+  densityPxPerM: number,
+): number {
+  return (densityPxPerM * lineOfSightM * sensorWidthMm) / resW;
+}
+
 export function computeLensSizing(
-  { sensorWidthMm, resW }: Pick<Optics, 'sensorWidthMm' | 'resW'>,
+  sensor: Sensor,
   { forwardM, heightDifferenceM, densityPxPerM }: SizingTarget,
 ): LensSizing {
   const lineOfSightM = Math.hypot(forwardM, heightDifferenceM);
   return {
-    fMm: (densityPxPerM * lineOfSightM * sensorWidthMm) / resW,
+    fMm: computeRequiredFocalLengthMm(sensor, lineOfSightM, densityPxPerM),
     tiltDeg: clampNumber(computeFaceAngleDeg(heightDifferenceM, forwardM), 0, 90),
-    sceneWidthM: resW / densityPxPerM,
+    sceneWidthM: sensor.resW / densityPxPerM,
     lineOfSightM,
   };
 }

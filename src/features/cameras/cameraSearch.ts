@@ -1,0 +1,44 @@
+import type { CameraSpecification } from '../../core/model/camera';
+import { computeNominalMegapixels } from '../optics/cameraSummary';
+import { getZoomRange } from '../optics/lens';
+
+export interface SearchEntry<Item> {
+  readonly item: Item;
+  readonly searchText: string;
+}
+
+/** Makes "DS-2CD", "2,8 mm" and "4 MP" equal to "ds2cd", "2.8mm" and "4mp". */
+function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .replace(/(\d) (?=m[mp]\b)/g, '$1')
+    .replace(/[-–,]/g, '');
+}
+
+/** `names` are the item's own texts; the resolution, lens and type are added as keywords. */
+export function createSearchEntry<Item>(
+  item: Item,
+  names: string,
+  specification: CameraSpecification,
+): SearchEntry<Item> {
+  const { model = '', cameraType = 'standard', lensType, fMm } = specification;
+  const range = getZoomRange(specification);
+  const lens = range ? `${range.fMinMm}${range.fMaxMm}` : fMm;
+  const type = cameraType === 'standard' ? '' : cameraType;
+  const keywords = `${computeNominalMegapixels(specification)}mp ${lens}mm ${lensType} ${type}`;
+  return { item, searchText: ` ${normalizeText(`${names} ${model}`)} ${keywords}` };
+}
+
+/** A quantity matches from the start of a word, so that "2mp" does not find "12mp". */
+const QUANTITY_PATTERN = /^[\d.]+m[mp]$/;
+
+/** The items, in order, that contain every word of `query`. */
+export function searchEntries<Item>(entries: readonly SearchEntry<Item>[], query: string): Item[] {
+  return normalizeText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) => (QUANTITY_PATTERN.test(word) ? ` ${word}` : word))
+    .reduce((matches, word) => matches.filter((entry) => entry.searchText.includes(word)), entries)
+    .map(({ item }) => item);
+}

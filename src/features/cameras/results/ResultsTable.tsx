@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { LevelBadge } from '../../../core/ui/LevelBadge';
+import { Text } from '../../../core/ui/Text';
+import { createThemedStyles } from '../../../core/ui/theme';
+import { spacing } from '../../../core/ui/tokens';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
+import { useFormatter } from '../../../core/units/useFormatter';
+import { NO_RESULT, type ResultColumn, type ResultRow } from './resultRows';
+
+interface ResultsTableProps {
+  title: string;
+  rows: readonly ResultRow[];
+  columns: readonly ResultColumn[];
+}
+
+export function ResultsTable({ title, rows, columns }: ResultsTableProps) {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const nameStyle = [styles.name, useIsLargeText() && styles.fullWidthName];
+  const isCurrent = ({ name }: ResultColumn) => name === undefined || name === 'Current';
+
+  return (
+    <View>
+      <View style={[styles.row, styles.header]}>
+        <View style={nameStyle}>
+          <Text variant="caption" color="textMuted" role="heading">
+            {title}
+          </Text>
+        </View>
+        {columns.map(
+          (column) =>
+            column.name && (
+              <Text
+                key={column.name}
+                variant="caption"
+                weight={isCurrent(column) ? 'semibold' : 'regular'}
+                color={isCurrent(column) ? 'text' : 'textMuted'}
+                style={styles.cell}
+              >
+                {column.name}
+              </Text>
+            ),
+        )}
+      </View>
+      {rows.map((row) => {
+        const cells = columns.map((column) => ({
+          column,
+          text: column.camera ? row.formatValue(column.camera, formatter) : NO_RESULT,
+        }));
+        const spokenCells = cells.map(({ column, text }) =>
+          column.name ? `${column.name} ${text}` : text,
+        );
+        return (
+          <View
+            key={row.name}
+            accessible
+            aria-label={`${row.name}: ${spokenCells.join(', ')}`}
+            style={[styles.row, styles.bodyRow]}
+          >
+            <View style={nameStyle}>
+              {row.level && <LevelBadge level={row.level} />}
+              <View style={styles.nameTexts}>
+                <Text numberOfLines={1}>{row.name}</Text>
+                {row.detail && (
+                  <Text variant="micro" color="textMuted">
+                    {row.detail}
+                  </Text>
+                )}
+              </View>
+            </View>
+            {cells.map(({ column, text }, index) => (
+              <Text
+                key={index}
+                variant={isCurrent(column) ? 'label' : 'caption'}
+                color={isCurrent(column) ? 'text' : 'textMuted'}
+                style={styles.cell}
+              >
+                {text}
+              </Text>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 14 },
+  header: { paddingVertical: spacing.sm },
+  bodyRow: { minHeight: 40, paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.border },
+  name: { flex: 2.1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fullWidthName: { minWidth: '100%' },
+  nameTexts: { flexShrink: 1 },
+  cell: { flex: 1, textAlign: 'right' },
+}));

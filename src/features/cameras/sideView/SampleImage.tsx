@@ -1,0 +1,48 @@
+import { memo, useMemo } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useServices } from '../../../core/services/useServices';
+import { radii } from '../../../core/ui/tokens';
+import type { DensitySample } from './densitySamples';
+import { renderSample } from './renderSample';
+
+interface SampleImageProps {
+  sample: DensitySample;
+  rowCount: number;
+  accessibilityLabel: string;
+}
+
+export const SampleImage = memo(function SampleImage({
+  sample,
+  rowCount,
+  accessibilityLabel,
+}: SampleImageProps) {
+  const { skia } = useServices();
+  const source = useMemo(
+    () => ({ uri: renderSample(skia, sample, rowCount) }),
+    [skia, sample, rowCount],
+  );
+  const aspectRatio = sample.widthMm / sample.heightMm;
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        { flex: aspectRatio, aspectRatio, backgroundColor: sample.backgroundColor },
+      ]}
+    >
+      <Image
+        accessible
+        role="img"
+        aria-label={accessibilityLabel}
+        source={source}
+        fadeDuration={0}
+        style={styles.image}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.chip, overflow: 'hidden' },
+  image: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,41 @@
+import type { CameraSpecification } from '../../core/model/camera';
+import type { Formatter } from '../../core/units/formatter';
+import { computeFieldOfView } from './fieldOfView';
+import { getZoomRange, type Optics } from './lens';
+
+type Resolution = Pick<Optics, 'resW' | 'resH'>;
+
+/** As the trade rounds it: whole megapixels, except for 1.3 MP and for less than 1 MP. */
+export function computeNominalMegapixels({ resW, resH }: Resolution): number {
+  const megapixels = (resW * resH) / 1e6;
+  if (megapixels < 0.9) return Math.round(megapixels * 100) / 100;
+  return megapixels > 1.2 && megapixels < 1.5 ? 1.3 : Math.round(megapixels);
+}
+
+/** "2 MP" */
+export function formatMegapixels(resolution: Resolution, formatter: Formatter): string {
+  return `${formatter.formatCompactNumber(computeNominalMegapixels(resolution), 2)} MP`;
+}
+
+/** "4 mm", "2.8–12 mm" or "Fisheye" */
+export function formatLens(camera: Optics, formatter: Formatter): string {
+  if (camera.cameraType === 'fisheye') return 'Fisheye';
+  const range = getZoomRange(camera);
+  const focalLengthsMm = range ? [range.fMinMm, range.fMaxMm] : [camera.fMm];
+  return `${focalLengthsMm.map((fMm) => formatter.formatCompactNumber(fMm, 2)).join('–')} mm`;
+}
+
+/** "2 MP · 4 mm · 70°" */
+export function formatOpticsSummary(camera: Optics, formatter: Formatter): string {
+  const angle = `${formatter.formatNumber(computeFieldOfView(camera).horizontalDeg, 0)}°`;
+  return [formatMegapixels(camera, formatter), formatLens(camera, formatter), angle].join(' · ');
+}
+
+/** "2 MP · 4 mm · 70° · 3.0 m high" */
+export function formatCameraSummary(
+  camera: Optics & Pick<CameraSpecification, 'mountHeightM'>,
+  formatter: Formatter,
+): string {
+  const height = formatter.formatLength(camera.mountHeightM);
+  return `${formatOpticsSummary(camera, formatter)} · ${height} high`;
+}
