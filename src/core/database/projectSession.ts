@@ -4,6 +4,7 @@ import type { FileStore } from '../services/fileStore';
 import { createSerialQueue } from '../services/serialQueue';
 import type { EntityDatabase } from './entityDatabase';
 import { discardFiles, excludePaths } from './fileCleanup';
+import { assertImagesFitInBackup } from './projectCapacity';
 import { computeProjectChanges } from './projectChanges';
 
 const RETRY_DELAY_MS = 3000;
@@ -67,10 +68,12 @@ export class ProjectSession {
       const next = applyEdit(previous, transform);
       const previousPaths = listFilePaths(previous.plans);
       const nextPaths = listFilePaths(next.plans);
+      const addedPaths = excludePaths(nextPaths, previousPaths);
       try {
+        if (addedPaths.length > 0) await assertImagesFitInBackup(nextPaths, this.fileStore);
         await this.writeDocument(next);
       } catch (error) {
-        await discardFiles(this.fileStore, excludePaths(nextPaths, previousPaths));
+        await discardFiles(this.fileStore, addedPaths);
         throw error;
       }
       const current = this.getDocument();
@@ -96,14 +99,6 @@ export class ProjectSession {
       }
       if (document === this.getDocument()) this.store.setState({ saveStatus: 'saved' });
       return true;
-    });
-  }
-
-  /** Returns to the last stored document. */
-  discardUnsavedEdits(): Promise<void> {
-    return this.enqueue(async () => {
-      clearTimeout(this.retryTimer);
-      this.store.setState({ document: this.storedDocument, saveStatus: 'saved' });
     });
   }
 

@@ -1,0 +1,18 @@
+import { getUserMessage } from '../model/userFacingError';
+import { Banner } from '../ui/Banner';
+import { useHasSaveFailed, useProjectSession } from './useProjectSession';
+
+export function SaveFailureBanner() {
+  const session = useProjectSession();
+  if (!useHasSaveFailed()) return null;
+  const { saveError } = session.store.getState();
+  return (
+    <Banner
+      tone="danger"
+      title="Not saved"
+      message={getUserMessage(saveError, 'Your changes are kept while the app stays open.')}
+      actionLabel="Retry"
+      onPress={() => void session.save()}
+    />
+  );
+}

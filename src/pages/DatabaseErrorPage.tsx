@@ -1,0 +1,27 @@
+import { NewerDatabaseError } from '../core/database/repositories';
+import { ErrorState } from '../core/ui/ErrorState';
+import { Screen } from '../core/ui/Screen';
+
+interface DatabaseErrorPageProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function DatabaseErrorPage({ error, onRetry }: DatabaseErrorPageProps) {
+  return (
+    <Screen>
+      {error instanceof NewerDatabaseError ? (
+        <ErrorState
+          title="Update Sightcone to continue"
+          message="Your projects were saved by a newer version. They are untouched, and will open once you update the app. Do not uninstall it: that deletes them."
+        />
+      ) : (
+        <ErrorState
+          title="Your projects could not be opened"
+          message="Nothing has been changed or deleted. Free some storage or restart the phone, then try again. Do not uninstall the app: that deletes your projects."
+          onRetry={onRetry}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { openRepositories, type Repositories } from '../../core/database/repositories';
+import type { Services } from '../../core/services/services';
+import { useServices } from '../../core/services/useServices';
+
+type LaunchState =
+  | { readonly status: 'loading' }
+  | { readonly status: 'error'; readonly error: unknown }
+  | { readonly status: 'ready'; readonly repositories: Repositories };
+
+async function launchApp(services: Services): Promise<LaunchState> {
+  try {
+    const repositories = await openRepositories(services);
+    return { status: 'ready', repositories };
+  } catch (error) {
+    return { status: 'error', error };
+  }
+}
+
+/** Opens the stored data, and saves open projects whenever the app leaves the foreground. */
+export function useLaunch(): LaunchState & { retry: () => void } {
+  const services = useServices();
+  const [state, setState] = useState<LaunchState>({ status: 'loading' });
+
+  useEffect(() => {
+    if (state.status === 'loading') void launchApp(services).then(setState);
+  }, [services, state]);
+
+  useEffect(() => {
+    if (state.status !== 'ready') return;
+    const { sessions } = state.repositories;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void sessions.saveAll();
+    });
+    return () => {
+      subscription.remove();
+      sessions.closeAll();
+    };
+  }, [state]);
+
+  return { ...state, retry: () => setState({ status: 'loading' }) };
+}
