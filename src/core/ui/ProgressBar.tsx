@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { clamp } from '../geometry/clamp';
+import { clampNumber } from '../geometry/clamp';
 import { createThemedStyles, useTheme } from './theme';
 import type { ColorName } from './tokens';
 
@@ -14,7 +14,7 @@ interface ProgressBarProps {
 export function ProgressBar({ fraction, label, color = 'accent', style }: ProgressBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const percent = Math.round(clamp(fraction, 0, 1) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
       accessible

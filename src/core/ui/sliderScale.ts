@@ -1,4 +1,4 @@
-import { clamp } from '../geometry/clamp';
+import { clampNumber } from '../geometry/clamp';
 
 /** The number of screen reader increments from `min` to `max`. */
 const ACCESSIBILITY_STEP_COUNT = 20;
@@ -46,5 +46,5 @@ export function stepSliderValue(value: number, direction: 1 | -1, range: SliderR
 
 function roundToStep(value: number, { min, max, step = DEFAULT_STEP }: SliderRange): number {
   // toPrecision removes the binary error of the product: 3 * 0.1 is 0.30000000000000004.
-  return clamp(Number((Math.round(value / step) * step).toPrecision(12)), min, max);
+  return clampNumber(Number((Math.round(value / step) * step).toPrecision(12)), min, max);
 }

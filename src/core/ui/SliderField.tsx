@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { z } from 'zod';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { useNumberInput, type NumberInputOptions } from './form/useNumberInput';
+import { InputBox } from './InputBox';
+import { Slider } from './Slider';
+import type { SliderRange } from './sliderScale';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { MAX_FONT_SCALE } from './tokens';
+
+const INPUT_WIDTH = 96;
+
+export interface SliderFieldProps
+  extends
+    FieldFrameProps,
+    SliderRange,
+    Omit<NumberInputOptions, 'schema' | 'onChange' | 'onEditEnd'> {
+  /** Limits the typed value, which may lie outside the slider's `min` and `max`. */
+  schema: z.ZodType<number | undefined>;
+  onChange: (value: number) => void;
+  /** Called when a drag ends or the edited text loses focus. */
+  onChangeEnd?: (value: number) => void;
+  /** Prints `min` and `max` at the ends of the track. */
+  hasRangeLabels?: boolean;
+}
+
+/** A slider with a typed field beside it. */
+export function SliderField(props: SliderFieldProps) {
+  const { label, isLabelHidden, hint, style, value, min, max, step, scale, onChange, onChangeEnd } =
+    props;
+  const { fontScale } = useWindowDimensions();
+  const { rules, inputProps, typingError } = useNumberInput({
+    ...props,
+    onChange: (nextValue) =>
+      nextValue === undefined ? props.onInvalid?.(undefined) : onChange(nextValue),
+    onEditEnd: () => value !== undefined && onChangeEnd?.(value),
+  });
+  const error = typingError ?? (props.error && (rules.findError(value) ?? props.error));
+  const renderRangeLabel = (bound: number) =>
+    props.hasRangeLabels && (
+      <Text variant="caption" color="textMuted">
+        {rules.formatValue(bound)}
+      </Text>
+    );
+
+  return (
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+      <Stack direction="row" gap="sm">
+        {renderRangeLabel(min)}
+        <Slider
+          label={`${label} slider`}
+          value={value ?? min}
+          valueText={`${rules.formatValue(value)} ${rules.unit ?? ''}`.trim()}
+          min={min}
+          max={max}
+          step={step}
+          scale={scale}
+          onChange={onChange}
+          onChangeEnd={onChangeEnd}
+          style={styles.slider}
+        />
+        {renderRangeLabel(max)}
+        <InputBox
+          label={label}
+          isInvalid={!!error}
+          accessibilityHint={error ?? rules.unit}
+          style={[
+            styles.input,
+            { width: INPUT_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) },
+          ]}
+          {...inputProps}
+        />
+      </Stack>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { flex: 1 },
+  input: { marginLeft: 4, paddingHorizontal: 10, gap: 4 },
+});
