@@ -18,8 +18,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
-const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
-const excludedPaths = process.env.SAMPLES_DIRECTORY ? [] : ['/test/samples/'];
+const isSamplesRun = Boolean(process.env.SAMPLES_DIRECTORY);
+const roots = isSamplesRun
+  ? ['<rootDir>/test/samples']
+  : ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
+const excludedPaths = isSamplesRun ? [] : ['/test/samples/'];
 
 module.exports = {
   testTimeout: 120_000,
@@ -38,10 +41,15 @@ module.exports = {
     },
     {
       displayName: 'browser',
+      globalSetup: '<rootDir>/test/jest/startPreview.js',
+      globalTeardown: '<rootDir>/test/jest/stopPreview.js',
       roots,
       testMatch: ['**/test/browser/**/*.test.ts', '**/*.browser.test.ts'],
       testPathIgnorePatterns: excludedPaths,
-      transform: { '\\.[jt]s$': '<rootDir>/test/jest/esbuildTransformer.js' },
+      transform: {
+        '\\.ts$': '<rootDir>/test/jest/esbuildTransformer.js',
+        'node_modules/.+\\.js$': '<rootDir>/test/jest/esbuildTransformer.js',
+      },
       transformIgnorePatterns,
     },
   ],
