@@ -60,13 +60,12 @@ function placeMarkerCaption(
 function placeLabels(placer: CaptionPlacer, context: DrawingContext): number {
   const { palette, selectedIds } = context;
   const { selected, unselected } = splitBySelection(context.content.labels, context);
-  const screenBounds = projectBounds(context.visibleBounds, context);
   let omittedCount = 0;
   for (const label of [...selected, ...unselected]) {
+    if (!isPointInBounds(label, context.visibleBounds)) continue;
     const size = measureLabel(label.text);
-    const centre = projectPoint(label, context);
+    const centre = placer.moveOnScreen(projectPoint(label, context), size);
     const box = createCentredBox(centre, size.width, size.height);
-    if (!hasBoundsOverlap(box, screenBounds)) continue;
 
     if (selectedIds.has(label.id)) {
       placer.addCaption(label.id, size, centre, {
@@ -118,6 +117,7 @@ export function drawCaptions(
 
   const placer = new CaptionPlacer(projectBounds(context.visibleBounds, context));
   let omittedCount = placeLabels(placer, context);
+  for (const box of context.reservedBoxes ?? []) placer.reserveBox(box);
 
   const markers = [...headEnds, ...cameras];
   const dotCount = cameras.filter(({ radius }) => radius < CAMERA_RADIUS).length;

@@ -1,4 +1,5 @@
 import type { Bounds } from '../../core/geometry/bounds';
+import { clampNumber } from '../../core/geometry/clamp';
 import type { Point } from '../../core/geometry/point';
 import {
   CAPTION_FONT_SIZE,
@@ -36,6 +37,15 @@ export class CaptionPlacer {
 
   isFree(box: Bounds): boolean {
     return this.grid.isFree(box);
+  }
+
+  /** The point nearest to `centre` at which a caption of `size` is wholly on screen. */
+  moveOnScreen(centre: Point, { width, height }: CaptionSize): Point {
+    const { minX, minY, maxX, maxY } = this.screenBounds;
+    return {
+      x: clampNumber(centre.x, minX + width / 2, maxX - width / 2),
+      y: clampNumber(centre.y, minY + height / 2, maxY - height / 2),
+    };
   }
 
   /** Returns whether one of `candidateCentres` had room for the caption, wholly on screen. */

@@ -27,3 +27,9 @@ export function drawPlan(document: PlanDocument, options: DrawingOptions): Drawi
     omittedCaptionCount: captions.omittedCount,
   };
 }
+
+/** `drawPlan(document, options).omittedCaptionCount`, without the cost of the cones and paths. */
+export function countOmittedCaptions(document: PlanDocument, options: DrawingOptions): number {
+  const context = createDrawingContext(document, options);
+  return drawCaptions(layOutMarkers(context), context).omittedCount;
+}

@@ -33,6 +33,8 @@ export interface DrawingOptions {
   };
   /** Text that follows an area's name, by area id. */
   readonly areaCaptions?: ReadonlyMap<string, string>;
+  /** Screen boxes that captions keep clear of, such as a scale bar. */
+  readonly reservedBoxes?: readonly Bounds[];
   /** The renderer turns the plan 90° anticlockwise; markers and captions stay upright. */
   readonly isTurned?: boolean;
 }

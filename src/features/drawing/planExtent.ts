@@ -3,8 +3,7 @@ import type { Point } from '../../core/geometry/point';
 import type { PlanDocument } from '../../core/model/planDocument';
 import { getCone, getCoverageScene } from '../coverage/coverageCache';
 
-/** The least that is shown around each camera on a grid, so that a lone camera has surroundings. */
-const MIN_CAMERA_MARGIN_M = 1;
+const MARGIN_M = 1;
 
 function listEntityPoints(document: PlanDocument): Point[] {
   const { cameras, headEnds, labels, routes, walls, areas } = document;
@@ -12,22 +11,45 @@ function listEntityPoints(document: PlanDocument): Point[] {
   return [...cameras, ...headEnds, ...labels, ...vertices];
 }
 
+function listBoundsCorners(ring: readonly Point[]): Point[] {
+  if (ring.length === 0) return [];
+  const { minX, minY, maxX, maxY } = computeBounds(ring);
+  return [
+    { x: minX, y: minY },
+    { x: maxX, y: maxY },
+  ];
+}
+
+function computeSheetExtent(document: PlanDocument): Bounds {
+  const { widthPx, heightPx } = document.plan;
+  return computeBounds([
+    { x: 0, y: 0 },
+    { x: widthPx, y: heightPx },
+    ...listEntityPoints(document),
+  ]);
+}
+
 /**
  * The part of a plan that a picture of it shows, in plan pixels: an image's whole sheet, or what is
- * drawn on a grid, with its cones. Entities outside the sheet are always included.
+ * drawn on a grid. Entities outside the sheet are always included.
  */
 export function computePlanExtent(document: PlanDocument, targetHeightM: number): Bounds {
+  return document.plan.imageUri === undefined
+    ? computeDrawnExtent(document, targetHeightM)
+    : computeSheetExtent(document);
+}
+
+/** The bounds of the entities and their cones; the whole sheet when too little is drawn. */
+export function computeDrawnExtent(document: PlanDocument, targetHeightM: number): Bounds {
   const { plan, cameras } = document;
   const points = listEntityPoints(document);
   const scene = getCoverageScene(document, targetHeightM);
-  if (plan.imageUri !== undefined || points.length < 2 || !scene) {
-    return computeBounds([{ x: 0, y: 0 }, { x: plan.widthPx, y: plan.heightPx }, ...points]);
-  }
+  if (points.length < 2 || !scene) return computeSheetExtent(document);
 
   const cones = computeBounds(
-    cameras.flatMap((camera) => getCone(camera, scene, plan.coneLevel).flat()),
+    cameras.flatMap((camera) => getCone(camera, scene, plan.coneLevel).flatMap(listBoundsCorners)),
   );
-  const entities = expandBounds(computeBounds(points), MIN_CAMERA_MARGIN_M * scene.pxPerMetre);
+  const entities = expandBounds(computeBounds(points), MARGIN_M * scene.pxPerMetre);
   return {
     minX: Math.min(entities.minX, Math.max(cones.minX, 0)),
     minY: Math.min(entities.minY, Math.max(cones.minY, 0)),

@@ -11,6 +11,8 @@ const FALLBACK_WIDTHS: readonly { first: number; last: number; widthEm: number }
   { first: 0xff00, last: 0xffef, widthEm: 1.05 }, // Full-width forms
 ];
 const UNKNOWN_WIDTH_EM = 1.4;
+/** A word with its trailing spaces. Each Chinese or Japanese character, with its punctuation, is one. */
+const WORD_PATTERN = /[\u2e80-\u9fff][、。，！？：；）」]* *|[^ \u2e80-\u9fff]+ *| +/g;
 
 const interWidthsEm = new Map<string, number>(
   interAdvanceWidths.flatMap(({ firstCodePoint, widths }) =>
@@ -37,7 +39,7 @@ export function measureText(text: string, fontSize: number): number {
 }
 
 /**
- * Breaks `paragraph` after spaces, and inside a word that is wider than `maxWidth`. The lines keep
+ * Breaks `paragraph` between words, and inside a word that is wider than `maxWidth`. The lines keep
  * their trailing spaces, so joining them gives `paragraph` back.
  */
 export function breakParagraph(paragraph: string, fontSize: number, maxWidth: number): string[] {
@@ -56,7 +58,7 @@ export function breakParagraph(paragraph: string, fontSize: number, maxWidth: nu
     lineWidth += measureText(text, fontSize);
   }
 
-  for (const word of paragraph.match(/[^ ]+ *| +/g) ?? []) {
+  for (const word of paragraph.match(WORD_PATTERN) ?? []) {
     const wordWidth = measureText(word.trimEnd(), fontSize);
     appendText('', wordWidth);
     if (wordWidth <= maxWidth) appendText(word, wordWidth);
