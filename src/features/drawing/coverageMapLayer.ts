@@ -26,15 +26,11 @@ export function drawCoverageMap(context: DrawingContext): PathShape[] {
   const { coverageMap, cullBounds, palette, plan, scale } = context;
   if (!coverageMap) return [];
 
-  // Each outline contains the better levels, so a band is its outline minus the next one.
-  const levelPaths = DORI_LEVELS_FAR_TO_NEAR.map((level) =>
-    getRingsPath(coverageMap.levelOutlines[level], cullBounds),
-  );
-  const bands = DORI_LEVELS_FAR_TO_NEAR.flatMap((level, index) =>
-    mergePaths(`map-${level}`, levelPaths.slice(index, index + 2), {
+  // Each outline contains the better levels, which are painted over it.
+  const bands = DORI_LEVELS_FAR_TO_NEAR.flatMap((level) =>
+    mergePaths(`map-${level}`, [getRingsPath(coverageMap.levelOutlines[level], cullBounds)], {
       fill: palette.level[level],
-      fillOpacity: plan.imageUri === undefined ? 0.9 : 0.65,
-      fillRule: 'evenodd',
+      fillOpacity: plan.imageUri === undefined ? 0.9 : 0.5,
     }),
   );
 
@@ -45,7 +41,6 @@ export function drawCoverageMap(context: DrawingContext): PathShape[] {
     ...mergePaths('map-blind', [blindPath], {
       fill: palette.blindSpot,
       fillOpacity: 0.12,
-      fillRule: 'evenodd',
     }),
     ...mergePaths('map-hatching', listHatchLines(cullBounds, HATCH_SPACING / scale), {
       stroke: palette.blindSpot,
