@@ -1,0 +1,98 @@
+import type { Point } from '../../../core/geometry/point';
+import { replaceEntities } from '../document/edits';
+import { collectIds, findSoleEntity, NO_IDS, type IdSet } from '../document/entities';
+import { findEnclosingAreas, findHits } from '../document/hitTest';
+import {
+  canRemoveVertex,
+  findShapeError,
+  insertVertex,
+  isShapeEntry,
+  removeVertex,
+} from '../document/vertices';
+import { findHandle, type VertexHandle } from './handles';
+import { findManipulation } from './manipulation';
+import type { Tool, ToolContext, ToolStep } from './tool';
+
+export type SelectState =
+  | { readonly phase: 'idle' }
+  | { readonly phase: 'vertexSelected'; readonly entityId: string; readonly vertexIndex: number };
+
+const IDLE: SelectState = { phase: 'idle' };
+
+/** The selected vertex, unless its shape was deselected or has lost it since. */
+export function findSelectedVertex(
+  state: SelectState,
+  { document, selection }: Pick<ToolContext, 'document' | 'selection'>,
+) {
+  if (state.phase !== 'vertexSelected') return undefined;
+  const entry = findSoleEntity(document, selection);
+  if (!entry || entry.entity.id !== state.entityId || !isShapeEntry(entry)) return undefined;
+  const point = entry.entity.points[state.vertexIndex];
+  return point && { entry, point, vertexIndex: state.vertexIndex };
+}
+
+export function removeSelectedVertex(
+  state: SelectState,
+  context: ToolContext,
+): ToolStep<SelectState> {
+  const vertex = findSelectedVertex(state, context);
+  if (!vertex || !canRemoveVertex(vertex.entry)) return { state };
+  const shape = removeVertex(vertex.entry, vertex.vertexIndex);
+  const notice = findShapeError(shape);
+  if (notice) return { state, notice };
+  return { state: IDLE, commit: replaceEntities(context.document, [shape.entity]) };
+}
+
+function tapVertexHandle(handle: VertexHandle, context: ToolContext): ToolStep<SelectState> {
+  const { entry, vertexIndex, x, y } = handle;
+  const state: SelectState = { phase: 'vertexSelected', entityId: entry.entity.id, vertexIndex };
+  if (handle.kind === 'vertex') return { state };
+  const shape = insertVertex(entry, vertexIndex, { x, y });
+  return { state, commit: replaceEntities(context.document, [shape.entity]) };
+}
+
+/** Repeated taps step through entities that overlap, such as routes that share a path. */
+function selectAt(point: Point, { document, selection, scale }: ToolContext): IdSet {
+  const hits = findHits(document, point, scale);
+  if (hits.length === 0) {
+    const [area] = selection.size === 0 ? findEnclosingAreas(document, point) : [];
+    return area ? collectIds([area.entity]) : NO_IDS;
+  }
+  const selectedIndex =
+    selection.size === 1 ? hits.findIndex(({ entity }) => selection.has(entity.id)) : -1;
+  const nextHit = hits[(selectedIndex + 1) % hits.length];
+  return nextHit ? collectIds([nextHit.entity]) : NO_IDS;
+}
+
+function handleTap(point: Point, context: ToolContext): ToolStep<SelectState> {
+  const handle = findHandle(point, context);
+  const hits = findHits(context.document, point, context.scale);
+  const isOnMarker = hits.some((hit) => !isShapeEntry(hit));
+  if (handle?.kind === 'rotation' && !isOnMarker) return { state: IDLE };
+  // On a shared path a tap means "next route"; dragging the handle still inserts a vertex.
+  if (handle?.kind === 'vertex' || (handle?.kind === 'insertion' && hits.length <= 1)) {
+    return tapVertexHandle(handle, context);
+  }
+  return { state: IDLE, selection: selectAt(point, context) };
+}
+
+export const selectTool: Tool<SelectState> = {
+  isSelectionKept: true,
+  initialState: IDLE,
+
+  findManipulation,
+  shouldPan: () => true,
+
+  handleEvent: (state, event, context) =>
+    event.type === 'tap' ? handleTap(event.point, context) : { state },
+
+  getHint(_state, { document, selection }) {
+    const entry = findSoleEntity(document, selection);
+    if (entry?.collectionName === 'cameras') return 'Drag to move, or drag the handle to aim';
+    if (entry && isShapeEntry(entry)) return 'Drag a point to move it, or + to add one';
+    if (selection.size > 0) return 'Drag to move';
+    return document.cameras.length === 0
+      ? 'Choose Camera to place the first one'
+      : 'Tap to select, drag to pan';
+  },
+};

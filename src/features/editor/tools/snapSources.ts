@@ -1,0 +1,25 @@
+import {
+  createVertexSnapSource,
+  snapToDevice,
+  snapToGrid,
+  snapToVertex,
+  snapToWall,
+  type SnapSource,
+} from '../document/snapping';
+
+// Each list is in order of preference.
+
+export const VERTEX_SNAP_SOURCES: readonly SnapSource[] = [
+  snapToDevice,
+  snapToVertex,
+  snapToWall,
+  snapToGrid,
+];
+
+/** Markers do not snap to other markers, which they would hide. */
+export const MARKER_SNAP_SOURCES: readonly SnapSource[] = [snapToVertex, snapToWall, snapToGrid];
+
+export const CAMERA_SNAP_SOURCES: readonly SnapSource[] = [
+  createVertexSnapSource(['routes']),
+  snapToGrid,
+];
