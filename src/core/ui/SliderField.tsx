@@ -33,7 +33,7 @@ export function SliderField(props: SliderFieldProps) {
   const { rules, inputProps, typingError } = useNumberInput({
     ...props,
     onChange: (nextValue) =>
-      nextValue === undefined ? props.onInvalid?.(undefined) : onChange(nextValue),
+      nextValue === undefined ? props.onInvalid?.(NaN) : onChange(nextValue),
     onEditEnd: () => value !== undefined && onChangeEnd?.(value),
   });
   const error = typingError ?? (props.error && (rules.findError(value) ?? props.error));

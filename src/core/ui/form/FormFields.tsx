@@ -39,8 +39,6 @@ export function FormNumberField<Input extends FieldValues, Output>({
     form,
     name,
   });
-  // NaN keeps an emptied field invalid where the schema would otherwise apply its default.
-  const setInvalidValue = (invalidValue: number | undefined) => setValue(invalidValue ?? NaN);
   return (
     <NumberField
       {...props}
@@ -48,7 +46,7 @@ export function FormNumberField<Input extends FieldValues, Output>({
       schema={schema}
       error={error ?? props.error}
       onChange={setValue}
-      onInvalid={setInvalidValue}
+      onInvalid={setValue}
     />
   );
 }
@@ -65,8 +63,6 @@ export function FormSliderField<Input extends FieldValues, Output>({
   ...props
 }: BoundProps<SliderFieldProps, Input, Output>) {
   const { value, setValue, schema, error } = useFormField<number, Input, Output>({ form, name });
-  const setInvalidValue = (invalidValue: number | undefined) =>
-    setValue(invalidValue ?? (isOptionalSchema(schema) ? undefined : NaN));
   return (
     <SliderField
       {...props}
@@ -74,7 +70,7 @@ export function FormSliderField<Input extends FieldValues, Output>({
       schema={schema}
       error={error ?? props.error}
       onChange={setValue}
-      onInvalid={setInvalidValue}
+      onInvalid={setValue}
     />
   );
 }

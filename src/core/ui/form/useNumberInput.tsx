@@ -16,8 +16,8 @@ export interface NumberInputOptions extends NumberRuleOptions {
   readonly value: number | undefined;
   /** Receives only values that `schema` accepts. */
   readonly onChange: (value: number | undefined) => void;
-  /** Receives a refused entry: the number, undefined when empty, or NaN when it does not parse. */
-  readonly onInvalid?: (value: number | undefined) => void;
+  /** Receives a refused entry: the number, or NaN when the text is empty or does not parse. */
+  readonly onInvalid?: (value: number) => void;
   readonly onEditEnd?: () => void;
 }
 
@@ -78,8 +78,8 @@ export function useNumberInput({
         reportedValues.push(start.value);
         onChange(start.value);
       }
-      reportedValues.push(nextValue);
-      onInvalid?.(nextValue);
+      reportedValues.push(nextValue ?? NaN);
+      onInvalid?.(nextValue ?? NaN);
     }
     setDraft({ text, error, reportedValues });
   }

@@ -1,0 +1,108 @@
+import { memo, useCallback } from 'react';
+import { View } from 'react-native';
+import { useDatabaseQuery } from '../../core/database/useDatabaseQuery';
+import { useRepositories } from '../../core/database/useRepositories';
+import type { Project } from '../../core/model/project';
+import { IconButton } from '../../core/ui/IconButton';
+import { EllipsisIcon } from '../../core/ui/icons';
+import { Text } from '../../core/ui/Text';
+import { createThemedStyles } from '../../core/ui/theme';
+import { radii, spacing } from '../../core/ui/tokens';
+import { Touchable } from '../../core/ui/Touchable';
+import { formatCount } from '../../core/units/formatCount';
+import { useFormatter } from '../../core/units/useFormatter';
+import { formatRelativeDate } from './relativeDate';
+import { ThumbnailFrame, type ThumbnailComponent } from './ThumbnailFrame';
+
+const THUMBNAIL_SIZE = 84;
+
+interface ProjectCardProps {
+  project: Project;
+  Thumbnail: ThumbnailComponent;
+  onOpen: (projectId: string) => void;
+  onOpenMenu: (project: Project) => void;
+}
+
+/** Each card loads its own counts and first plan, so the list reads only what is on screen. */
+function useProjectSummary({ id, updatedAt }: Project) {
+  const { projects } = useRepositories();
+  // Every edit moves `updatedAt`, so it alone decides when the summary is stale.
+  const loadSummary = useCallback(
+    async () => ({ ...(await projects.loadProjectSummary(id)), updatedAt }),
+    [projects, id, updatedAt],
+  );
+  return useDatabaseQuery(loadSummary, []).data;
+}
+
+export const ProjectCard = memo(function ProjectCard({
+  project,
+  Thumbnail,
+  onOpen,
+  onOpenMenu,
+}: ProjectCardProps) {
+  const styles = useStyles();
+  const { locale } = useFormatter();
+  const summary = useProjectSummary(project);
+  const subtitle = project.client || project.site;
+  const facts = [
+    ...(summary
+      ? [formatCount(summary.planCount, 'plan'), formatCount(summary.cameraCount, 'camera')]
+      : []),
+    formatRelativeDate(project.updatedAt, locale.languageTag),
+  ];
+
+  return (
+    <View>
+      <Touchable
+        aria-label={[project.name, subtitle, ...facts].filter(Boolean).join(', ')}
+        onPress={() => onOpen(project.id)}
+        onLongPress={() => onOpenMenu(project)}
+        style={styles.card}
+      >
+        <ThumbnailFrame
+          Thumbnail={Thumbnail}
+          planDocument={summary?.firstPlan}
+          targetHeightM={project.targetHeightM}
+          size={THUMBNAIL_SIZE}
+        />
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2} style={styles.besideMenu}>
+            {project.name}
+          </Text>
+          {!!subtitle && (
+            <Text color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+          <Text variant="caption" color="textMuted" style={styles.facts}>
+            {facts.join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={EllipsisIcon}
+        color="textMuted"
+        accessibilityLabel={`Actions for ${project.name}`}
+        onPress={() => onOpenMenu(project)}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: 10,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
+  besideMenu: { marginRight: spacing.xxl },
+  facts: { marginTop: 6 },
+  menuButton: { position: 'absolute', top: 6, right: spacing.xs },
+}));

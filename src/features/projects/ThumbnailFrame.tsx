@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PlanDocument } from '../../core/model/planDocument';
+import { Icon } from '../../core/ui/Icon';
+import { MapIcon } from '../../core/ui/icons';
+import { createThemedStyles } from '../../core/ui/theme';
+import { radii } from '../../core/ui/tokens';
+
+export interface ThumbnailProps {
+  planDocument: PlanDocument;
+  targetHeightM: number;
+  width: number;
+  height: number;
+}
+
+/** Drawing is a later feature than this one, so the page passes its thumbnail component in. */
+export type ThumbnailComponent = (props: ThumbnailProps) => ReactNode;
+
+interface ThumbnailFrameProps {
+  Thumbnail: ThumbnailComponent;
+  planDocument: PlanDocument | undefined;
+  targetHeightM: number;
+  size: number;
+}
+
+export function ThumbnailFrame({
+  Thumbnail,
+  planDocument,
+  targetHeightM,
+  size,
+}: ThumbnailFrameProps) {
+  const styles = useStyles();
+  const innerSize = size - 2;
+  return (
+    <View style={[styles.frame, { width: size, height: size }]}>
+      {planDocument ? (
+        <Thumbnail
+          planDocument={planDocument}
+          targetHeightM={targetHeightM}
+          width={innerSize}
+          height={innerSize}
+        />
+      ) : (
+        <Icon icon={MapIcon} size={26} color="borderStrong" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
