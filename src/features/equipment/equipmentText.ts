@@ -1,5 +1,6 @@
 import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
+import { HEAD_END_KIND_NAMES } from '../cabling/headEnds';
 import type { HeadEndLoad } from './headEndLoads';
 
 const MIN_DISPLAYED_POWER_W = 0.1;
@@ -41,4 +42,12 @@ export function describeHeadEndLoad(load: HeadEndLoad, formatter: Formatter): st
       ? [`adds ${formatter.formatLength(headEnd.extraLengthM ?? 0)}`]
       : [formatHeadEndPower(load, formatter), formatBandwidth(bandwidthMbps, formatter)];
   return [formatPorts(load), ...figures].join(' · ');
+}
+
+/** "Switch · uplink to NVR1". */
+export function describeHeadEndRole({ headEnd: { kind }, upstream }: HeadEndLoad): string {
+  const kindName = HEAD_END_KIND_NAMES[kind];
+  if (upstream)
+    return `${kindName} · ${kind === 'riser' ? 'leads' : 'uplink'} to ${upstream.label}`;
+  return kind === 'recorder' ? kindName : `${kindName} · not connected`;
 }

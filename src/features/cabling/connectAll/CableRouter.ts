@@ -87,7 +87,13 @@ export class CableRouter {
         }
         if (column > 0) {
           const stepCost = rowCosts[row]![column - 1]!;
-          horizontal[column] = extendPath(horizontal[column - 1]!, vertical[column - 1]!, stepCost, x, y);
+          horizontal[column] = extendPath(
+            horizontal[column - 1]!,
+            vertical[column - 1]!,
+            stepCost,
+            x,
+            y,
+          );
         }
       });
     });

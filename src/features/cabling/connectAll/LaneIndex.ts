@@ -113,7 +113,12 @@ export class LaneIndex {
   private createLane(y: number): Lane {
     const wallIntervals: Interval[] = [];
     const crossings: number[] = [];
-    const wallIndices = this.wallTree?.search(0, y - MAX_WALL_DISTANCE_M, 0, y + MAX_WALL_DISTANCE_M);
+    const wallIndices = this.wallTree?.search(
+      0,
+      y - MAX_WALL_DISTANCE_M,
+      0,
+      y + MAX_WALL_DISTANCE_M,
+    );
     for (const index of wallIndices ?? []) {
       const wall = this.walls[index]!;
       const { start, end } = wall;

@@ -12,7 +12,13 @@ import {
 import { computePolylineLength, listSegments } from '../../../core/geometry/polyline';
 import { connectAll, describeConnectResult } from './connectAll';
 
-const ALLOWANCES = { verticalDropM: 3, serviceLoops: 1, loopLengthM: 1, slackPct: 10, cableType: 'Cat6' };
+const ALLOWANCES = {
+  verticalDropM: 3,
+  serviceLoops: 1,
+  loopLengthM: 1,
+  slackPct: 10,
+  cableType: 'Cat6',
+};
 
 function connectPlan(content) {
   return connectAll(createOnePlanProject(content), 'plan-1', ALLOWANCES);
@@ -37,7 +43,11 @@ describe('the choice of head-end', () => {
   });
 
   it('leaves a camera that has a cable alone', () => {
-    const { routes } = connectPlan({ cameras, headEnds: [far], routes: [createRoute({ cameraId: 'outer' })] });
+    const { routes } = connectPlan({
+      cameras,
+      headEnds: [far],
+      routes: [createRoute({ cameraId: 'outer' })],
+    });
 
     expect(routes).toMatchObject([{ cameraId: 'inner' }]);
   });
@@ -71,8 +81,22 @@ describe('the path', () => {
   const headEnds = [createHeadEnd({ x: 800, y: 600 })];
 
   it.each([
-    { wall: [[0, -10], [810, -10], [810, 600]], corner: { x: 800, y: 0 } },
-    { wall: [[-10, 0], [-10, 610], [800, 610]], corner: { x: 0, y: 600 } },
+    {
+      wall: [
+        [0, -10],
+        [810, -10],
+        [810, 600],
+      ],
+      corner: { x: 800, y: 0 },
+    },
+    {
+      wall: [
+        [-10, 0],
+        [-10, 610],
+        [800, 610],
+      ],
+      corner: { x: 0, y: 600 },
+    },
   ])('follows the walls around the corner at $corner', ({ wall, corner }) => {
     const walls = [createWall({ points: createPoints(...wall) })];
 
@@ -82,18 +106,30 @@ describe('the path', () => {
   });
 
   it('joins an existing cable', () => {
-    const trunk = createRoute({ points: createPoints([0, 200], [600, 200], [600, 600], [800, 600]) });
+    const trunk = createRoute({
+      points: createPoints([0, 200], [600, 200], [600, 600], [800, 600]),
+    });
 
-    const { routes } = connectPlan({ cameras: [createCamera({ x: 100, y: 100 })], headEnds, routes: [trunk] });
+    const { routes } = connectPlan({
+      cameras: [createCamera({ x: 100, y: 100 })],
+      headEnds,
+      routes: [trunk],
+    });
 
-    expect(routes[0].points).toEqual(createPoints([100, 100], [100, 200], [600, 200], [600, 600], [800, 600]));
+    expect(routes[0].points).toEqual(
+      createPoints([100, 100], [100, 200], [600, 200], [600, 600], [800, 600]),
+    );
   });
 
   it('runs parallel to the walls of a rotated building', () => {
     const [start, end] = createLine({ lengthPx: 800, angleDeg: 30 });
     const walls = [createWall({ points: [start, end] })];
 
-    const { routes } = connectPlan({ cameras: [createCamera(start)], headEnds: [createHeadEnd(end)], walls });
+    const { routes } = connectPlan({
+      cameras: [createCamera(start)],
+      headEnds: [createHeadEnd(end)],
+      walls,
+    });
 
     expect(computePolylineLength(routes[0].points)).toBeCloseTo(800);
   });
@@ -132,7 +168,9 @@ describe('on any plan with axis-parallel walls', () => {
         const { routes } = connectPlan(content);
 
         for (const { id, x, y } of content.cameras) {
-          const distances = content.headEnds.map((end) => Math.abs(end.x - x) + Math.abs(end.y - y));
+          const distances = content.headEnds.map(
+            (end) => Math.abs(end.x - x) + Math.abs(end.y - y),
+          );
           const { points } = routes.find(({ cameraId }) => cameraId === id);
           expect(computePolylineLength(points)).toBeCloseTo(Math.min(...distances));
         }

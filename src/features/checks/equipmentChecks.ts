@@ -1,0 +1,48 @@
+import { formatCount } from '../../core/units/formatCount';
+import type { Formatter } from '../../core/units/formatter';
+import type { Network } from '../cabling/network';
+import { formatExcessPower } from '../equipment/equipmentText';
+import type { HeadEndLoad } from '../equipment/headEndLoads';
+import type { PoeLoad } from '../equipment/power';
+import { createEntityTarget, type Check, type CheckKind } from './check';
+
+function describeExcess(excessW: number, budgetW: number, formatter: Formatter): string {
+  return `${formatExcessPower(excessW, formatter)} over the ${formatter.formatPower(budgetW)} budget`;
+}
+
+export function checkPoeBudget({ budgetW, excessW }: PoeLoad, formatter: Formatter): Check[] {
+  if (budgetW === undefined || excessW === 0) return [];
+  return [
+    {
+      kind: 'poeBudgetExceeded',
+      subject: 'PoE load',
+      text: `PoE load is ${describeExcess(excessW, budgetW, formatter)}`,
+      target: { type: 'equipment' },
+    },
+  ];
+}
+
+export function checkHeadEnd(load: HeadEndLoad, network: Network, formatter: Formatter): Check[] {
+  const { headEnd, upstream, usedPortCount, excessPortCount, excessW } = load;
+  const { id, kind, label, portCount, poeBudgetW } = headEnd;
+  const checks: Check[] = [];
+  const addCheck = (checkKind: CheckKind, text: string) =>
+    checks.push({ kind: checkKind, subject: label, text, target: createEntityTarget(headEnd) });
+
+  if (excessPortCount > 0) {
+    addCheck(
+      'portsExceeded',
+      `${label} needs ${formatCount(usedPortCount, 'port')} and has ${portCount}`,
+    );
+  }
+  if (poeBudgetW !== undefined && excessW > 0) {
+    addCheck('powerExceeded', `${label} is ${describeExcess(excessW, poeBudgetW, formatter)}`);
+  }
+  if (kind === 'riser' && usedPortCount > 0 && !upstream) {
+    addCheck('riserWithoutUpstream', `Riser ${label} leads nowhere`);
+  }
+  if (kind === 'switch' && usedPortCount > 0 && !network.uplinksById.has(id)) {
+    addCheck('switchWithoutUplink', `${label} has no uplink cable`);
+  }
+  return checks;
+}
