@@ -14,7 +14,7 @@ const UNITS_PER_METRE: Record<string, number> = { mm: 1000, cm: 100, m: 1 };
 const FEET_AND_INCHES = /^([\d.,]+) ?'(?:[ -]*([\d.,][\d.,/ -]*)"?)?$/;
 const INCHES_ONLY = /^([\d.,][\d.,/ -]*)"$/;
 /** Captures the optional whole part, the numerator and the denominator of `6 1/2`. */
-const FRACTION = /^(?:(\d+)[ -])?(\d+)\/([1-9]\d*)$/;
+const FRACTION = /^(?:(\d{1,6})[ -])?(\d{1,2})\/([1-9]\d?)$/;
 
 function normalizeUnitMarks(text: string): string {
   return text
