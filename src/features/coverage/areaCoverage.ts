@@ -1,0 +1,62 @@
+import { computeBounds, expandBounds, isPointInBounds } from '../../core/geometry/bounds';
+import { computeSignedArea } from '../../core/geometry/polygon';
+import type { CoverageArea } from '../../core/model/coverageArea';
+import { DORI_LEVELS } from '../optics/doriLevels';
+import { getCone } from './coverageCache';
+import type { CoverageCamera } from './coverageCamera';
+import { computeReachM } from './footprint';
+import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
+import type { CoverageScene } from './scene';
+
+/** Each area has its own grid, so a doorway is measured as finely as a car park. */
+const AREA_CELL_COUNT = 20_000;
+const MAX_GRID_CELL_COUNT = 200_000;
+const MIN_CELL_SIZE_M = 0.005;
+
+export type AreaRequirement = Pick<CoverageArea, 'points' | 'requiredLevel'>;
+
+export interface AreaCoverage {
+  readonly areaM2: number;
+  /** The share at the required level or better; 0 for an area with no extent. */
+  readonly coveredFraction: number;
+}
+
+/** An outline that crosses itself is measured by the even-odd rule. */
+export function computeAreaCoverage(
+  { points, requiredLevel }: AreaRequirement,
+  cameras: readonly CoverageCamera[],
+  scene: CoverageScene,
+): AreaCoverage {
+  const { pxPerMetre, targetHeightM } = scene;
+  const bounds = computeBounds(points);
+  const cellSizePx = Math.sqrt(Math.abs(computeSignedArea(points)) / AREA_CELL_COUNT);
+  const minCellSizePx = Math.max(cellSizePx, MIN_CELL_SIZE_M * pxPerMetre);
+  const grid = createCellGrid(bounds, minCellSizePx, MAX_GRID_CELL_COUNT);
+  const uncoveredMask = createCells(grid);
+  fillRing(grid, uncoveredMask, points, 1);
+  const areaCellCount = countMaskedCells(uncoveredMask);
+
+  const { densityPxPerM } = DORI_LEVELS[requiredLevel];
+  for (const camera of cameras) {
+    const reachPx = computeReachM(camera, targetHeightM, densityPxPerM) * pxPerMetre;
+    if (!isPointInBounds(camera, expandBounds(bounds, reachPx))) continue;
+    for (const ring of getCone(camera, scene, requiredLevel)) {
+      fillRing(grid, uncoveredMask, ring, 0);
+    }
+  }
+  return {
+    areaM2: areaCellCount * (grid.cellSizePx / pxPerMetre) ** 2,
+    coveredFraction: areaCellCount === 0 ? 0 : 1 - countMaskedCells(uncoveredMask) / areaCellCount,
+  };
+}
+
+/** Adds up whole runs, which the grid's border always terminates. */
+function countMaskedCells(mask: Uint8Array): number {
+  let cellCount = 0;
+  for (let runStart = mask.indexOf(1); runStart >= 0;) {
+    const runEnd = mask.indexOf(0, runStart);
+    cellCount += runEnd - runStart;
+    runStart = mask.indexOf(1, runEnd);
+  }
+  return cellCount;
+}

@@ -1,0 +1,89 @@
+import type { Bounds } from '../../../core/geometry/bounds';
+import type { Point } from '../../../core/geometry/point';
+
+/** Bounds the cell count of a long, thin region, whose area alone would allow tiny cells. */
+const MAX_SIDE_CELL_COUNT = 4096;
+
+/** Square cells, stored row by row. A cell takes the value at its centre. */
+export interface CellGrid {
+  readonly origin: Point;
+  readonly cellSizePx: number;
+  readonly columnCount: number;
+  readonly rowCount: number;
+}
+
+/** The cells are `minCellSizePx` wide, or coarser where that would exceed `maxCellCount`. */
+export function createCellGrid(
+  { minX, minY, maxX, maxY }: Bounds,
+  minCellSizePx: number,
+  maxCellCount: number,
+): CellGrid {
+  const widthPx = maxX - minX;
+  const heightPx = maxY - minY;
+  const cellSizePx = Math.max(
+    minCellSizePx,
+    Math.sqrt((widthPx * heightPx) / maxCellCount),
+    Math.max(widthPx, heightPx) / MAX_SIDE_CELL_COUNT,
+  );
+  // A border of one cell lets outline tracing read any neighbour without a bounds check.
+  return {
+    origin: { x: minX - cellSizePx, y: minY - cellSizePx },
+    cellSizePx,
+    columnCount: Math.ceil(widthPx / cellSizePx) + 2,
+    rowCount: Math.ceil(heightPx / cellSizePx) + 2,
+  };
+}
+
+export function createCells({ columnCount, rowCount }: CellGrid): Uint8Array {
+  return new Uint8Array(columnCount * rowCount);
+}
+
+export function computeCellCentre(grid: CellGrid, cellIndex: number): Point {
+  return {
+    x: grid.origin.x + ((cellIndex % grid.columnCount) + 0.5) * grid.cellSizePx,
+    y: grid.origin.y + (Math.floor(cellIndex / grid.columnCount) + 0.5) * grid.cellSizePx,
+  };
+}
+
+/**
+ * Sets every cell whose centre is inside `ring` (even-odd rule). Each edge notes the cell at which
+ * it crosses each row; sorted by cell index, those crossings pair up into the runs to fill.
+ */
+export function fillRing(
+  grid: CellGrid,
+  cells: Uint8Array,
+  ring: readonly Point[],
+  value: number,
+): void {
+  const { cellSizePx, columnCount, rowCount } = grid;
+  const last = ring[ring.length - 1];
+  if (!last) return;
+  // In these coordinates, cell centres are at whole numbers.
+  const firstCentreX = grid.origin.x + cellSizePx / 2;
+  const firstCentreY = grid.origin.y + cellSizePx / 2;
+
+  const crossings: number[] = [];
+  let crossingCount = 0;
+  let startX = (last.x - firstCentreX) / cellSizePx;
+  let startY = (last.y - firstCentreY) / cellSizePx;
+  for (let index = 0; index < ring.length; index += 1) {
+    const end = ring[index]!;
+    const endX = (end.x - firstCentreX) / cellSizePx;
+    const endY = (end.y - firstCentreY) / cellSizePx;
+    const topY = startY < endY ? startY : endY;
+    const bottomY = startY < endY ? endY : startY;
+    const slope = (endX - startX) / (endY - startY);
+    for (let row = topY < 0 ? 0 : Math.ceil(topY); row < bottomY && row < rowCount; row += 1) {
+      const x = startX + (row - startY) * slope;
+      const column = x < 0 ? 0 : x >= columnCount ? columnCount : (x | 0) + 1;
+      crossings[crossingCount++] = row * columnCount + column;
+    }
+    startX = endX;
+    startY = endY;
+  }
+
+  const sortedCrossings = new Int32Array(crossings).sort();
+  for (let index = 0; index < crossingCount; index += 2) {
+    cells.fill(value, sortedCrossings[index], sortedCrossings[index + 1]);
+  }
+}

@@ -1,0 +1,103 @@
+import { computeBounds, expandBounds } from '../../../core/geometry/bounds';
+import { findIntersection } from '../../../core/geometry/intersection';
+import { computeDistance, type Point } from '../../../core/geometry/point';
+import { findClosestPointOnSegment, type Segment } from '../../../core/geometry/polyline';
+import { createSegmentSearch } from '../../../core/geometry/segmentIndex';
+import type { CoverageScene } from '../scene';
+
+/** Points that round to the same multiple of this are one node. */
+const NODE_TOLERANCE_PX = 0.001;
+
+/** A wall's end, corner or junction. Walls of the graph meet only at nodes. */
+export interface WallNode extends Point {
+  /** Sorted clockwise by `computeHeadingRad`. */
+  readonly neighbours: WallNode[];
+}
+
+const graphsByScene = new WeakMap<CoverageScene, WallNode[]>();
+
+export function getWallGraph(scene: CoverageScene): readonly WallNode[] {
+  let graph = graphsByScene.get(scene);
+  if (!graph) {
+    graph = createWallGraph(scene.segments);
+    graphsByScene.set(scene, graph);
+  }
+  return graph;
+}
+
+/** The bearing from `origin` to `target`, unrounded, from -π to π. */
+export function computeHeadingRad(origin: Point, target: Point): number {
+  return Math.atan2(target.x - origin.x, origin.y - target.y);
+}
+
+/** Splits `segments` wherever they cross, touch or overlap, and merges duplicates. */
+export function createWallGraph(segments: readonly Segment[]): WallNode[] {
+  const nodesByKey = new Map<string, WallNode>();
+  const getNode = ({ x, y }: Point) => {
+    const key = `${Math.round(x / NODE_TOLERANCE_PX)} ${Math.round(y / NODE_TOLERANCE_PX)}`;
+    let node = nodesByKey.get(key);
+    if (!node) {
+      node = { x, y, neighbours: [] };
+      nodesByKey.set(key, node);
+    }
+    return node;
+  };
+
+  for (const points of splitSegments(segments)) {
+    let previous: WallNode | undefined;
+    for (const node of points.map(getNode)) {
+      if (previous && previous !== node && !node.neighbours.includes(previous)) {
+        node.neighbours.push(previous);
+        previous.neighbours.push(node);
+      }
+      previous = node;
+    }
+  }
+
+  const nodes = [...nodesByKey.values()];
+  for (const node of nodes) {
+    node.neighbours.sort(
+      (first, second) => computeHeadingRad(node, first) - computeHeadingRad(node, second),
+    );
+  }
+  return nodes;
+}
+
+/** Each segment as a polyline through every point at which another segment meets it. */
+function splitSegments(segments: readonly Segment[]): Point[][] {
+  const items = segments.map(({ start, end }, index) => ({
+    start,
+    end,
+    index,
+    points: [start, end],
+  }));
+  const searchItems = createSegmentSearch(items);
+  for (const item of items) {
+    const bounds = expandBounds(computeBounds([item.start, item.end]), NODE_TOLERANCE_PX);
+    for (const other of searchItems(bounds)) {
+      if (other.index <= item.index) continue;
+      for (const point of listContactPoints(item, other)) {
+        item.points.push(point);
+        other.points.push(point);
+      }
+    }
+  }
+  return items.map(({ start, points }) =>
+    points.sort((first, second) => computeDistance(start, first) - computeDistance(start, second)),
+  );
+}
+
+function listContactPoints(first: Segment, second: Segment): Point[] {
+  const points: Point[] = [];
+  if (isOnSegment(first.start, second)) points.push(first.start);
+  if (isOnSegment(first.end, second)) points.push(first.end);
+  if (isOnSegment(second.start, first)) points.push(second.start);
+  if (isOnSegment(second.end, first)) points.push(second.end);
+  if (points.length > 0) return points;
+  const crossing = findIntersection(first, second);
+  return crossing ? [crossing] : [];
+}
+
+function isOnSegment(point: Point, segment: Segment): boolean {
+  return computeDistance(point, findClosestPointOnSegment(point, segment)) <= NODE_TOLERANCE_PX;
+}
