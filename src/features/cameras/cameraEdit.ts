@@ -12,7 +12,7 @@ import { computeSquarePixelHeightMm, hasSquarePixels } from '../optics/squarePix
 export type CameraEdit = Partial<CameraSpecification & Pick<Camera, 'label' | 'purpose' | 'note'>>;
 
 type EditKey = keyof CameraEdit;
-type EstimatedValue = NonNullable<CameraSpecification['estimatedValues']>[number];
+export type EstimatedValue = NonNullable<CameraSpecification['estimatedValues']>[number];
 
 interface EditContext {
   readonly edit: CameraEdit;
@@ -24,7 +24,7 @@ type EditRule = (camera: CameraSpecification, context: EditContext) => CameraEdi
 
 const DEFAULT_ZOOM_RANGE = { fMinMm: 2.8, fMaxMm: 12 };
 
-const STATED_ANGLE_KEYS = [
+export const STATED_ANGLE_KEYS = [
   'statedHfovDeg',
   'statedVfovDeg',
   'statedTeleHfovDeg',

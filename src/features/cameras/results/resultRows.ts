@@ -51,15 +51,13 @@ export interface ResultColumn {
   readonly camera?: Optics;
 }
 
-export function createResultColumns(
-  camera: Optics | undefined,
-  isVarifocal: boolean,
-): ResultColumn[] {
-  if (!isVarifocal) return [{ camera }];
-  const range = camera && getZoomRange(camera);
+export function createResultColumns(camera: Optics, isValid: boolean): ResultColumn[] {
+  const zoomTo = (fMm: number) => (isValid ? { ...camera, fMm } : undefined);
+  const range = getZoomRange(camera);
+  if (!range || camera.cameraType === 'fisheye') return [{ camera: zoomTo(camera.fMm) }];
   return [
-    { name: 'Wide', camera: range && { ...camera, fMm: range.fMinMm } },
-    { name: 'Current', camera },
-    { name: 'Tele', camera: range && { ...camera, fMm: range.fMaxMm } },
+    { name: 'Wide', camera: zoomTo(range.fMinMm) },
+    { name: 'Current', camera: zoomTo(camera.fMm) },
+    { name: 'Tele', camera: zoomTo(range.fMaxMm) },
   ];
 }

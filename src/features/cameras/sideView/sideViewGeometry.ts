@@ -9,7 +9,7 @@ export const PERSON_HEIGHT_M = 1.75;
 export const BAND_THICKNESS_PX = 8;
 
 /** Room for the height label on the left, the camera marker above and the distances below. */
-const MARGINS_PX = { left: 52, top: 30, bottom: 34 };
+const MARGINS_PX = { left: 52, top: 34, bottom: 32 };
 const MIN_TICK_SPACING_PX = 36;
 const EXTENT_MARGIN_FACTOR = 1.18;
 

@@ -12,7 +12,7 @@ function selectSensor(formatName: string): CameraEdit {
 }
 
 const TWO_MEGAPIXEL = { ...selectSensor('1/2.8"'), resW: 1920, resH: 1080, bitrateMbps: 3 };
-const FOUR_MEGAPIXEL = { ...selectSensor('1/3"'), resW: 2688, resH: 1520, bitrateMbps: 4 };
+const FOUR_MEGAPIXEL = { ...selectSensor('1/3"'), resW: 2560, resH: 1440, bitrateMbps: 4 };
 const EIGHT_MEGAPIXEL = { ...selectSensor('1/2.8"'), resW: 3840, resH: 2160, bitrateMbps: 8 };
 const ZOOM_LENS = { lensType: 'varifocal', fMinMm: 2.8, fMaxMm: 12, fMm: 4 } as const;
 

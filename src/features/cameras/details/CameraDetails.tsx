@@ -1,0 +1,71 @@
+import { cameraSchema, type Camera } from '../../../core/model/camera';
+import { Disclosure } from '../../../core/ui/Disclosure';
+import { FieldRow } from '../../../core/ui/FieldRow';
+import { formatCount } from '../../../core/units/formatCount';
+import type { CameraEdit } from '../cameraEdit';
+import { CameraForm } from '../form/CameraForm';
+import { CameraTextField } from '../form/CameraTextField';
+import { useCameraForm } from '../form/useCameraForm';
+import { SaveTemplateButton } from '../templates/SaveTemplateButton';
+import { SitePhotos } from './SitePhotos';
+
+interface CameraDetailsProps {
+  camera: Camera;
+  targetHeightM: number;
+  /** Called for each valid change. Apply it with `applyCameraEdit`. */
+  onEdit: (edit: CameraEdit) => void;
+  /** Must reject when the new list could not be stored. */
+  onPhotosChange: (photoUris: string[]) => Promise<void>;
+}
+
+/** Fills its parent and scrolls. Give it the camera's id as `key`. */
+export function CameraDetails({
+  camera,
+  targetHeightM,
+  onEdit,
+  onPhotosChange,
+}: CameraDetailsProps) {
+  const form = useCameraForm(camera, onEdit);
+  const { label, purpose, note, photoUris = [] } = camera;
+  const summary = [note && 'A note', photoUris.length > 0 && formatCount(photoUris.length, 'photo')]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <CameraForm
+      form={form}
+      targetHeightM={targetHeightM}
+      header={
+        <FieldRow>
+          <CameraTextField
+            label="Label"
+            value={label}
+            schema={cameraSchema.shape.label}
+            autoCorrect={false}
+            onChange={(value) => onEdit({ label: value })}
+          />
+          <CameraTextField
+            label="Purpose"
+            placeholder="Front door"
+            value={purpose}
+            schema={cameraSchema.shape.purpose}
+            onChange={(value) => onEdit({ purpose: value })}
+          />
+        </FieldRow>
+      }
+    >
+      <Disclosure title="Note and site photos" summary={summary || 'For whoever installs it'}>
+        <CameraTextField
+          label="Note"
+          placeholder="Bracket, access, drilling"
+          multiline
+          value={note}
+          schema={cameraSchema.shape.note}
+          onChange={(value) => onEdit({ note: value })}
+        />
+        <SitePhotos photoUris={photoUris} onChange={onPhotosChange} />
+      </Disclosure>
+      <SaveTemplateButton form={form} />
+    </CameraForm>
+  );
+}

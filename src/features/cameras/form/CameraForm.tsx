@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import { ListCard } from '../../../core/ui/Card';
+import { Text } from '../../../core/ui/Text';
+import { spacing } from '../../../core/ui/tokens';
+import { DORI_STANDARD_NAME } from '../../optics/doriLevels';
+import { ESTIMATE_NOTICE } from '../../optics/estimateNotice';
+import { FloatingResults } from '../results/FloatingResults';
+import { ANGLE_ROWS, createResultColumns, DORI_ROWS } from '../results/resultRows';
+import { ResultsTable } from '../results/ResultsTable';
+import { PersonPanel } from '../sideView/PersonPanel';
+import { SideViewCard } from '../sideView/SideViewCard';
+import { useSideViewState } from '../sideView/useSideViewState';
+import { CameraChoices } from './CameraChoices';
+import { DatasheetSection } from './DatasheetSection';
+import { EquipmentCard } from './EquipmentCard';
+import { FormScrollView } from './FormScrollView';
+import { LensCard } from './LensCard';
+import { MountingCard } from './MountingCard';
+import { ResolutionCard } from './ResolutionCard';
+import { SensorCard } from './SensorCard';
+import type { CameraFormState } from './useCameraForm';
+
+/** Below this height a pinned side view would leave too little room above the keyboard. */
+const MIN_HEIGHT_FOR_PINNED_VIEW = 620;
+/** How far the table scrolls before its first distance is gone. */
+const TABLE_HIDDEN_OFFSET = 64;
+const RESULT_ROWS = [...DORI_ROWS, ...ANGLE_ROWS];
+
+interface CameraFormProps {
+  form: CameraFormState;
+  targetHeightM: number;
+  sideMargin?: number;
+  onEditPresets?: () => void;
+  /** Fields that name the camera, shown before the results. */
+  header?: ReactNode;
+  /** Further sections, shown after the inputs. */
+  children?: ReactNode;
+}
+
+/** The inputs and results that the calculator, a camera's details and a template share. */
+export function CameraForm({
+  form,
+  targetHeightM,
+  sideMargin = spacing.lg,
+  onEditPresets,
+  header,
+  children,
+}: CameraFormProps) {
+  const { camera, hasValidOptics } = form;
+  const sideView = useSideViewState(camera, targetHeightM);
+  const [frame, setFrame] = useState<LayoutRectangle>();
+  const [tableY, setTableY] = useState(0);
+  const [isTableHidden, setIsTableHidden] = useState(false);
+  const isViewPinned = (frame?.height ?? 0) >= MIN_HEIGHT_FOR_PINNED_VIEW;
+  const sideViewCard = <SideViewCard camera={camera} isValid={hasValidOptics} state={sideView} />;
+
+  // The keyboard only shortens the frame, and must not move the side view while the user types.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.width !== frame?.width || layout.height > frame.height) setFrame(layout);
+  }
+
+  return (
+    <View style={styles.fill} onLayout={handleLayout}>
+      {isViewPinned && (
+        <View style={[styles.pinned, { paddingHorizontal: sideMargin }]}>{sideViewCard}</View>
+      )}
+      <View style={styles.fill}>
+        <FormScrollView
+          sideMargin={sideMargin}
+          onScroll={({ nativeEvent }) =>
+            setIsTableHidden(nativeEvent.contentOffset.y > tableY + TABLE_HIDDEN_OFFSET)
+          }
+        >
+          {!isViewPinned && sideViewCard}
+          <PersonPanel state={sideView} isValid={hasValidOptics} />
+          {header}
+          <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
+            <ListCard>
+              <ResultsTable
+                title="Distance"
+                rows={RESULT_ROWS}
+                columns={createResultColumns(camera, hasValidOptics)}
+              />
+            </ListCard>
+          </View>
+          <CameraChoices form={form} targetHeightM={sideView.targetHeightM} />
+          <LensCard form={form} />
+          <ResolutionCard form={form} />
+          <SensorCard form={form} onEditPresets={onEditPresets} />
+          <MountingCard form={form} targetHeightM={sideView.targetHeightM} />
+          <EquipmentCard form={form} />
+          <DatasheetSection form={form} />
+          {children}
+          <Text variant="caption" color="textMuted" style={styles.notice}>
+            {`${ESTIMATE_NOTICE} Distances in the table are line of sight, to the levels of ${DORI_STANDARD_NAME}.`}
+          </Text>
+        </FormScrollView>
+        {isTableHidden && (
+          <FloatingResults camera={hasValidOptics ? camera : undefined} sideMargin={sideMargin} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  pinned: { paddingBottom: spacing.sm },
+  notice: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Card } from '../../../core/ui/Card';
+import { ChipGroup } from '../../../core/ui/Chip';
+import { FieldRow } from '../../../core/ui/FieldRow';
+import { NumberField } from '../../../core/ui/NumberField';
+import { Text } from '../../../core/ui/Text';
+import { describeEstimate } from './estimateText';
+import { findResolution, RESOLUTION_OPTIONS } from './resolutions';
+import type { CameraFormState } from './useCameraForm';
+
+const OPTIONS = [...RESOLUTION_OPTIONS, { label: 'Custom', value: null }];
+
+export function ResolutionCard({ form }: { form: CameraFormState }) {
+  const { camera, applyEdit, getNumberProps } = form;
+  const [isCustomChosen, setIsCustomChosen] = useState(false);
+  const resolution = findResolution(camera);
+  // Once shown, the fields stay, so that typing through a usual size does not remove them.
+  if (!resolution && !isCustomChosen) setIsCustomChosen(true);
+
+  return (
+    <Card
+      title="Resolution"
+      action={
+        <Text variant="caption" color="textMuted">
+          {`${camera.resW} × ${camera.resH} px`}
+        </Text>
+      }
+    >
+      <ChipGroup
+        label="Resolution"
+        isLabelHidden
+        hint={describeEstimate(camera, 'resolution')}
+        options={OPTIONS}
+        value={isCustomChosen ? null : resolution}
+        onChange={(value) => {
+          setIsCustomChosen(value === null);
+          if (value) applyEdit(value);
+        }}
+      />
+      {isCustomChosen && (
+        <FieldRow>
+          <NumberField {...getNumberProps('resW')} label="Image width" unit="px" />
+          <NumberField {...getNumberProps('resH')} label="Image height" unit="px" />
+        </FieldRow>
+      )}
+    </Card>
+  );
+}

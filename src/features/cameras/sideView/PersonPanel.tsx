@@ -1,0 +1,111 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '../../../core/ui/Button';
+import { Card } from '../../../core/ui/Card';
+import { EyeIcon, EyeOffIcon } from '../../../core/ui/icons';
+import { LevelBadge } from '../../../core/ui/LevelBadge';
+import { LengthField } from '../../../core/ui/LengthField';
+import { SegmentedControl } from '../../../core/ui/SegmentedControl';
+import { Stack } from '../../../core/ui/Stack';
+import { Text } from '../../../core/ui/Text';
+import { useFormatter } from '../../../core/units/useFormatter';
+import { rateFaceAngle } from '../../optics/faceAngle';
+import { FACE_SAMPLE, PLATE_SAMPLE } from './densitySamples';
+import { describeFaceAngle, describePersonLevel, formatPersonDensity } from './personText';
+import { MIN_PERSON_DISTANCE_M } from './personView';
+import { countSampleRows } from './renderSample';
+import { SampleImage } from './SampleImage';
+import { listTargetPlanes } from './targetPlane';
+import type { SideViewState } from './useSideViewState';
+
+const distanceSchema = z.number().min(MIN_PERSON_DISTANCE_M).max(10_000);
+const FACE_ANGLE_COLORS = { good: 'success', fair: 'textMuted', steep: 'warning' } as const;
+
+/** The side view's controls, and what the camera records of the person. */
+export function PersonPanel({ state, isValid }: { state: SideViewState; isValid: boolean }) {
+  const formatter = useFormatter();
+  const { isSampleVisible, setIsSampleVisible } = state;
+  return (
+    <>
+      <Stack direction="row" justify="space-between" gap="sm" wrap>
+        <SegmentedControl
+          label="Height of the bands"
+          options={listTargetPlanes(state.projectHeightM, formatter)}
+          value={state.targetHeightM}
+          onChange={state.setTargetHeightM}
+        />
+        <Button
+          label={isSampleVisible ? 'Hide picture' : 'Show picture'}
+          icon={isSampleVisible ? EyeOffIcon : EyeIcon}
+          variant="plain"
+          size="compact"
+          onPress={() => setIsSampleVisible(!isSampleVisible)}
+        />
+      </Stack>
+      {isSampleVisible && <SampleCard state={state} isValid={isValid} />}
+    </>
+  );
+}
+
+function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean }) {
+  const formatter = useFormatter();
+  const { person } = state;
+  const sampleDensityPxPerM = useDeferredValue(person.densityPxPerM);
+  const { name, meaning } = isValid
+    ? describePersonLevel(person)
+    : { name: 'No picture', meaning: 'Correct the marked field' };
+  const density = formatPersonDensity(person, formatter);
+
+  return (
+    <Card>
+      <Stack direction="row" gap="sm" style={!(isValid && person.isInView) && styles.unseen}>
+        <SampleImage
+          sample={FACE_SAMPLE}
+          rowCount={countSampleRows(FACE_SAMPLE, sampleDensityPxPerM)}
+          accessibilityLabel={`Face, ${density}`}
+        />
+        <SampleImage
+          sample={PLATE_SAMPLE}
+          rowCount={countSampleRows(PLATE_SAMPLE, sampleDensityPxPerM)}
+          accessibilityLabel={`Number plate, ${density}`}
+        />
+      </Stack>
+      <Stack direction="row" align="flex-start" wrap>
+        <Stack gap="xs" style={styles.level}>
+          <Stack direction="row" gap="sm">
+            {isValid && person.level && <LevelBadge level={person.level} />}
+            <Text variant="label">{name}</Text>
+          </Stack>
+          <Text variant="caption" color="textMuted">
+            {meaning}
+          </Text>
+        </Stack>
+        <View style={styles.distance}>
+          <LengthField
+            label="Person's distance"
+            isLabelHidden
+            value={state.distanceM}
+            onChange={state.movePerson}
+            schema={distanceSchema}
+          />
+        </View>
+      </Stack>
+      {isValid && (
+        <Text
+          variant="caption"
+          weight="medium"
+          color={FACE_ANGLE_COLORS[rateFaceAngle(person.faceAngleDeg)]}
+        >
+          {describeFaceAngle(person.faceAngleDeg, formatter)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { opacity: 0.15 },
+  level: { flex: 1, minWidth: 160 },
+  distance: { width: 104 },
+});

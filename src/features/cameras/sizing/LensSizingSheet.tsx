@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { cameraSpecificationFields, type CameraSpecification } from '../../../core/model/camera';
+import { doriLevelSchema } from '../../../core/model/fields';
+import { Banner } from '../../../core/ui/Banner';
+import { Button } from '../../../core/ui/Button';
+import { FieldRow } from '../../../core/ui/FieldRow';
+import { FormChipGroup, FormLengthField } from '../../../core/ui/form/FormFields';
+import { useSchemaForm, useValidValues } from '../../../core/ui/form/useSchemaForm';
+import { Sheet } from '../../../core/ui/Sheet';
+import { useFormatter } from '../../../core/units/useFormatter';
+import { formatMegapixels } from '../../optics/cameraSummary';
+import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
+import { computeFaceAngleDeg, rateFaceAngle } from '../../optics/faceAngle';
+import { computeLensSizing } from '../../optics/lensSizing';
+import type { CameraEdit } from '../cameraEdit';
+import { describeFaceAngle } from '../sideView/personText';
+import { createTemplateEdit } from '../templates/templateEdit';
+import { createLensEdit } from './sizingEdit';
+import { SizingResults } from './SizingResults';
+import { TemplateMatchList } from './TemplateMatchList';
+import { FACE_HEIGHT_M } from '../../../core/model/project';
+
+const sizingSchema = z.object({
+  forwardM: z.number().positive().max(2000),
+  mountHeightM: cameraSpecificationFields.shape.mountHeightM,
+  level: doriLevelSchema,
+});
+
+const INITIAL_DISTANCE_M = 10;
+const LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((value) => ({
+  value,
+  label: DORI_LEVELS[value].name,
+}));
+
+interface LensSizingSheetProps {
+  camera: CameraSpecification;
+  targetHeightM: number;
+  onApply: (edit: CameraEdit) => void;
+  onClose: () => void;
+}
+
+export function LensSizingSheet({ camera, targetHeightM, onApply, onClose }: LensSizingSheetProps) {
+  const formatter = useFormatter();
+  const form = useSchemaForm({
+    schema: sizingSchema,
+    defaultValues: { forwardM: INITIAL_DISTANCE_M, mountHeightM: camera.mountHeightM, level: 'I' },
+  });
+  const values = useValidValues(form);
+  const result = values && sizeLens(camera, targetHeightM, values);
+  const lensEdit = result?.lensEdit;
+
+  return (
+    <Sheet
+      title="Size a lens"
+      subtitle={`For ${formatMegapixels(camera, formatter)} on a sensor ${formatter.formatCompactNumber(camera.sensorWidthMm, 2)} mm wide`}
+      isFullHeight
+      onClose={onClose}
+      pinned={<SizingResults sizing={result?.sizing} />}
+      footer={
+        <Button
+          label={
+            lensEdit
+              ? `Use ${formatter.formatCompactNumber(lensEdit.fMm, 2)} mm on this camera`
+              : 'Use on this camera'
+          }
+          grow
+          disabled={!lensEdit}
+          onPress={() => onApply({ ...lensEdit, ...result?.mountingEdit })}
+        />
+      }
+    >
+      <FieldRow>
+        <FormLengthField form={form} name="forwardM" label="Distance to target" />
+        <FormLengthField form={form} name="mountHeightM" label="Camera height" />
+      </FieldRow>
+      <FormChipGroup
+        form={form}
+        name="level"
+        label="Level"
+        hint={values && DORI_LEVELS[values.level].meaning}
+        options={LEVEL_OPTIONS}
+      />
+      {result && !lensEdit && (
+        <Banner message="No lens is long enough at this resolution. Move closer or choose more megapixels." />
+      )}
+      {result && rateFaceAngle(result.faceAngleDeg) === 'steep' && (
+        <Banner message={`${describeFaceAngle(result.faceAngleDeg, formatter)}.`} />
+      )}
+      {result && (
+        <TemplateMatchList
+          {...result.requirement}
+          onSelect={(specification) =>
+            onApply({ ...createTemplateEdit(specification), ...result.mountingEdit })
+          }
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function sizeLens(
+  camera: CameraSpecification,
+  targetHeightM: number,
+  { forwardM, mountHeightM, level }: z.infer<typeof sizingSchema>,
+) {
+  const { densityPxPerM } = DORI_LEVELS[level];
+  const sizing = computeLensSizing(camera, {
+    forwardM,
+    heightDifferenceM: mountHeightM - targetHeightM,
+    densityPxPerM,
+  });
+  const requirement = { lineOfSightM: sizing.lineOfSightM, densityPxPerM };
+  return {
+    sizing,
+    requirement,
+    faceAngleDeg: computeFaceAngleDeg(mountHeightM - FACE_HEIGHT_M, forwardM),
+    lensEdit: createLensEdit(camera, requirement),
+    mountingEdit: { mountHeightM, tiltDeg: Math.round(sizing.tiltDeg * 10) / 10 },
+  };
+}

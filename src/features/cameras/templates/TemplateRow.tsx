@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { CameraSpecification } from '../../../core/model/camera';
+import { ListRow } from '../../../core/ui/ListRow';
+import { useFormatter } from '../../../core/units/useFormatter';
+import { formatOpticsSummary } from '../../optics/cameraSummary';
+import { CameraGlyph } from '../CameraGlyph';
+
+interface TemplateRowProps {
+  name: string;
+  specification: CameraSpecification;
+  /** Replaces the default line of figures. */
+  subtitle?: string;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function TemplateRow({
+  name,
+  specification,
+  subtitle,
+  trailing,
+  onPress,
+}: TemplateRowProps) {
+  const formatter = useFormatter();
+  const figures = [
+    formatOpticsSummary(specification, formatter),
+    formatter.formatPower(specification.poeW),
+  ];
+  if (specification.estimatedValues?.length) figures.push('estimated');
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle ?? figures.join(' · ')}
+      leading={<CameraGlyph camera={specification} />}
+      trailing={trailing}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
