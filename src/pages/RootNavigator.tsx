@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { IncomingFileHandler } from './navigation/IncomingFileHandler';
 import { ScreenScope } from './navigation/ScreenScope';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
+import { PlanEditorPage } from './PlanEditorPage';
 import { ProjectsPage } from './ProjectsPage';
 import type { RouteParams } from './routes';
 
@@ -17,6 +18,12 @@ export function RootNavigator() {
         screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       >
         <Stack.Screen name="Projects" component={ProjectsPage} />
+        {/* On iOS the back swipe would take over drags that start near the canvas's left edge. */}
+        <Stack.Screen
+          name="PlanEditor"
+          component={PlanEditorPage}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
       <IncomingFileHandler />
     </NavigationContainer>

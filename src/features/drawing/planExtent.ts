@@ -20,7 +20,7 @@ function listBoundsCorners(ring: readonly Point[]): Point[] {
   ];
 }
 
-function computeSheetExtent(document: PlanDocument): Bounds {
+export function computeSheetExtent(document: PlanDocument): Bounds {
   const { widthPx, heightPx } = document.plan;
   return computeBounds([
     { x: 0, y: 0 },

@@ -25,6 +25,7 @@ import {
   createDraft,
   filterSelectable,
   getToolState,
+  hasDetails,
   isToolBlocked,
   isToolInProgress,
   reuseIds,
@@ -159,7 +160,8 @@ export class Editor {
     const state = this.getState();
     const selection = reuseIds(state.selection, filterSelectable(state.document, ids));
     if (selection === state.selection) return;
-    this.store.setState({ selection, isDetailsOpen: state.isDetailsOpen && selection.size > 0 });
+    const isDetailsOpen = state.isDetailsOpen && hasDetails(state.document, selection);
+    this.store.setState({ selection, isDetailsOpen });
   }
 
   setDetailsOpen(isDetailsOpen: boolean): void {

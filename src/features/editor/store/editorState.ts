@@ -5,6 +5,7 @@ import type { ProjectDocument } from '../../../core/model/projectDocument';
 import {
   collectChangedIds,
   collectEntryIds,
+  findSoleEntity,
   isEditable,
   listEntries,
   type IdSet,
@@ -61,6 +62,16 @@ export function filterSelectable(document: PlanDocument, ids: IdSet): IdSet {
   if (ids.size === 0) return ids;
   const collectionNames = PLAN_COLLECTION_NAMES.filter((name) => isEditable(document.plan, name));
   return collectEntryIds(listEntries(document, ({ id }) => ids.has(id), collectionNames));
+}
+
+/** True when there is a details form for `selection`. */
+export function hasDetails(document: PlanDocument, selection: IdSet): boolean {
+  const collectionName = findSoleEntity(document, selection)?.collectionName;
+  return (
+    collectionName === 'routes' ||
+    collectionName === 'headEnds' ||
+    document.cameras.some(({ id }) => selection.has(id))
+  );
 }
 
 export function createDraft(state: EditorState, document: PlanDocument, selection: IdSet): Draft {

@@ -1,0 +1,115 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CanvasHandle } from '../../../core/canvas/Canvas';
+import type { Insets } from '../../../core/canvas/viewport';
+import type { Camera } from '../../../core/model/camera';
+import { IconButton } from '../../../core/ui/IconButton';
+import { MaximizeIcon } from '../../../core/ui/icons';
+import { spacing } from '../../../core/ui/tokens';
+import { computeSheetExtent } from '../../drawing/planExtent';
+import { EditorCanvas } from '../canvas/EditorCanvas';
+import { CameraListSheet } from '../panels/CameraListSheet';
+import { focusCamera } from '../store/commands';
+import { useEditor, useEditorState } from '../store/useEditor';
+import { BOTTOM_DOCK_HEIGHT, BottomDock } from './BottomDock';
+import { EditorBanners } from './EditorBanners';
+import { SIDE_PANEL_WIDTH, SideDock, ToolRail } from './SideDock';
+import { useBackButton } from './useBackButton';
+import { useMoreMenu } from './useMoreMenu';
+import { useViewSharing } from './useViewSharing';
+
+const MIN_SIDE_LAYOUT_WIDTH = 640;
+/** The scale bar and the hint, which float over the canvas. */
+const OVERLAY_INSET = 32;
+
+function useCanvasInsets(isSideLayout: boolean): Insets {
+  const { right, bottom } = useSafeAreaInsets();
+  const hasSidePane = useEditorState(({ isDetailsOpen }) => isDetailsOpen && isSideLayout);
+  return isSideLayout
+    ? {
+        top: 0,
+        right: right + (hasSidePane ? SIDE_PANEL_WIDTH : 0),
+        bottom: bottom + OVERLAY_INSET,
+        left: 0,
+      }
+    : { top: OVERLAY_INSET, right: 0, bottom: bottom + BOTTOM_DOCK_HEIGHT, left: 0 };
+}
+
+export interface PlanActions {
+  readonly onCalibrate: () => void;
+  readonly onReplaceImage: () => void;
+}
+
+/** Everything under the header: the canvas, and the tools and panels around it. */
+export function EditorWorkspace(planActions: PlanActions) {
+  const editor = useEditor();
+  const isSideLayout = useWindowDimensions().width >= MIN_SIDE_LAYOUT_WIDTH;
+  const insets = useCanvasInsets(isSideLayout);
+  const canvasRef = useRef<CanvasHandle>(null);
+  const pictureRef = useRef<View>(null);
+  const imageUri = useEditorState(({ document }) => document.plan.imageUri);
+  const [missingImageUri, setMissingImageUri] = useState<string>();
+  const [isCameraListOpen, setIsCameraListOpen] = useState(false);
+  const shareView = useViewSharing(pictureRef);
+  const showMoreMenu = useMoreMenu({
+    ...planActions,
+    onOpenCameraList: () => setIsCameraListOpen(true),
+    onShareView: () => void shareView(),
+  });
+  useBackButton();
+
+  function showCamera(camera: Camera) {
+    setIsCameraListOpen(false);
+    focusCamera(editor, camera);
+    canvasRef.current?.centerOn(camera);
+  }
+
+  return (
+    <View style={styles.workspace}>
+      {isSideLayout && <ToolRail onMorePress={showMoreMenu} />}
+      <View style={styles.fill}>
+        <View ref={pictureRef} collapsable={false} style={styles.fill}>
+          <EditorCanvas
+            canvasRef={canvasRef}
+            insets={insets}
+            onImageError={() => setMissingImageUri(imageUri)}
+          />
+        </View>
+        <View style={[styles.topRow, { right: insets.right + spacing.sm }]}>
+          <EditorBanners
+            isImageMissing={imageUri !== undefined && imageUri === missingImageUri}
+            {...planActions}
+          />
+          <IconButton
+            icon={MaximizeIcon}
+            variant="floating"
+            accessibilityLabel="Fit to screen"
+            onPress={() =>
+              canvasRef.current?.fitBounds(computeSheetExtent(editor.getState().document))
+            }
+          />
+        </View>
+        {isSideLayout ? <SideDock /> : <BottomDock onMorePress={showMoreMenu} />}
+      </View>
+      {isCameraListOpen && (
+        <CameraListSheet onSelect={showCamera} onClose={() => setIsCameraListOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  topRow: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

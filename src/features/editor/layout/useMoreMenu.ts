@@ -1,0 +1,50 @@
+import { ImageIcon, ListIcon, ScalingIcon, ShareIcon, WaypointsIcon } from '../../../core/ui/icons';
+import { useDialogs } from '../../../core/ui/useDialogs';
+import { isEditable } from '../document/entities';
+import { listUncabledCameras } from '../document/routeEnds';
+import { connectAllCameras } from '../store/commands';
+import { useEditor } from '../store/useEditor';
+import { MORE_ENTRIES } from '../toolRegistry';
+
+interface MoreMenuActions {
+  readonly onOpenCameraList: () => void;
+  readonly onShareView: () => void;
+  readonly onCalibrate: () => void;
+  readonly onReplaceImage: () => void;
+}
+
+/** Returns a function that shows the tools and commands that are not in the toolbar. */
+export function useMoreMenu(actions: MoreMenuActions): () => void {
+  const editor = useEditor();
+  const dialogs = useDialogs();
+
+  return () => {
+    const { document } = editor.getState();
+    const canConnect =
+      isEditable(document.plan, 'routes') && listUncabledCameras(document).length > 0;
+    dialogs.showMenu({
+      title: 'More',
+      items: [
+        ...MORE_ENTRIES.map(({ tool, label, icon }) => ({
+          label,
+          icon,
+          onPress: () => editor.activateTool(tool),
+        })),
+        {
+          label: 'Connect all',
+          icon: WaypointsIcon,
+          disabled: !canConnect,
+          onPress: () => connectAllCameras(editor),
+        },
+        { label: 'Camera list', icon: ListIcon, onPress: actions.onOpenCameraList },
+        { label: 'Share picture', icon: ShareIcon, onPress: actions.onShareView },
+        document.plan.imageUri !== undefined && {
+          label: 'Calibrate',
+          icon: ScalingIcon,
+          onPress: actions.onCalibrate,
+        },
+        { label: 'Replace image', icon: ImageIcon, onPress: actions.onReplaceImage },
+      ],
+    });
+  };
+}

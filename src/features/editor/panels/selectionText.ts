@@ -1,0 +1,27 @@
+import type { Camera } from '../../../core/model/camera';
+import {
+  PLAN_COLLECTION_NAMES,
+  type PlanCollectionName,
+  type PlanContent,
+} from '../../../core/model/planDocument';
+import { formatCount } from '../../../core/units/formatCount';
+
+const ENTITY_NOUNS: Record<PlanCollectionName, [singular: string, plural?: string]> = {
+  cameras: ['camera'],
+  routes: ['cable'],
+  headEnds: ['piece of equipment', 'pieces of equipment'],
+  labels: ['label'],
+  walls: ['wall'],
+  areas: ['area'],
+};
+
+/** "10 cameras, 2 cables". */
+export function describeContent(content: PlanContent): string {
+  return PLAN_COLLECTION_NAMES.filter((name) => content[name].length > 0)
+    .map((name) => formatCount(content[name].length, ...ENTITY_NOUNS[name]))
+    .join(', ');
+}
+
+export function formatCameraTitle({ label, purpose }: Camera): string {
+  return purpose ? `${label} · ${purpose}` : label;
+}
