@@ -15,7 +15,7 @@ interface FloorSize {
 }
 
 /** A Lehmer generator, which returns numbers between 0 and 1. */
-function createRandom(seed: number): () => number {
+export function createRandom(seed: number): () => number {
   let state = seed;
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }

@@ -8,6 +8,9 @@ import { computeReachM } from './footprint';
 import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
 import type { CoverageScene } from './scene';
 
+export const DEFAULT_MIN_COVERAGE_FRACTION = 0.95;
+const FRACTION_TOLERANCE = 1e-9;
+
 /** Each area has its own grid, so a doorway is measured as finely as a car park. */
 const AREA_CELL_COUNT = 20_000;
 const MAX_GRID_CELL_COUNT = 200_000;
@@ -59,4 +62,28 @@ function countMaskedCells(mask: Uint8Array): number {
     runStart = mask.indexOf(1, runEnd);
   }
   return cellCount;
+}
+
+export function isAreaMet(
+  { coveredFraction }: Pick<AreaCoverage, 'coveredFraction'>,
+  minCoverageFraction = DEFAULT_MIN_COVERAGE_FRACTION,
+): boolean {
+  return coveredFraction + FRACTION_TOLERANCE >= minCoverageFraction;
+}
+
+/** Rounds down, so that a share below a target never reads as the target. */
+export function convertToCoveredPct(fraction: number): number {
+  return Math.floor((fraction + FRACTION_TOLERANCE) * 100);
+}
+
+/** The covered share of all `coverages` together, weighted by size. With none, nothing is missing. */
+export function computeOverallFraction(coverages: readonly AreaCoverage[]): number {
+  if (coverages.length === 0) return 1;
+  let totalM2 = 0;
+  let coveredM2 = 0;
+  for (const { areaM2, coveredFraction } of coverages) {
+    totalM2 += areaM2;
+    coveredM2 += areaM2 * coveredFraction;
+  }
+  return totalM2 === 0 ? 0 : coveredM2 / totalM2;
 }

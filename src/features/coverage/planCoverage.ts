@@ -6,9 +6,6 @@ import { computeCoverageMap, type CoverageMap, type MapRegion } from './coverage
 import { getEnclosedSpaces } from './rooms/roomOutline';
 import type { CoverageScene } from './scene';
 
-export const DEFAULT_MIN_COVERAGE_FRACTION = 0.95;
-const FRACTION_TOLERANCE = 1e-9;
-
 type CoverageSource = Pick<PlanDocument, 'plan' | 'walls' | 'cameras' | 'areas'>;
 
 export interface AreaResult extends AreaCoverage {
@@ -50,18 +47,6 @@ export function getAreaResults(document: CoverageSource, targetHeightM: number):
   });
 }
 
-export function isAreaMet(
-  { coveredFraction }: Pick<AreaCoverage, 'coveredFraction'>,
-  minCoverageFraction = DEFAULT_MIN_COVERAGE_FRACTION,
-): boolean {
-  return coveredFraction + FRACTION_TOLERANCE >= minCoverageFraction;
-}
-
-/** Rounds down, so that a share below a target never reads as the target. */
-export function convertToCoveredPct(fraction: number): number {
-  return Math.floor((fraction + FRACTION_TOLERANCE) * 100);
-}
-
 /** Undefined for an uncalibrated plan. */
 export function getCoverageMap(
   document: CoverageSource,
@@ -91,3 +76,4 @@ function findMapRegion({ plan, areas }: CoverageSource, scene: CoverageScene): M
 }
 
 export { computeFractionAtLevel, type CoverageMap } from './coverageMap';
+export { convertToCoveredPct, DEFAULT_MIN_COVERAGE_FRACTION, isAreaMet } from './areaCoverage';

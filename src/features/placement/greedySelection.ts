@@ -1,0 +1,69 @@
+import FlatQueue from 'flatqueue';
+import { isAreaMet } from '../coverage/areaCoverage';
+import type { Position } from './candidates';
+import type { AreaTally, PlacementProblem, PlacementRequest } from './placementProblem';
+import type { ProposalEvaluator } from './proposalEvaluator';
+import type { SearchTask } from './searchTask';
+import { Selection } from './selection';
+
+/** How often the sample goals are raised when the exact cones cover less than the samples say. */
+const MAX_CORRECTION_COUNT = 4;
+
+/** Greedy set cover on the samples, continued until the exact cones confirm every reachable area. */
+export function* findGreedySelection(
+  { minCoverageFraction }: PlacementRequest,
+  { blocks, openMasks, positions, tallies }: PlacementProblem,
+  evaluator: Pick<ProposalEvaluator<unknown>, 'measureAreas'>,
+): SearchTask<Selection> {
+  const selection = new Selection(
+    blocks,
+    openMasks,
+    tallies.map(() => 0),
+  );
+  for (let round = 0; round <= MAX_CORRECTION_COUNT; round += 1) {
+    const coverages = yield* evaluator.measureAreas(selection.candidates);
+    tallies.forEach((tally, index) => {
+      const coverage = coverages[index]!;
+      if (isAreaMet(coverage, minCoverageFraction)) return;
+      if (round === 0) {
+        selection.shortfalls[index] = computeInitialShortfall(tally, minCoverageFraction);
+      } else if (isReachable(tally, minCoverageFraction)) {
+        const missingFraction = minCoverageFraction - coverage.coveredFraction;
+        selection.shortfalls[index] = Math.ceil(missingFraction * tally.sampleCount);
+      }
+    });
+    if (selection.computeTotalShortfall() === 0) break;
+    yield* addBestCandidates(selection, positions);
+  }
+  return selection;
+}
+
+function isReachable({ sampleCount, coverableCount }: AreaTally, minCoverageFraction: number) {
+  return coverableCount >= minCoverageFraction * sampleCount;
+}
+
+/** Where the target is out of reach, it applies to the part of the area that can be covered. */
+function computeInitialShortfall(tally: AreaTally, minCoverageFraction: number): number {
+  const goalCount = isReachable(tally, minCoverageFraction)
+    ? Math.ceil(minCoverageFraction * tally.sampleCount)
+    : Math.floor(minCoverageFraction * tally.coverableCount);
+  return goalCount - tally.coveredCount;
+}
+
+/**
+ * Adds the candidate with the largest gain until nothing is lacking. A gain only falls as cameras
+ * are added, so a position is re-evaluated only when its last gain heads the queue.
+ */
+function* addBestCandidates(selection: Selection, positions: readonly Position[]): SearchTask {
+  const initialShortfall = selection.computeTotalShortfall();
+  const queue = new FlatQueue<Position>();
+  for (const position of positions) queue.push(position, -Infinity);
+
+  for (let position = queue.pop(); position; position = queue.pop()) {
+    const choice = selection.findBestChoice(position, 0);
+    if (!choice) continue;
+    if (choice.gain >= -(queue.peekValue() ?? 0)) selection.add(choice.candidate);
+    else queue.push(position, -choice.gain);
+    yield 1 - selection.computeTotalShortfall() / initialShortfall;
+  }
+}

@@ -1,0 +1,190 @@
+import {
+  computeBounds,
+  expandBounds,
+  hasBoundsOverlap,
+  isPointInBounds,
+} from '../../core/geometry/bounds';
+import { clampNumber } from '../../core/geometry/clamp';
+import { computeDistance } from '../../core/geometry/point';
+import { isPointInRing, listRingEdges } from '../../core/geometry/polygon';
+import { findClosestPointOnSegment } from '../../core/geometry/polyline';
+import type { AreaRequirement } from '../coverage/areaCoverage';
+import { getCone } from '../coverage/coverageCache';
+import type { CoverageCamera, FootprintCamera } from '../coverage/coverageCamera';
+import { getWallGraph } from '../coverage/rooms/wallGraph';
+import type { CoverageScene } from '../coverage/scene';
+import { computeFieldOfView } from '../optics/fieldOfView';
+import { createSampleBlocks, type SampleBlock } from './areaSamples';
+import { createPosition, type Position } from './candidates';
+import { createLensProfile, type LensProfile } from './lensProfile';
+import { listOutlineMounts, listWallMounts } from './mountPositions';
+import type { SearchTask } from './searchTask';
+import { countBits } from './selection';
+import { listVisibleBlocks, type LensProfiles } from './visibleSamples';
+import type { WallMount } from './wallMount';
+
+const MIN_MOUNT_SPACING_M = 1;
+const MAX_MOUNT_SPACING_M = 4;
+const MOUNTS_PER_REACH = 4;
+/** A mount this near an existing camera is taken. */
+const MIN_CAMERA_DISTANCE_M = 0.3;
+/** A wall this near an area's outline is one of that area's walls. */
+const MAX_WALL_DISTANCE_M = 0.5;
+
+export interface PlacementRequest<Template extends FootprintCamera = FootprintCamera> {
+  readonly scene: CoverageScene;
+  readonly areas: readonly AreaRequirement[];
+  readonly cameras: readonly CoverageCamera[];
+  readonly template: Template;
+  /** The share of each area that must reach its level, above 0 and up to 1. */
+  readonly minCoverageFraction: number;
+}
+
+/** Sample counts of one area. Each of the last three includes the one before it. */
+export interface AreaTally {
+  readonly sampleCount: number;
+  /** Covered by the existing cameras. */
+  readonly coveredCount: number;
+  /** Covered by some candidate. */
+  readonly coverableCount: number;
+  /** Within reach of some mount and not behind a wall. */
+  readonly visibleCount: number;
+}
+
+/** Placement as a set cover: which samples each position, bearing and tilt would cover. */
+export interface PlacementProblem {
+  readonly profiles: LensProfiles;
+  readonly blocks: readonly SampleBlock[];
+  /** The samples that no existing camera covers, one mask per block. */
+  readonly openMasks: Int32Array;
+  readonly positions: readonly Position[];
+  readonly tallies: readonly AreaTally[];
+}
+
+export function* createPlacementProblem(request: PlacementRequest): SearchTask<PlacementProblem> {
+  const { scene, areas, cameras, template, minCoverageFraction } = request;
+  const { pxPerMetre } = scene;
+  const profiles = createProfiles(request);
+  const getReachPx = (area: AreaRequirement) =>
+    (profiles[area.requiredLevel]?.reachM ?? 0) * pxPerMetre;
+
+  let blocks: SampleBlock[] = [];
+  for (const [index, area] of areas.entries()) {
+    blocks = blocks.concat(createSampleBlocks(area, index, getReachPx(area)));
+    yield 0;
+  }
+  const openMasks = yield* computeOpenMasks(blocks, request);
+
+  const positions: Position[] = [];
+  const coverableMasks = new Int32Array(blocks.length);
+  const visibleMasks = new Int32Array(blocks.length);
+  const { horizontalDeg } = computeFieldOfView(template);
+  const reachBounds = areas
+    .filter((area) => getReachPx(area) > 0)
+    .map((area) => expandBounds(computeBounds(area.points), getReachPx(area)));
+  const isUsable = (mount: WallMount) =>
+    reachBounds.some((bounds) => isPointInBounds(mount, bounds)) &&
+    cameras.every((camera) => computeDistance(camera, mount) >= MIN_CAMERA_DISTANCE_M * pxPerMetre);
+
+  function* addPositions(mounts: readonly WallMount[]): SearchTask {
+    for (const [index, mount] of mounts.entries()) {
+      yield index / mounts.length;
+      if (!isUsable(mount)) continue;
+      const visibleBlocks = listVisibleBlocks(mount, blocks, openMasks, profiles, scene);
+      if (visibleBlocks.length === 0) continue;
+      const position = createPosition(mount, visibleBlocks, horizontalDeg);
+      positions.push(position);
+      visibleBlocks.forEach(({ blockIndex, visibleMask }, slot) => {
+        visibleMasks[blockIndex]! |= visibleMask;
+        coverableMasks[blockIndex]! |= position.coverableMasks[slot]!;
+      });
+    }
+  }
+  const listTallies = () => tallyAreas(areas, blocks, openMasks, coverableMasks, visibleMasks);
+
+  const spacingPx = chooseMountSpacingM(profiles) * pxPerMetre;
+  const wallMounts = listWallMounts(getWallGraph(scene), spacingPx, pxPerMetre);
+  yield* addPositions(wallMounts);
+  const wallTallies = listTallies();
+  const openAreas = areas.filter((area, index) => {
+    const { coverableCount, sampleCount } = wallTallies[index]!;
+    return coverableCount < minCoverageFraction * sampleCount && !hasWalls(area, wallMounts, scene);
+  });
+  yield* addPositions(
+    openAreas.flatMap(({ points }) => listOutlineMounts(points, spacingPx, pxPerMetre)),
+  );
+  return { profiles, blocks, openMasks, positions, tallies: listTallies() };
+}
+
+function createProfiles({ areas, template, scene }: PlacementRequest): LensProfiles {
+  const profiles: { -readonly [Level in keyof LensProfiles]: LensProfile } = {};
+  for (const level of new Set(areas.map(({ requiredLevel }) => requiredLevel))) {
+    const profile = createLensProfile(template, scene.targetHeightM, level);
+    if (profile) profiles[level] = profile;
+  }
+  return profiles;
+}
+
+function chooseMountSpacingM(profiles: LensProfiles): number {
+  const minReachM = Math.min(...Object.values(profiles).map(({ reachM }) => reachM));
+  return clampNumber(minReachM / MOUNTS_PER_REACH, MIN_MOUNT_SPACING_M, MAX_MOUNT_SPACING_M);
+}
+
+function* computeOpenMasks(
+  blocks: readonly SampleBlock[],
+  { cameras, scene }: PlacementRequest,
+): SearchTask<Int32Array> {
+  const openMasks = Int32Array.from(blocks, ({ points }) => (1 << points.length) - 1);
+  for (const level of new Set(blocks.map((block) => block.level))) {
+    for (const camera of cameras) {
+      for (const ring of getCone(camera, scene, level)) {
+        const ringBounds = computeBounds(ring);
+        blocks.forEach((block, blockIndex) => {
+          if (block.level !== level || !hasBoundsOverlap(block.bounds, ringBounds)) return;
+          block.points.forEach((point, index) => {
+            const isOpen = (openMasks[blockIndex]! & (1 << index)) !== 0;
+            if (isOpen && isPointInRing(point, ring)) openMasks[blockIndex]! ^= 1 << index;
+          });
+        });
+      }
+      yield 0;
+    }
+  }
+  return openMasks;
+}
+
+function hasWalls({ points }: AreaRequirement, mounts: readonly WallMount[], scene: CoverageScene) {
+  const maxDistancePx = MAX_WALL_DISTANCE_M * scene.pxPerMetre;
+  const edges = listRingEdges(points);
+  return mounts.some(
+    (mount) =>
+      isPointInRing(mount, points) ||
+      edges.some(
+        (edge) => computeDistance(mount, findClosestPointOnSegment(mount, edge)) <= maxDistancePx,
+      ),
+  );
+}
+
+function tallyAreas(
+  areas: readonly AreaRequirement[],
+  blocks: readonly SampleBlock[],
+  openMasks: Int32Array,
+  coverableMasks: Int32Array,
+  visibleMasks: Int32Array,
+): AreaTally[] {
+  const tallies = areas.map(() => ({
+    sampleCount: 0,
+    coveredCount: 0,
+    coverableCount: 0,
+    visibleCount: 0,
+  }));
+  blocks.forEach(({ areaIndex, points }, index) => {
+    const tally = tallies[areaIndex]!;
+    const coveredCount = points.length - countBits(openMasks[index]!);
+    tally.sampleCount += points.length;
+    tally.coveredCount += coveredCount;
+    tally.coverableCount += coveredCount + countBits(coverableMasks[index]!);
+    tally.visibleCount += coveredCount + countBits(visibleMasks[index]!);
+  });
+  return tallies;
+}

@@ -1,0 +1,136 @@
+import type { SampleBlock } from './areaSamples';
+import type { Candidate, Position } from './candidates';
+
+/** Breaks ties between equal gains in favour of the candidate that covers more. */
+const SURPLUS_WEIGHT = 2 ** -20;
+
+/** Adds neighbouring bits in pairs, then in fours, then sums the four bytes. */
+export function countBits(mask: number): number {
+  const pairs = mask - ((mask >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  const bytes = (fours + (fours >>> 4)) & 0x0f0f0f0f;
+  const halves = bytes + (bytes >>> 16);
+  return (halves + (halves >>> 8)) & 0xff;
+}
+
+export interface Choice {
+  readonly candidate: Candidate;
+  readonly gain: number;
+}
+
+/**
+ * A set of chosen candidates, at most one per position, and what it leaves uncovered. An area's
+ * shortfall is the number of samples that it still lacks; covering more than that gains nothing.
+ */
+export class Selection {
+  readonly candidates: Candidate[] = [];
+  private readonly areaIndices: readonly number[];
+  private readonly uncoveredMasks: Int32Array;
+  /** The chosen candidates' masks, per block. */
+  private readonly masksByBlock: number[][];
+  private readonly takenPositions = new Set<Position>();
+
+  /** `openMasks` are the samples that no existing camera covers. `shortfalls` is kept up to date. */
+  constructor(
+    blocks: readonly SampleBlock[],
+    private readonly openMasks: Int32Array,
+    readonly shortfalls: number[],
+  ) {
+    this.areaIndices = blocks.map(({ areaIndex }) => areaIndex);
+    this.uncoveredMasks = openMasks.slice();
+    this.masksByBlock = blocks.map(() => []);
+  }
+
+  computeTotalShortfall(): number {
+    return this.shortfalls.reduce((sum, shortfall) => sum + Math.max(0, shortfall), 0);
+  }
+
+  add(candidate: Candidate): void {
+    this.candidates.push(candidate);
+    this.takenPositions.add(candidate.position);
+    this.updateBlocks(candidate, (masks, mask) => masks.push(mask));
+  }
+
+  remove(candidate: Candidate): void {
+    this.candidates.splice(this.candidates.indexOf(candidate), 1);
+    this.takenPositions.delete(candidate.position);
+    this.updateBlocks(candidate, (masks, mask) => masks.splice(masks.indexOf(mask), 1));
+  }
+
+  private updateBlocks(
+    { position, masks }: Candidate,
+    updateMasks: (blockMasks: number[], mask: number) => void,
+  ): void {
+    position.blockIndices.forEach((blockIndex, slot) => {
+      if (masks[slot] === 0) return;
+      const blockMasks = this.masksByBlock[blockIndex]!;
+      updateMasks(blockMasks, masks[slot]!);
+      let uncoveredMask = this.openMasks[blockIndex]!;
+      for (let index = 0; index < blockMasks.length; index += 1)
+        uncoveredMask &= ~blockMasks[index]!;
+      this.shortfalls[this.areaIndices[blockIndex]!]! +=
+        countBits(uncoveredMask) - countBits(this.uncoveredMasks[blockIndex]!);
+      this.uncoveredMasks[blockIndex] = uncoveredMask;
+    });
+  }
+
+  /** The candidate of `position` that reduces the total shortfall most, if by more than `minGain`. */
+  findBestChoice(position: Position, minGain: number): Choice | undefined {
+    const slots = this.listUsefulSlots(position);
+    if (slots.length === 0 || this.takenPositions.has(position)) return undefined;
+    const maxGain = this.computeGain(slots, position.coverableMasks);
+    let best: Choice | undefined;
+    let bestGain = minGain;
+    for (let index = 0; index < position.candidates.length && bestGain < maxGain; index += 1) {
+      const candidate = position.candidates[index]!;
+      const gain = this.computeGain(slots, candidate.masks);
+      if (gain > bestGain) {
+        best = { candidate, gain };
+        bestGain = gain;
+      }
+    }
+    return best;
+  }
+
+  private listUsefulSlots({ blockIndices, coverableMasks }: Position): UsefulSlot[] {
+    const slots: UsefulSlot[] = [];
+    for (let slot = 0; slot < blockIndices.length; slot += 1) {
+      const blockIndex = blockIndices[slot]!;
+      const areaIndex = this.areaIndices[blockIndex]!;
+      const shortfall = this.shortfalls[areaIndex]!;
+      if (shortfall <= 0) continue;
+      const mask = this.uncoveredMasks[blockIndex]! & coverableMasks[slot]!;
+      if (mask !== 0) slots.push({ slot, mask, areaIndex, shortfall });
+    }
+    return slots;
+  }
+
+  /** The blocks of one area are consecutive in `slots`. */
+  private computeGain(slots: readonly UsefulSlot[], masks: Int32Array): number {
+    let gain = 0;
+    let currentAreaIndex = -1;
+    let remainingShortfall = 0;
+    for (let index = 0; index < slots.length; index += 1) {
+      const usefulSlot = slots[index]!;
+      const newMask = usefulSlot.mask & masks[usefulSlot.slot]!;
+      if (newMask === 0) continue;
+      if (usefulSlot.areaIndex !== currentAreaIndex) {
+        currentAreaIndex = usefulSlot.areaIndex;
+        remainingShortfall = usefulSlot.shortfall;
+      }
+      const newCount = countBits(newMask);
+      const blockGain = newCount < remainingShortfall ? newCount : remainingShortfall;
+      remainingShortfall -= blockGain;
+      gain += blockGain + newCount * SURPLUS_WEIGHT;
+    }
+    return gain;
+  }
+}
+
+/** A block in which a position can still cover samples that an area lacks. */
+interface UsefulSlot {
+  readonly slot: number;
+  readonly mask: number;
+  readonly areaIndex: number;
+  readonly shortfall: number;
+}
