@@ -28,6 +28,7 @@ export interface CableOrder {
   readonly minBoxCount: number;
   /** Runs that are longer than a box. They are in no box. */
   readonly specialRuns: readonly CableRun[];
+  readonly unmeasuredRuns: readonly CableRun[];
 }
 
 export type CableOrderSettings = CablingSettings & Pick<Settings, 'boxLengthM'>;
@@ -52,6 +53,7 @@ function createCableOrder(runs: [CableRun, ...CableRun[]], boxLengthM: number): 
     boxes,
     minBoxCount: Math.ceil(convertToMicrometres(boxedLengthM) / convertToMicrometres(boxLengthM)),
     specialRuns: cutList.oversizeRouteLengths.map(({ run }) => run),
+    unmeasuredRuns: runs.filter(({ length }) => !length),
   };
 }
 

@@ -1,6 +1,7 @@
 import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
 import { convertToDisplayLength } from '../../core/units/length';
+import type { CableOrder } from './cableOrder';
 import type { CableRun, CableTotal } from './cableTotals';
 import { CAUTION_LENGTH_M, MAX_TWISTED_PAIR_LENGTH_M } from './routeLength';
 
@@ -39,6 +40,12 @@ export function formatRunTitle({ name, destinationLabel }: CableRun): string {
 
 export function formatBoxCount(boxCount: number): string {
   return formatCount(boxCount, 'box', 'boxes');
+}
+
+/** Undefined when packing whole runs needs no more boxes than their total length does. */
+export function formatMinBoxCount({ boxes, minBoxCount }: CableOrder): string | undefined {
+  if (minBoxCount === boxes.length) return undefined;
+  return `minimum ${formatBoxCount(minBoxCount)} by length`;
 }
 
 /** The length that `status` has exceeded, such as "100 m" or "328 ft". */

@@ -1,10 +1,28 @@
+import type { PlanDocument } from '../../core/model/planDocument';
 import type { ProjectDocument } from '../../core/model/projectDocument';
 import { runInSlices, type TaskOptions } from '../../core/services/timeSlicing';
 import { sortNaturally } from '../../core/units/naturalOrder';
 import { getCoverageScene, hasCoverage } from '../coverage/coverageCache';
+import { convertToCoveredPct, getAreaResults, isAreaMet } from '../coverage/planCoverage';
+import { DORI_LEVELS } from '../optics/doriLevels';
 import { createEntityTarget, type Check } from './check';
 
 type CheckedDocument = Pick<ProjectDocument, 'project' | 'plans'>;
+
+function checkAreas(planDocument: PlanDocument, targetHeightM: number): Check[] {
+  const unmetResults = getAreaResults(planDocument, targetHeightM).filter(
+    (result) => !isAreaMet(result),
+  );
+  return sortNaturally(unmetResults, ({ area }) => area.name).map(({ area, coveredFraction }) => {
+    const levelName = DORI_LEVELS[area.requiredLevel].name;
+    return {
+      kind: 'areaBelowLevel',
+      subject: area.name,
+      text: `Only ${convertToCoveredPct(coveredFraction)}% of ${area.name} reaches ${levelName}`,
+      target: createEntityTarget(area),
+    };
+  });
+}
 
 function* checkCoverage({ project, plans }: CheckedDocument): Generator<number, Check[]> {
   const checks: Check[] = [];
@@ -22,6 +40,7 @@ function* checkCoverage({ project, plans }: CheckedDocument): Generator<number, 
         target: createEntityTarget(camera),
       });
     }
+    checks.push(...checkAreas(planDocument, project.targetHeightM));
   }
   return checks;
 }

@@ -1,25 +1,15 @@
 import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
 import type { Network } from '../cabling/network';
-import { formatExcessPower } from '../equipment/equipmentText';
+import { describeExcess, describePoeExcess } from '../equipment/equipmentText';
 import type { HeadEndLoad } from '../equipment/headEndLoads';
 import type { PoeLoad } from '../equipment/power';
 import { createEntityTarget, type Check, type CheckKind } from './check';
 
-function describeExcess(excessW: number, budgetW: number, formatter: Formatter): string {
-  return `${formatExcessPower(excessW, formatter)} over the ${formatter.formatPower(budgetW)} budget`;
-}
-
-export function checkPoeBudget({ budgetW, excessW }: PoeLoad, formatter: Formatter): Check[] {
-  if (budgetW === undefined || excessW === 0) return [];
-  return [
-    {
-      kind: 'poeBudgetExceeded',
-      subject: 'PoE load',
-      text: `PoE load is ${describeExcess(excessW, budgetW, formatter)}`,
-      target: { type: 'equipment' },
-    },
-  ];
+export function checkPoeBudget(poeLoad: PoeLoad, formatter: Formatter): Check[] {
+  const text = describePoeExcess(poeLoad, formatter);
+  if (text === undefined) return [];
+  return [{ kind: 'poeBudgetExceeded', subject: 'PoE load', text, target: { type: 'equipment' } }];
 }
 
 export function checkHeadEnd(load: HeadEndLoad, network: Network, formatter: Formatter): Check[] {

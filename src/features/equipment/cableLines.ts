@@ -2,7 +2,7 @@ import { groupBy } from '../../core/collections/groupBy';
 import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
 import type { CableOrder } from '../cabling/cableOrder';
-import { formatBoxCount, formatUnmeasuredCount } from '../cabling/cableText';
+import { formatMinBoxCount, formatUnmeasuredCount } from '../cabling/cableText';
 import { getCableTypeKey } from '../cabling/cableTypes';
 import { sumLengths } from '../cabling/exactLength';
 import type { MaterialLine } from './materialLine';
@@ -14,16 +14,17 @@ const CONNECTOR_NAMES = {
   other: 'Cable connector',
 };
 
-function describeBoxes({ boxes, minBoxCount, total }: CableOrder, formatter: Formatter): string {
-  const details: string[] = [];
+function describeBoxes(order: CableOrder, formatter: Formatter): string {
+  const { boxes, total } = order;
+  const details: (string | undefined)[] = [];
   if (boxes.length > 0) {
     const lengthText = formatter.formatLength(sumLengths(boxes.map(({ usedM }) => usedM)));
     const runCount = boxes.reduce((count, { runs }) => count + runs.length, 0);
     details.push(`${lengthText} in ${formatCount(runCount, 'run')}`);
   }
-  if (minBoxCount < boxes.length) details.push(`minimum ${formatBoxCount(minBoxCount)} by length`);
+  details.push(formatMinBoxCount(order));
   if (total.unmeasuredCount > 0) details.push(formatUnmeasuredCount(total));
-  return details.join(' · ');
+  return details.filter(Boolean).join(' · ');
 }
 
 function listBoxLines(order: CableOrder, boxLengthM: number, formatter: Formatter): MaterialLine[] {

@@ -2,6 +2,7 @@ import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
 import { HEAD_END_KIND_NAMES } from '../cabling/headEnds';
 import type { HeadEndLoad } from './headEndLoads';
+import type { PoeLoad } from './power';
 
 const MIN_DISPLAYED_POWER_W = 0.1;
 
@@ -26,9 +27,19 @@ export function formatHeadEndPower({ headEnd, powerW }: HeadEndLoad, formatter: 
   return formatPowerUse(Number(powerW.toFixed(1)), headEnd.poeBudgetW, formatter);
 }
 
-/** A positive `excessW` never reads "0 W". */
-export function formatExcessPower(excessW: number, formatter: Formatter): string {
-  return formatter.formatPower(Math.max(Number(excessW.toFixed(1)), MIN_DISPLAYED_POWER_W));
+/** "5 W over the 60 W budget". Any excess reads as at least 0.1 W. */
+export function describeExcess(excessW: number, budgetW: number, formatter: Formatter): string {
+  const displayedW = Math.max(Number(excessW.toFixed(1)), MIN_DISPLAYED_POWER_W);
+  return `${formatter.formatPower(displayedW)} over the ${formatter.formatPower(budgetW)} budget`;
+}
+
+/** Undefined while the project is within its budget. */
+export function describePoeExcess(
+  { budgetW, excessW }: PoeLoad,
+  formatter: Formatter,
+): string | undefined {
+  if (budgetW === undefined || excessW === 0) return undefined;
+  return `PoE load is ${describeExcess(excessW, budgetW, formatter)}`;
 }
 
 export function formatBandwidth(bandwidthMbps: number, formatter: Formatter): string {

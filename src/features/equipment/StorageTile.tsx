@@ -1,0 +1,26 @@
+import { HardDriveIcon } from '../../core/ui/icons';
+import { StatTile } from '../../core/ui/StatTile';
+import { useFormatter } from '../../core/units/useFormatter';
+import { formatRetention, formatStorageTotal, type StorageEstimate } from './storage';
+
+interface StorageTileProps {
+  storage: StorageEstimate;
+  onPress?: () => void;
+}
+
+export function StorageTile({ storage, onPress }: StorageTileProps) {
+  const [, value = 'n/a', unit] =
+    /^(.+) (\w+)$/.exec(formatStorageTotal(storage, useFormatter())) ?? [];
+  const excludedCount = storage.excludedCameras.length;
+  const captions = [formatRetention(storage), excludedCount > 0 && `${excludedCount} excluded`];
+  return (
+    <StatTile
+      icon={HardDriveIcon}
+      label="Storage"
+      value={value}
+      unit={unit}
+      caption={captions.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
