@@ -1,5 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CablesPage } from './CablesPage';
+import { EquipmentPage } from './EquipmentPage';
+import { MaterialsPage } from './MaterialsPage';
 import { IncomingFileHandler } from './navigation/IncomingFileHandler';
 import { ScreenScope } from './navigation/ScreenScope';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
@@ -24,6 +27,9 @@ export function RootNavigator() {
           component={PlanEditorPage}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Cables" component={CablesPage} />
+        <Stack.Screen name="Equipment" component={EquipmentPage} />
+        <Stack.Screen name="Materials" component={MaterialsPage} />
       </Stack.Navigator>
       <IncomingFileHandler />
     </NavigationContainer>
