@@ -10,8 +10,8 @@ import { useBackupExport } from '../features/backup/useBackupExport';
 import { useBackupImport } from '../features/backup/useBackupImport';
 import { PlanThumbnail } from '../features/drawing/PlanThumbnail';
 import { NewProjectSheet } from '../features/projects/NewProjectSheet';
-import { NoProjects } from '../features/projects/NoProjects';
-import { ProjectList } from '../features/projects/ProjectList';
+import { NoProjects } from '../features/projects/list/NoProjects';
+import { ProjectList } from '../features/projects/list/ProjectList';
 import { useProjects } from '../features/projects/useProjects';
 import type { PageProps } from './routes';
 

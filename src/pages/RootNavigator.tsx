@@ -7,8 +7,11 @@ import { IncomingFileHandler } from './navigation/IncomingFileHandler';
 import { ScreenScope } from './navigation/ScreenScope';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { PlanEditorPage } from './PlanEditorPage';
+import { ProjectDefaultsPage } from './ProjectDefaultsPage';
+import { ProjectOverviewPage } from './ProjectOverviewPage';
 import { ProjectsPage } from './ProjectsPage';
 import type { RouteParams } from './routes';
+import { SettingsPage } from './SettingsPage';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -30,6 +33,9 @@ export function RootNavigator() {
         <Stack.Screen name="Cables" component={CablesPage} />
         <Stack.Screen name="Equipment" component={EquipmentPage} />
         <Stack.Screen name="Materials" component={MaterialsPage} />
+        <Stack.Screen name="ProjectOverview" component={ProjectOverviewPage} />
+        <Stack.Screen name="ProjectDefaults" component={ProjectDefaultsPage} />
+        <Stack.Screen name="Settings" component={SettingsPage} />
       </Stack.Navigator>
       <IncomingFileHandler />
     </NavigationContainer>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,11 @@ import { useContentStyle, usePageMargin } from './useContentStyle';
 /** Space kept between the caret and the keyboard: the keyboard bar and the field's error line. */
 const CARET_CLEARANCE = KEYBOARD_BAR_HEIGHT + 56;
 
+const LARGE_TITLE_HEIGHT = 44;
+
 interface ScreenProps extends ScreenHeaderProps {
+  /** The content starts with the title in large type, so the header shows it only after a scroll. */
+  hasLargeTitle?: boolean;
   /** Buttons for the bottom bar. */
   footer?: ReactNode;
   /** Shown under the header; takes no space while it renders nothing. */
@@ -25,6 +29,8 @@ interface ScreenProps extends ScreenHeaderProps {
 }
 
 export function Screen({
+  title,
+  hasLargeTitle,
   footer,
   banner,
   pinned,
@@ -36,16 +42,21 @@ export function Screen({
   const pageMargin = usePageMargin();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} title={hasLargeTitle && !isScrolled ? undefined : title} />
       {!!banner && <View style={{ paddingHorizontal: pageMargin }}>{banner}</View>}
       {!!pinned && <View style={[styles.pinned, { paddingHorizontal: pageMargin }]}>{pinned}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT)
+          }
           style={styles.body}
           contentContainerStyle={[contentStyle, styles.content]}
         >

@@ -6,6 +6,7 @@ import { useDialogs, type Dialogs } from '../../core/ui/useDialogs';
 import { useToast } from '../../core/ui/useToast';
 import { formatCount } from '../../core/units/formatCount';
 import { describeExportStatus } from './exportStatus';
+import { updateProject } from './projectEdits';
 import { promptRename } from './promptRename';
 
 function createProjectActions(
@@ -15,10 +16,7 @@ function createProjectActions(
 ) {
   function renameProject({ id, name }: Project): Promise<void> {
     return promptRename(dialogs, { title: 'Rename project', name }, (nextName) =>
-      projects.editProject(id, (document) => ({
-        ...document,
-        project: { ...document.project, name: nextName },
-      })),
+      projects.editProject(id, (document) => updateProject(document, { name: nextName })),
     );
   }
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import {
   get,
-  set,
   useForm,
   useWatch,
   type DefaultValues,
@@ -68,7 +67,8 @@ export function useSchemaForm<Input extends FieldValues, Output>({
         showIssues(result.error?.issues ?? []);
         const validValues = result.success
           ? result.data
-          : schema.safeParse(restoreInvalidFields(json, result.error.issues, lastValidValues)).data;
+          : schema.safeParse(restoreInvalidFields(values, result.error.issues, lastValidValues))
+              .data;
         if (
           validValues === undefined ||
           JSON.stringify(validValues) === JSON.stringify(lastValidValues)
@@ -85,17 +85,27 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   return Object.assign(form, { schema });
 }
 
+/** A copy of `container` with `value` at `path`. */
+function replaceValue(
+  container: FieldValues,
+  [key, ...restPath]: readonly PropertyKey[],
+  value: unknown,
+): FieldValues {
+  if (key === undefined) return container;
+  const child =
+    restPath.length > 0 ? replaceValue(container[String(key)] ?? {}, restPath, value) : value;
+  return Object.assign(Array.isArray(container) ? [] : {}, container, { [key]: child });
+}
+
 function restoreInvalidFields(
-  valuesJson: string,
+  values: FieldValues,
   issues: readonly z.core.$ZodIssue[],
   lastValidValues: unknown,
 ): FieldValues {
-  const values: FieldValues = JSON.parse(valuesJson);
-  for (const issue of issues) {
-    const name = issue.path.join('.');
-    set(values, name, get(lastValidValues, name));
-  }
-  return values;
+  return issues.reduce(
+    (restored, { path }) => replaceValue(restored, path, get(lastValidValues, path.join('.'))),
+    values,
+  );
 }
 
 /** The parsed values, or undefined while any field is invalid. */

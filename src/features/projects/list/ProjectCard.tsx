@@ -1,18 +1,18 @@
 import { memo, useCallback } from 'react';
 import { View } from 'react-native';
-import { useDatabaseQuery } from '../../core/database/useDatabaseQuery';
-import { useRepositories } from '../../core/database/useRepositories';
-import type { Project } from '../../core/model/project';
-import { IconButton } from '../../core/ui/IconButton';
-import { EllipsisIcon } from '../../core/ui/icons';
-import { Text } from '../../core/ui/Text';
-import { createThemedStyles } from '../../core/ui/theme';
-import { radii, spacing } from '../../core/ui/tokens';
-import { Touchable } from '../../core/ui/Touchable';
-import { formatCount } from '../../core/units/formatCount';
-import { useFormatter } from '../../core/units/useFormatter';
-import { formatRelativeDate } from './relativeDate';
-import { ThumbnailFrame, type ThumbnailComponent } from './ThumbnailFrame';
+import { useDatabaseQuery } from '../../../core/database/useDatabaseQuery';
+import { useRepositories } from '../../../core/database/useRepositories';
+import type { Project } from '../../../core/model/project';
+import { IconButton } from '../../../core/ui/IconButton';
+import { EllipsisIcon } from '../../../core/ui/icons';
+import { Text } from '../../../core/ui/Text';
+import { createThemedStyles } from '../../../core/ui/theme';
+import { radii, spacing } from '../../../core/ui/tokens';
+import { Touchable } from '../../../core/ui/Touchable';
+import { formatCount } from '../../../core/units/formatCount';
+import { useFormatter } from '../../../core/units/useFormatter';
+import { formatRelativeDate } from '../relativeDate';
+import { ThumbnailFrame, type ThumbnailComponent } from '../ThumbnailFrame';
 
 const THUMBNAIL_SIZE = 84;
 

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { clampNumber } from '../../core/geometry/clamp';
-import { Button } from '../../core/ui/Button';
-import { EmptyState } from '../../core/ui/EmptyState';
-import { DownloadIcon, PlusIcon } from '../../core/ui/icons';
-import { PlanIllustration } from './PlanIllustration';
+import { clampNumber } from '../../../core/geometry/clamp';
+import { Button } from '../../../core/ui/Button';
+import { EmptyState } from '../../../core/ui/EmptyState';
+import { DownloadIcon, PlusIcon } from '../../../core/ui/icons';
+import { PlanIllustration } from '../PlanIllustration';
 
 /** The height that the header, the text and the buttons need. */
 const RESERVED_HEIGHT = 450;

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Project } from '../../core/model/project';
-import { Button } from '../../core/ui/Button';
-import { EmptyState } from '../../core/ui/EmptyState';
-import { IconButton } from '../../core/ui/IconButton';
+import type { Project } from '../../../core/model/project';
+import { Button } from '../../../core/ui/Button';
+import { EmptyState } from '../../../core/ui/EmptyState';
+import { IconButton } from '../../../core/ui/IconButton';
 import {
   ArrowDownUpIcon,
   CopyIcon,
@@ -12,17 +12,17 @@ import {
   SearchIcon,
   ShareIcon,
   TrashIcon,
-} from '../../core/ui/icons';
-import { SearchField } from '../../core/ui/SearchField';
-import { Stack } from '../../core/ui/Stack';
-import { Text } from '../../core/ui/Text';
-import { spacing } from '../../core/ui/tokens';
-import { useContentStyle } from '../../core/ui/useContentStyle';
-import { useDialogs } from '../../core/ui/useDialogs';
+} from '../../../core/ui/icons';
+import { SearchField } from '../../../core/ui/SearchField';
+import { Stack } from '../../../core/ui/Stack';
+import { Text } from '../../../core/ui/Text';
+import { spacing } from '../../../core/ui/tokens';
+import { useContentStyle } from '../../../core/ui/useContentStyle';
+import { useDialogs } from '../../../core/ui/useDialogs';
 import { ProjectCard } from './ProjectCard';
 import { PROJECT_ORDERS, searchProjects, sortProjects, type ProjectOrder } from './projectSearch';
-import type { ThumbnailComponent } from './ThumbnailFrame';
-import { useProjectActions } from './useProjectActions';
+import type { ThumbnailComponent } from '../ThumbnailFrame';
+import { useProjectActions } from '../useProjectActions';
 import { useProjectOrder } from './useProjectOrder';
 
 const ORDER_LABELS: Record<ProjectOrder, string> = {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../core/services/useServices';
+import { useServices } from '../../../core/services/useServices';
 import { PROJECT_ORDERS, type ProjectOrder } from './projectSearch';
 
 const FLAG_KEY = 'projectOrder';

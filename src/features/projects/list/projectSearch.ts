@@ -1,5 +1,5 @@
-import type { Project } from '../../core/model/project';
-import { sortNaturally } from '../../core/units/naturalOrder';
+import type { Project } from '../../../core/model/project';
+import { sortNaturally } from '../../../core/units/naturalOrder';
 
 export const PROJECT_ORDERS = ['updated', 'name', 'client'] as const;
 export type ProjectOrder = (typeof PROJECT_ORDERS)[number];
