@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CablesPage } from './CablesPage';
 import { EquipmentPage } from './EquipmentPage';
 import { MaterialsPage } from './MaterialsPage';
+import { CalculatorPage } from './CalculatorPage';
+import { CameraListPage } from './CameraListPage';
+import { CameraTemplatesPage } from './CameraTemplatesPage';
+import { SensorPresetsPage } from './SensorPresetsPage';
 import { IncomingFileHandler } from './navigation/IncomingFileHandler';
 import { ScreenScope } from './navigation/ScreenScope';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
@@ -24,6 +28,10 @@ export function RootNavigator() {
         screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       >
         <Stack.Screen name="Projects" component={ProjectsPage} />
+        <Stack.Screen name="Calculator" component={CalculatorPage} />
+        <Stack.Screen name="CameraList" component={CameraListPage} />
+        <Stack.Screen name="CameraTemplates" component={CameraTemplatesPage} />
+        <Stack.Screen name="SensorPresets" component={SensorPresetsPage} />
         {/* On iOS the back swipe would take over drags that start near the canvas's left edge. */}
         <Stack.Screen
           name="PlanEditor"

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { cameraSchema, type Camera } from '../../../core/model/camera';
 import { Disclosure } from '../../../core/ui/Disclosure';
 import { FieldRow } from '../../../core/ui/FieldRow';
@@ -16,6 +17,8 @@ interface CameraDetailsProps {
   onEdit: (edit: CameraEdit) => void;
   /** Must reject when the new list could not be stored. */
   onPhotosChange: (photoUris: string[]) => Promise<void>;
+  /** Further sections, shown after the inputs. */
+  children?: ReactNode;
 }
 
 /** Fills its parent and scrolls. Give it the camera's id as `key`. */
@@ -24,6 +27,7 @@ export function CameraDetails({
   targetHeightM,
   onEdit,
   onPhotosChange,
+  children,
 }: CameraDetailsProps) {
   const form = useCameraForm(camera, onEdit);
   const { label, purpose, note, photoUris = [] } = camera;
@@ -65,6 +69,7 @@ export function CameraDetails({
         />
         <SitePhotos photoUris={photoUris} onChange={onPhotosChange} />
       </Disclosure>
+      {children}
       <SaveTemplateButton form={form} />
     </CameraForm>
   );

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CameraTemplate } from '../../../core/model/cameraTemplate';
 import { Button } from '../../../core/ui/Button';
@@ -19,13 +19,12 @@ import { useImportedTemplates, useSavedTemplates } from './useTemplates';
 interface TemplateListProps {
   sideMargin: number;
   onSelect: (template: CameraTemplate) => void;
-  renderAction?: (template: CameraTemplate) => ReactNode;
   /** Shown above the rows until the user searches. */
   header?: ReactElement;
 }
 
 /** Saved templates, then imported ones once the user searches or asks for them. */
-export function TemplateList({ sideMargin, onSelect, renderAction, header }: TemplateListProps) {
+export function TemplateList({ sideMargin, onSelect, header }: TemplateListProps) {
   const formatter = useFormatter();
   const [query, setQuery] = useState('');
   const [isShowingAll, setIsShowingAll] = useState(false);
@@ -89,7 +88,6 @@ export function TemplateList({ sideMargin, onSelect, renderAction, header }: Tem
               name={item.name}
               specification={item.specification}
               onPress={() => onSelect(item)}
-              trailing={renderAction?.(item)}
             />
           </ListCardRow>
         )}

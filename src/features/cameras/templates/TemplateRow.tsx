@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import type { CameraSpecification } from '../../../core/model/camera';
 import { ListRow } from '../../../core/ui/ListRow';
 import { useFormatter } from '../../../core/units/useFormatter';
@@ -10,7 +9,6 @@ interface TemplateRowProps {
   specification: CameraSpecification;
   /** Replaces the default line of figures. */
   subtitle?: string;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
@@ -18,7 +16,7 @@ export function TemplateRow({
   name,
   specification,
   subtitle,
-  trailing,
+
   onPress,
 }: TemplateRowProps) {
   const formatter = useFormatter();
@@ -33,7 +31,6 @@ export function TemplateRow({
       title={name}
       subtitle={subtitle ?? figures.join(' · ')}
       leading={<CameraGlyph camera={specification} />}
-      trailing={trailing}
       hasChevron={false}
       onPress={onPress}
     />
