@@ -10,6 +10,7 @@ import { BrowserFileStore } from './services/BrowserFileStore';
 import { createBrowserServices } from './services/createBrowserServices';
 import { eraseLokiDatabase } from './services/lokiDatabaseSource';
 import { getParameter, setParameter } from './switches';
+import { installWheelZoom } from './wheelZoom';
 
 const FONT_FAMILIES = ['Inter-Regular', 'Inter-Medium', 'Inter-SemiBold', 'Inter-Bold'];
 
@@ -30,6 +31,7 @@ async function addSamples(setNames: string, services: Services, fileStore: Brows
 }
 
 watermelonLogger.silence();
+installWheelZoom();
 
 if (consumeParameter('erase') !== null) {
   localStorage.clear();

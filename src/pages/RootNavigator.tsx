@@ -7,6 +7,8 @@ import { CalculatorPage } from './CalculatorPage';
 import { CameraListPage } from './CameraListPage';
 import { CameraTemplatesPage } from './CameraTemplatesPage';
 import { SensorPresetsPage } from './SensorPresetsPage';
+import { AddPlanPage } from './AddPlanPage';
+import { CalibrationPage } from './CalibrationPage';
 import { IncomingFileHandler } from './navigation/IncomingFileHandler';
 import { ScreenScope } from './navigation/ScreenScope';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
@@ -14,6 +16,7 @@ import { PlanEditorPage } from './PlanEditorPage';
 import { ProjectDefaultsPage } from './ProjectDefaultsPage';
 import { ProjectOverviewPage } from './ProjectOverviewPage';
 import { ProjectsPage } from './ProjectsPage';
+import { ReplacePlanImagePage } from './ReplacePlanImagePage';
 import type { RouteParams } from './routes';
 import { SettingsPage } from './SettingsPage';
 
@@ -32,12 +35,13 @@ export function RootNavigator() {
         <Stack.Screen name="CameraList" component={CameraListPage} />
         <Stack.Screen name="CameraTemplates" component={CameraTemplatesPage} />
         <Stack.Screen name="SensorPresets" component={SensorPresetsPage} />
-        {/* On iOS the back swipe would take over drags that start near the canvas's left edge. */}
-        <Stack.Screen
-          name="PlanEditor"
-          component={PlanEditorPage}
-          options={{ gestureEnabled: false }}
-        />
+        {/* On iOS the back swipe would take over drags that start near a canvas's left edge. */}
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen name="AddPlan" component={AddPlanPage} />
+          <Stack.Screen name="Calibration" component={CalibrationPage} />
+          <Stack.Screen name="ReplacePlanImage" component={ReplacePlanImagePage} />
+          <Stack.Screen name="PlanEditor" component={PlanEditorPage} />
+        </Stack.Group>
         <Stack.Screen name="Cables" component={CablesPage} />
         <Stack.Screen name="Equipment" component={EquipmentPage} />
         <Stack.Screen name="Materials" component={MaterialsPage} />

@@ -6,13 +6,23 @@ import { ViewportTransform } from './ViewportTransform';
 interface CanvasImageProps {
   readonly image: RasterImage;
   readonly opacity?: number;
+  /** Clockwise. The turned image's top left corner is the plan's origin. */
+  readonly quarterTurnCount?: number;
   readonly onError?: () => void;
 }
 
 /** Lays the image out at one device pixel per image pixel; a smaller view would downsample it. */
-export function CanvasImage({ image, opacity, onError }: CanvasImageProps) {
+export function CanvasImage({ image, opacity, quarterTurnCount = 0, onError }: CanvasImageProps) {
   const { fileStore } = useServices();
   const scale = 1 / PixelRatio.get();
+  const width = image.widthPx * scale;
+  const height = image.heightPx * scale;
+  const shift = quarterTurnCount % 2 === 0 ? 0 : (height - width) / 2;
+  const transform = [
+    { translateX: shift },
+    { translateY: -shift },
+    { rotate: `${quarterTurnCount * 90}deg` },
+  ];
   return (
     <ViewportTransform layoutViewport={{ scale, offsetX: 0, offsetY: 0 }}>
       <Image
@@ -22,7 +32,7 @@ export function CanvasImage({ image, opacity, onError }: CanvasImageProps) {
         resizeMode="stretch"
         fadeDuration={0}
         onError={onError}
-        style={{ width: image.widthPx * scale, height: image.heightPx * scale, opacity }}
+        style={{ width, height, opacity, transform }}
       />
     </ViewportTransform>
   );

@@ -14,7 +14,7 @@ import { ViewportTransform } from './ViewportTransform';
 /** The sheet is laid out with this longest side and scaled, because a grid can be 200,000 px wide. */
 const SHEET_LAYOUT_SIDE_DP = 1000;
 
-type BackgroundPlan = Pick<Plan, 'widthPx' | 'heightPx' | 'imageUri' | 'pxPerMetre'> &
+export type BackgroundPlan = Pick<Plan, 'widthPx' | 'heightPx' | 'imageUri' | 'pxPerMetre'> &
   Partial<Pick<Plan, 'backgroundOpacity'>>;
 
 interface PlanBackgroundProps {

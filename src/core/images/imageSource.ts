@@ -80,7 +80,8 @@ export async function openImageSource(fileStore: FileStore, path: string): Promi
 /** The longest side at which an image of this aspect ratio can be decoded safely. */
 export function computeMaxDecodedSidePx(width: number, height: number): number {
   const aspectRatio = Math.max(width, height) / Math.min(width, height);
-  return Math.floor(Math.sqrt(MAX_DECODED_PIXEL_COUNT * aspectRatio));
+  // Two pixels less on the short side leave room for a renderer that rounds up.
+  return Math.floor(Math.sqrt(MAX_DECODED_PIXEL_COUNT * aspectRatio) - 2 * aspectRatio);
 }
 
 /** Reads `source` as base64 that Skia can decode, converting it first where necessary. */

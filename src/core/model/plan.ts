@@ -25,6 +25,8 @@ export const planSchema = z.object({
   pdfPage: z.int().min(0).optional(),
   /** Width of the stored image on the source PDF's paper, for calibration from a drawing scale. */
   paperWidthM: z.number().positive().optional(),
+  /** Perspective was corrected with an estimated aspect ratio, which a second length confirms. */
+  isStraightened: z.boolean().optional(),
   widthPx: z.int().positive(),
   heightPx: z.int().positive(),
   /** Absent until the plan is calibrated. */

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import type { Point } from '../geometry/point';
+import type { Segment } from '../geometry/polyline';
+import { findNearestIndex } from './useHandleDrag';
+
+export interface PointPair extends Segment {
+  /** Whether the user has moved either point from its default position. */
+  readonly isMoved: boolean;
+  movePoint(index: number, point: Point): void;
+  /** Moves the first point that is still at its default position, or else the nearer one. */
+  placePoint(point: Point): void;
+}
+
+/** Two points that the user sets by dragging or tapping. */
+export function usePointPair(defaults: Segment): PointPair {
+  const [movedPoints, setMovedPoints] = useState<(Point | undefined)[]>([undefined, undefined]);
+  const start = movedPoints[0] ?? defaults.start;
+  const end = movedPoints[1] ?? defaults.end;
+
+  const movePoint = (index: number, point: Point) =>
+    setMovedPoints((points) => points.map((old, oldIndex) => (oldIndex === index ? point : old)));
+
+  const placePoint = (point: Point) => {
+    const unmovedIndex = movedPoints.indexOf(undefined);
+    movePoint(unmovedIndex >= 0 ? unmovedIndex : findNearestIndex([start, end], point), point);
+  };
+
+  return { start, end, isMoved: movedPoints.some(Boolean), movePoint, placePoint };
+}

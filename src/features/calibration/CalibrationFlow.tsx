@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { usePlanDocument, useProjectDocument } from '../../core/database/useProjectSession';
+import { Button } from '../../core/ui/Button';
+import { SegmentedControl } from '../../core/ui/SegmentedControl';
+import { listUncalibratedPdfPlanIds } from './applyCalibration';
+import { computeDrawingPxPerMetre } from './drawingScale';
+import { DrawingScaleStep, type DrawingScaleChoice } from './DrawingScaleStep';
+import { KnownLengthStep } from './KnownLengthStep';
+import { ScaleCheckResult } from './ScaleCheckResult';
+import { TwoLengthsSteps } from './TwoLengthsSteps';
+import { useCalibrationActions } from './useCalibrationActions';
+
+type Method = 'drawingScale' | 'knownLength';
+
+const METHOD_OPTIONS = [
+  { value: 'drawingScale', label: 'Drawing scale' },
+  { value: 'knownLength', label: 'Known length' },
+] as const;
+
+interface CalibrationFlowProps {
+  readonly planId: string;
+  readonly onSaved: () => void;
+  /** Offers to go on without a scale. */
+  readonly onSkip?: () => void;
+  readonly onBack: () => void;
+}
+
+export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: CalibrationFlowProps) {
+  const { plan } = usePlanDocument(planId);
+  const otherPlanIds = listUncalibratedPdfPlanIds(useProjectDocument(), planId);
+  const { saveLength, saveTwoLengths, saveDrawingScale } = useCalibrationActions(plan, onSaved);
+  const [method, setMethod] = useState<Method>('drawingScale');
+  const [choice, setChoice] = useState<DrawingScaleChoice>({});
+
+  const header = {
+    title: 'Calibrate scale',
+    subtitle: plan.name,
+    onBack,
+    actions: onSkip && <Button variant="plain" size="compact" label="Later" onPress={onSkip} />,
+  };
+  const lengthStepProps = {
+    plan,
+    header,
+    instruction:
+      'Drag the handles onto a length you know, or tap its two ends. Longer is more accurate.',
+    referencePxPerMetre: plan.pxPerMetre,
+    submitLabel: 'Set scale',
+    onSubmit: saveLength,
+  };
+
+  const { paperWidthM } = plan;
+  if (plan.isStraightened) {
+    return (
+      <TwoLengthsSteps
+        plan={plan}
+        header={header}
+        onSubmitOne={saveLength}
+        onSubmitTwo={saveTwoLengths}
+      />
+    );
+  }
+  if (paperWidthM === undefined) return <KnownLengthStep {...lengthStepProps} />;
+
+  const pdfPlan = { ...plan, paperWidthM };
+  const { denominator, isForOtherPlans } = choice;
+  const submitDrawingScale = () =>
+    denominator && saveDrawingScale(denominator, isForOtherPlans ? otherPlanIds : []);
+  const methodControl = (
+    <SegmentedControl<Method>
+      label="Method"
+      options={METHOD_OPTIONS}
+      value={method}
+      onChange={setMethod}
+    />
+  );
+
+  if (method === 'drawingScale') {
+    return (
+      <DrawingScaleStep
+        plan={pdfPlan}
+        header={header}
+        methodControl={methodControl}
+        choice={choice}
+        otherPlanCount={otherPlanIds.length}
+        onChange={(change) => setChoice((current) => ({ ...current, ...change }))}
+        onCheck={() => setMethod('knownLength')}
+        onSubmit={submitDrawingScale}
+      />
+    );
+  }
+  if (denominator === undefined) {
+    return <KnownLengthStep {...lengthStepProps} methodControl={methodControl} />;
+  }
+
+  const drawingPxPerMetre = computeDrawingPxPerMetre(pdfPlan, denominator);
+  return (
+    <KnownLengthStep
+      {...lengthStepProps}
+      methodControl={methodControl}
+      instruction="Mark a length you know to check the drawing’s scale."
+      referencePxPerMetre={drawingPxPerMetre}
+      renderResult={(length) => (
+        <ScaleCheckResult length={length} drawingPxPerMetre={drawingPxPerMetre} />
+      )}
+      secondaryButton={
+        <Button variant="secondary" label="Keep scale" onPress={submitDrawingScale} />
+      }
+      submitLabel="Use my length"
+    />
+  );
+}

@@ -1,0 +1,145 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { CanvasScreen } from '../../core/canvas/CanvasScreen';
+import { PointPairCanvas } from '../../core/canvas/PointPairCanvas';
+import { usePointPair, type PointPair } from '../../core/canvas/usePointPair';
+import { computeDistance } from '../../core/geometry/point';
+import type { Segment } from '../../core/geometry/polyline';
+import type { Plan } from '../../core/model/plan';
+import { Button } from '../../core/ui/Button';
+import { FormLengthField } from '../../core/ui/form/FormFields';
+import { useSchemaForm, useValidValues } from '../../core/ui/form/useSchemaForm';
+import type { ScreenHeaderProps } from '../../core/ui/ScreenHeader';
+import { Text } from '../../core/ui/Text';
+import { lightColors } from '../../core/ui/tokens';
+import { useFormatter } from '../../core/units/useFormatter';
+import { DimensionLine } from './DimensionLine';
+import {
+  computePxPerMetre,
+  isHorizontal,
+  isLongEnough,
+  knownLengthSchema,
+  type KnownLength,
+} from './knownLength';
+import { formatPlanSize } from './planSizeText';
+
+interface KnownLengthStepProps {
+  readonly plan: Plan;
+  readonly header: ScreenHeaderProps;
+  readonly instruction: string;
+  /** The scale at which the line's length is shown until one is typed. */
+  readonly referencePxPerMetre?: number;
+  /** Shown for orientation; the handles start across it. */
+  readonly firstLength?: KnownLength;
+  readonly methodControl?: ReactNode;
+  readonly secondaryButton?: ReactNode;
+  readonly submitLabel: string;
+  /** Why a length cannot be used, in the user's words. */
+  readonly findProblem?: (length: KnownLength) => string | undefined;
+  /** Feedback on a usable length, in place of the resulting plan size. */
+  readonly renderResult?: (length: KnownLength) => ReactNode;
+  readonly onSubmit: (length: KnownLength) => void | Promise<void>;
+}
+
+function createDefaultLine({ widthPx, heightPx }: Plan, isVertical: boolean): Segment {
+  const [marginX, marginY] = isVertical ? [0.5, 0.2] : [0.2, 0.5];
+  return {
+    start: { x: widthPx * marginX, y: heightPx * marginY },
+    end: { x: widthPx * (1 - marginX), y: heightPx * (1 - marginY) },
+  };
+}
+
+function findHandleProblem(pair: PointPair): string | undefined {
+  if (!pair.isMoved) return 'Move the two handles onto the ends of the length first.';
+  return isLongEnough(pair)
+    ? undefined
+    : 'The handles are too close together. Choose a longer length.';
+}
+
+export function KnownLengthStep({
+  plan,
+  header,
+  instruction,
+  referencePxPerMetre,
+  firstLength,
+  methodControl,
+  secondaryButton,
+  submitLabel,
+  findProblem,
+  renderResult,
+  onSubmit,
+}: KnownLengthStepProps) {
+  const formatter = useFormatter();
+  const pair = usePointPair(createDefaultLine(plan, !!firstLength && isHorizontal(firstLength)));
+  const form = useSchemaForm({ schema: knownLengthSchema, defaultValues: {} });
+  const typedLengthM = useValidValues(form)?.lengthM;
+  const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+
+  const { start, end } = pair;
+  const length = typedLengthM === undefined ? undefined : { start, end, lengthM: typedLengthM };
+  const problem = findHandleProblem(pair) ?? (length && findProblem?.(length));
+  const shownProblem = hasTriedSubmit ? problem : undefined;
+  const usableLength = problem ? undefined : length;
+  const captionLengthM =
+    typedLengthM ?? (referencePxPerMetre && computeDistance(start, end) / referencePxPerMetre);
+
+  const submitLength = form.handleSubmit(async () => {
+    Keyboard.dismiss();
+    setHasTriedSubmit(true);
+    if (usableLength) await onSubmit(usableLength);
+  });
+
+  const describeResult = (result: KnownLength) =>
+    renderResult?.(result) ?? (
+      <Text variant="caption" color="textMuted">
+        {`That makes the whole plan ${formatPlanSize(plan, computePxPerMetre(result), formatter)}.`}
+      </Text>
+    );
+
+  return (
+    <CanvasScreen
+      {...header}
+      canvas={
+        <PointPairCanvas plan={plan} pair={pair} accessibilityLabel="Plan with two length handles">
+          {firstLength && (
+            <DimensionLine
+              line={firstLength}
+              caption={formatter.formatLength(firstLength.lengthM)}
+              color={lightColors.textMuted}
+              endGapDp={0}
+            />
+          )}
+          <DimensionLine
+            line={pair}
+            caption={
+              captionLengthM === undefined ? undefined : formatter.formatLength(captionLengthM)
+            }
+          />
+        </PointPairCanvas>
+      }
+      footer={
+        <>
+          {secondaryButton}
+          <Button
+            grow
+            label={submitLabel}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitLength}
+          />
+        </>
+      }
+    >
+      {methodControl}
+      <Text color={shownProblem ? 'danger' : 'text'} aria-live="polite">
+        {shownProblem ?? instruction}
+      </Text>
+      <FormLengthField
+        form={form}
+        name="lengthM"
+        label="Real length"
+        placeholder={formatter.units === 'metric' ? 'Such as 12.5' : `Such as 12' 6"`}
+      />
+      {usableLength && describeResult(usableLength)}
+    </CanvasScreen>
+  );
+}
