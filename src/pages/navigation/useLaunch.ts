@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { openRepositories, type Repositories } from '../../core/database/repositories';
 import type { Services } from '../../core/services/services';
 import { useServices } from '../../core/services/useServices';
+import { seedCameraLibrary } from '../../features/cameras/seedCameraLibrary';
 
 type LaunchState =
   | { readonly status: 'loading' }
@@ -12,6 +13,8 @@ type LaunchState =
 async function launchApp(services: Services): Promise<LaunchState> {
   try {
     const repositories = await openRepositories(services);
+    // A failed seed, as on a full disk, must not block the projects. The next launch retries it.
+    await seedCameraLibrary(repositories).catch(() => {});
     return { status: 'ready', repositories };
   } catch (error) {
     return { status: 'error', error };

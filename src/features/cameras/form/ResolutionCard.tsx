@@ -8,7 +8,7 @@ import { describeEstimate } from './estimateText';
 import { findResolution, RESOLUTION_OPTIONS } from './resolutions';
 import type { CameraFormState } from './useCameraForm';
 
-const OPTIONS = [...RESOLUTION_OPTIONS, { label: 'Custom', value: null }];
+const OPTIONS = [...RESOLUTION_OPTIONS, { label: 'Other', value: null }];
 
 export function ResolutionCard({ form }: { form: CameraFormState }) {
   const { camera, applyEdit, getNumberProps } = form;

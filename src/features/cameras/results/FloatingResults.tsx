@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { floatingShadow, radii, spacing } from '../../../core/ui/tokens';
+import { radii, spacing } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import type { Optics } from '../../optics/lens';
 import { CameraSummary } from '../details/CameraSummary';
@@ -41,6 +41,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: floatingShadow,
+    boxShadow: '0px 8px 12px -6px rgba(15, 23, 40, 0.22)',
   },
 }));

@@ -86,7 +86,13 @@ export function ResultsTable({ title, rows, columns }: ResultsTableProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 14 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    paddingHorizontal: 14,
+  },
   header: { paddingVertical: spacing.sm },
   bodyRow: { minHeight: 40, paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.border },
   name: { flex: 2.1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

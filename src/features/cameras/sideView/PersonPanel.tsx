@@ -88,6 +88,7 @@ function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean
             value={state.distanceM}
             onChange={state.movePerson}
             schema={distanceSchema}
+            maxDecimals={1}
           />
         </View>
       </Stack>

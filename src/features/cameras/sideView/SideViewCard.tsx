@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -20,7 +20,12 @@ import { NO_RESULT } from '../results/resultRows';
 import { PersonFigure } from './PersonFigure';
 import { formatPersonDensity } from './personText';
 import { SideViewDrawing } from './SideViewDrawing';
-import { computeSideView, PERSON_HEIGHT_M, type SideView } from './sideViewGeometry';
+import {
+  computeSideView,
+  PERSON_HEIGHT_M,
+  type SideView,
+  type SideViewOptions,
+} from './sideViewGeometry';
 import type { SideViewState } from './useSideViewState';
 
 const HEIGHT = 156;
@@ -29,6 +34,7 @@ const BUBBLE_WIDTH = 168;
 /** Keeps the bubble clear of the tilt label. */
 const BUBBLE_MIN_LEFT = 64;
 const MIN_FIGURE_HEIGHT = 14;
+const PLANE_LABEL_WIDTH = 116;
 const EDGE_MARGIN = 12;
 /** A person released beyond this fraction of the near view opens the full view. */
 const FULL_VIEW_FRACTION = 0.9;
@@ -40,6 +46,12 @@ interface SideViewCardProps {
   state: SideViewState;
 }
 
+function chooseView(camera: FootprintCamera, options: SideViewOptions, personDistanceM: number) {
+  const nearView = computeSideView(camera, { ...options, extent: 'near' });
+  if (personDistanceM <= nearView.extentM * FULL_VIEW_FRACTION) return nearView;
+  return computeSideView(camera, { ...options, includedDistanceM: personDistanceM });
+}
+
 export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -49,15 +61,8 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
   // The scale stays fixed during a drag, so the person stays under the finger.
   const [dragView, setDragView] = useState<SideView>();
 
-  const views = useMemo(() => {
-    const options = { targetHeightM, widthPx, heightPx: HEIGHT };
-    return {
-      near: computeSideView(camera, { ...options, extent: 'near' }),
-      full: computeSideView(camera, { ...options, extent: 'full' }),
-    };
-  }, [camera, targetHeightM, widthPx]);
   const view =
-    dragView ?? (distanceM > views.near.extentM * FULL_VIEW_FRACTION ? views.full : views.near);
+    dragView ?? chooseView(camera, { targetHeightM, widthPx, heightPx: HEIGHT }, distanceM);
   const { cameraPoint, horizontalPxPerM } = view;
   const maxX = widthPx - EDGE_MARGIN;
   const personX = Math.min(maxX, cameraPoint.x + distanceM * horizontalPxPerM);
@@ -104,6 +109,7 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
                   mountHeightM={camera.mountHeightM}
                   tiltDeg={camera.tiltDeg}
                   targetHeightM={targetHeightM}
+                  planeLabelSide={personX > widthPx - PLANE_LABEL_WIDTH ? 'left' : 'right'}
                 />
                 <PersonFigure
                   x={personX}

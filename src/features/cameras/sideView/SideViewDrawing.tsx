@@ -26,6 +26,8 @@ interface SideViewDrawingProps {
   mountHeightM: number;
   tiltDeg: number;
   targetHeightM: number;
+  /** The side that the person leaves free. */
+  planeLabelSide: 'left' | 'right';
 }
 
 /** The part of the side view that does not move with the person. */
@@ -35,6 +37,7 @@ export const SideViewDrawing = memo(function SideViewDrawing({
   mountHeightM,
   tiltDeg,
   targetHeightM,
+  planeLabelSide,
 }: SideViewDrawingProps) {
   const { colors } = useTheme();
   const formatter = useFormatter();
@@ -132,7 +135,11 @@ export const SideViewDrawing = memo(function SideViewDrawing({
       >
         {`Tilt ${formatter.formatCompactNumber(tiltDeg, 1)}°`}
       </Label>
-      <Label x={rightX} y={targetY - 5} textAnchor="end">
+      <Label
+        x={planeLabelSide === 'right' ? rightX : cameraPoint.x + spacing.lg}
+        y={targetY - 5}
+        textAnchor={planeLabelSide === 'right' ? 'end' : 'start'}
+      >
         {describeTargetPlane(targetHeightM, formatter)}
       </Label>
     </G>

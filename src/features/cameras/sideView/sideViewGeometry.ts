@@ -19,6 +19,8 @@ export interface SideViewOptions {
   readonly heightPx: number;
   /** 'near' ends just after the Observation band, which leaves room for the short bands. */
   readonly extent?: 'near' | 'full';
+  /** A distance that must be in the picture even if no band reaches it. */
+  readonly includedDistanceM?: number;
 }
 
 export interface Span {
@@ -48,7 +50,7 @@ export interface SideView {
 }
 
 export function computeSideView(camera: FootprintCamera, options: SideViewOptions): SideView {
-  const { targetHeightM, widthPx, heightPx, extent = 'full' } = options;
+  const { targetHeightM, widthPx, heightPx, extent = 'full', includedDistanceM = 0 } = options;
   const groundBands = computeGroundBands(camera, targetHeightM);
   const outerBand = groundBands.at(-1);
 
@@ -57,7 +59,8 @@ export function computeSideView(camera: FootprintCamera, options: SideViewOption
   const verticalPxPerM = (groundY - MARGINS_PX.top) / topM;
 
   const behindM = Math.max(0, -(outerBand?.nearM ?? 0));
-  const aheadM = computeShownDistanceM(groundBands, extent) * EXTENT_MARGIN_FACTOR;
+  const aheadM =
+    Math.max(computeShownDistanceM(groundBands, extent), includedDistanceM) * EXTENT_MARGIN_FACTOR;
   const plotWidthPx = widthPx - MARGINS_PX.left;
   const horizontalPxPerM = Math.min(verticalPxPerM, plotWidthPx / (behindM + aheadM));
 
