@@ -12,7 +12,7 @@ export const DEFAULT_MIN_COVERAGE_FRACTION = 0.95;
 const FRACTION_TOLERANCE = 1e-9;
 
 /** Each area has its own grid, so a doorway is measured as finely as a car park. */
-const AREA_CELL_COUNT = 20_000;
+const AREA_CELL_COUNT = 12_000;
 const MAX_GRID_CELL_COUNT = 200_000;
 const MIN_CELL_SIZE_M = 0.005;
 

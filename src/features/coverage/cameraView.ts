@@ -5,8 +5,8 @@ import type { CoverageCamera } from './coverageCamera';
 import { computeHalfAngleRad, type Footprint } from './footprint';
 import { listFootprintEdges } from './footprintEdges';
 import type { CoverageScene } from './scene';
-import { drawSegment, type Span } from './visibility/depthBuffer';
-import type { DirectionRange } from './visibility/outline';
+import { drawSegment } from './visibility/depthBuffer';
+import { appendVisibleEdges, type DirectionRange, type VisibleEdge } from './visibility/outline';
 import { scanWalls } from './visibility/wallScan';
 
 /**
@@ -21,11 +21,11 @@ export interface CameraView {
   readonly range: DirectionRange;
   readonly isFullCircle: boolean;
   /** Where each ray ends: at a wall, or at the far edge of the footprint. */
-  readonly farSpans: readonly Span[];
+  readonly farEdges: readonly VisibleEdge[];
   /** Where each ray enters the footprint or, before that, meets a wall. Empty with no blind zone. */
-  readonly nearSpans: readonly Span[];
-  /** The segments in `nearSpans` that are edges of the footprint and not walls. */
-  readonly nearEdges: ReadonlySet<Segment | undefined>;
+  readonly nearEdges: readonly VisibleEdge[];
+  /** The segments in `nearEdges` that are edges of the footprint and not walls. */
+  readonly entryEdges: ReadonlySet<Segment | undefined>;
 }
 
 /** Returns a function from metres (x to the right, y forward) to plan pixels around `origin`. */
@@ -54,7 +54,7 @@ export function computeCameraView(
     end: transformPoint(end),
   });
   const edges = listFootprintEdges(footprint);
-  const nearEdges = edges.nearEdges.map(transformEdge);
+  const entryEdges = edges.nearEdges.map(transformEdge);
 
   const bearingRad = convertToRadians(camera.bearingDeg);
   const halfAngleRad = computeHalfAngleRad(footprint);
@@ -66,20 +66,20 @@ export function computeCameraView(
   };
   const buffers = scanWalls(wallGrid, sector, edges.farEdges.map(transformEdge));
 
-  let farSpans: Span[] = [];
-  let nearSpans: Span[] = [];
+  const farEdges: VisibleEdge[] = [];
+  const nearEdges: VisibleEdge[] = [];
   for (const buffer of buffers) {
-    farSpans = farSpans.concat(buffer.spans);
-    if (nearEdges.length === 0) continue;
-    for (const edge of nearEdges) drawSegment(buffer, edge);
-    nearSpans = nearSpans.concat(buffer.spans);
+    appendVisibleEdges(farEdges, buffer);
+    if (entryEdges.length === 0) continue;
+    for (const edge of entryEdges) drawSegment(buffer, edge);
+    appendVisibleEdges(nearEdges, buffer);
   }
   return {
     origin,
-    range: { start: farSpans[0]?.start ?? 0, end: farSpans[farSpans.length - 1]?.end ?? 0 },
+    range: { start: buffers[0]?.start ?? 0, end: buffers[buffers.length - 1]?.end ?? 0 },
     isFullCircle: halfAngleRad >= Math.PI,
-    farSpans,
-    nearSpans,
-    nearEdges: new Set(nearEdges),
+    farEdges,
+    nearEdges,
+    entryEdges: new Set(entryEdges),
   };
 }

@@ -5,8 +5,8 @@ import { computeFootprint, type Footprint } from './footprint';
 import { computeArcStepRad } from './footprintEdges';
 import type { CoverageScene } from './scene';
 import {
-  DIRECTION_TOLERANCE,
-  findRangeInDisc,
+  clipEdge,
+  MIN_GAP_WIDTH,
   traceOutline,
   type DirectionRange,
   type Disc,
@@ -26,12 +26,12 @@ export function computeCone(
 /** `footprint` is the one that `view` was computed for, or the same camera's at a higher density. */
 export function traceCone(view: CameraView, footprint: Footprint, pxPerMetre: number): Point[][] {
   const disc = createDisc(view, footprint, pxPerMetre);
-  if (view.nearSpans.length === 0) {
-    return [closeAtOrigin(view, traceOutline(view.farSpans, view.range, disc))];
+  if (view.nearEdges.length === 0) {
+    return [closeAtOrigin(view, traceOutline(view.farEdges, view.range, disc))];
   }
-  return listPieceRanges(view, disc.radiusPx).map((range) =>
-    traceOutline(view.farSpans, range, disc).concat(
-      traceOutline(view.nearSpans, range, disc).reverse(),
+  return listPieceRanges(view, disc).map((range) =>
+    traceOutline(view.farEdges, range, disc).concat(
+      traceOutline(view.nearEdges, range, disc).reverse(),
     ),
   );
 }
@@ -42,14 +42,14 @@ export function traceBlindZone(
   footprint: Footprint,
   pxPerMetre: number,
 ): Point[][] {
-  if (view.nearSpans.length === 0) return [];
+  if (view.nearEdges.length === 0) return [];
   const disc = createDisc(view, footprint, pxPerMetre);
-  return [closeAtOrigin(view, traceOutline(view.nearSpans, view.range, disc))];
+  return [closeAtOrigin(view, traceOutline(view.nearEdges, view.range, disc))];
 }
 
 function createDisc({ origin }: CameraView, footprint: Footprint, pxPerMetre: number): Disc {
   const radiusPx = footprint.radiusM * pxPerMetre;
-  return { origin, radiusPx, arcStepRad: computeArcStepRad(footprint) };
+  return { origin, radiusPx, radiusPx2: radiusPx * radiusPx, arcStepRad: computeArcStepRad(footprint) };
 }
 
 function closeAtOrigin({ origin, isFullCircle }: CameraView, outline: Point[]): Point[] {
@@ -58,17 +58,16 @@ function closeAtOrigin({ origin, isFullCircle }: CameraView, outline: Point[]): 
 }
 
 /** A wall inside the blind zone splits the cone: each piece is a run of rays that get past it. */
-function listPieceRanges({ nearSpans, nearEdges }: CameraView, radiusPx: number): DirectionRange[] {
+function listPieceRanges(view: CameraView, disc: Disc): DirectionRange[] {
   const ranges: DirectionRange[] = [];
-  for (const { start, end, occluder } of nearSpans) {
-    if (end - start < DIRECTION_TOLERANCE || !nearEdges.has(occluder.segment)) continue;
-    const inDisc = findRangeInDisc(occluder, start, end, radiusPx);
-    if (!inDisc) continue;
-    const previous = ranges[ranges.length - 1];
-    if (previous && inDisc.start - previous.end < DIRECTION_TOLERANCE) {
-      ranges[ranges.length - 1] = { start: previous.start, end: inDisc.end };
-    } else if (inDisc.end - inDisc.start > DIRECTION_TOLERANCE) {
-      ranges.push(inDisc);
+  for (const nearEdge of view.nearEdges) {
+    const edge = view.entryEdges.has(nearEdge.occluder.segment) && clipEdge(nearEdge, view.range, disc);
+    if (!edge) continue;
+    const previous = ranges.length > 0 ? ranges[ranges.length - 1] : undefined;
+    if (previous && edge.start - previous.end < MIN_GAP_WIDTH) {
+      ranges[ranges.length - 1] = { start: previous.start, end: edge.end };
+    } else {
+      ranges.push(edge);
     }
   }
   return ranges;

@@ -1,6 +1,7 @@
-import { isSamePoint, type Point } from '../../core/geometry/point';
+import type { Point } from '../../core/geometry/point';
 import type { Segment } from '../../core/geometry/polyline';
 import { createWallGrid, type WallGrid } from './visibility/wallGrid';
+import { appendWallSegments, type WallSegment } from './visibility/wallSegments';
 
 export interface CoverageSceneOptions {
   readonly walls: readonly { readonly points: readonly Point[] }[];
@@ -24,13 +25,7 @@ export function createCoverageScene({
   if (!(pxPerMetre > 0 && Number.isFinite(pxPerMetre))) {
     throw new RangeError(`pxPerMetre must be a positive number, received ${pxPerMetre}`);
   }
-  const segments: Segment[] = [];
-  for (const { points } of walls) {
-    for (let index = 1; index < points.length; index += 1) {
-      const start = points[index - 1]!;
-      const end = points[index]!;
-      if (!isSamePoint(start, end)) segments.push({ start, end });
-    }
-  }
+  const segments: WallSegment[] = [];
+  for (const { points } of walls) appendWallSegments(segments, points);
   return { segments, wallGrid: createWallGrid(segments), pxPerMetre, targetHeightM };
 }

@@ -1,9 +1,11 @@
+import { isPointInBounds } from '../../../core/geometry/bounds';
 import type { Point } from '../../../core/geometry/point';
 import type { Segment } from '../../../core/geometry/polyline';
 import { getQuadrantAxis } from './quadrant';
+import type { WallSegment } from './wallSegments';
 
-/** An occluder must be nearer by this fraction to replace another, so duplicates change nothing. */
-const DEPTH_TOLERANCE = 1e-9;
+/** An occluder must be nearer by this factor to replace another, so duplicates change nothing. */
+const MIN_DEPTH_RATIO = 1 + 1e-9;
 
 /** A segment as one quadrant sees it: `1 / depth = intercept + gradient * direction`. */
 export interface Occluder {
@@ -45,44 +47,45 @@ export function createDepthBuffer(
 }
 
 /** Projects `segment` into the buffer's quadrant, and records it wherever it is the nearest. */
-export function drawSegment(buffer: DepthBuffer, segment: Segment): void {
-  const { x: axisX, y: axisY } = buffer.axis;
-  const { x: originX, y: originY } = buffer.origin;
-  const startX = segment.start.x - originX;
-  const startY = segment.start.y - originY;
-  const endX = segment.end.x - originX;
-  const endY = segment.end.y - originY;
+export function drawSegment(buffer: DepthBuffer, segment: WallSegment): void {
+  const { origin, quadrant } = buffer;
+  const startX = segment.start.x - origin.x;
+  const startY = segment.start.y - origin.y;
+  const endX = segment.end.x - origin.x;
+  const endY = segment.end.y - origin.y;
 
-  // `left` is the endpoint that comes first clockwise. A segment seen edge-on hides nothing.
+  // Positive when the segment runs clockwise around the origin, and 0 when it is seen edge-on.
   const cross = startX * endY - startY * endX;
   if (cross === 0) return;
-  const leftX = cross > 0 ? startX : endX;
-  const leftY = cross > 0 ? startY : endY;
-  const rightX = cross > 0 ? endX : startX;
-  const rightY = cross > 0 ? endY : startY;
+  const isClockwise = cross > 0;
+  if (isClockwise && segment.columnBounds && !isPointInBounds(origin, segment.columnBounds)) return;
+  const leftX = isClockwise ? startX : endX;
+  const leftY = isClockwise ? startY : endY;
+  const rightX = isClockwise ? endX : startX;
+  const rightY = isClockwise ? endY : startY;
 
-  const leftDepth = leftX * axisX + leftY * axisY;
-  const rightDepth = rightX * axisX + rightY * axisY;
+  const { x: axisX, y: axisY } = buffer.axis;
+  const leftDepth = axisX === 0 ? leftY * axisY : leftX * axisX;
+  const rightDepth = axisX === 0 ? rightY * axisY : rightX * axisX;
   if (leftDepth <= 0 && rightDepth <= 0) return;
-  const leftLateral = leftY * axisX - leftX * axisY;
-  const rightLateral = rightY * axisX - rightX * axisY;
+  const leftLateral = axisX === 0 ? leftX * -axisY : leftY * axisX;
+  const rightLateral = axisX === 0 ? rightX * -axisY : rightY * axisX;
 
   // An endpoint behind the origin means that the segment runs past that edge of the quadrant.
-  const { quadrant } = buffer;
   let start = leftDepth > 0 ? 2 * quadrant + leftLateral / leftDepth : buffer.start;
   let end = rightDepth > 0 ? 2 * quadrant + rightLateral / rightDepth : buffer.end;
   if (start < buffer.start) start = buffer.start;
   if (end > buffer.end) end = buffer.end;
   if (start >= end) return;
 
-  const doubleArea = cross > 0 ? cross : -cross;
+  const doubleArea = isClockwise ? cross : -cross;
   const gradient = (leftDepth - rightDepth) / doubleArea;
   const intercept = (rightLateral - leftLateral) / doubleArea - 2 * quadrant * gradient;
   insertOccluder(buffer.spans, start, end, { quadrant, intercept, gradient, segment });
 }
 
 /** The index of the span that contains `direction`, or of the first or last span outside them. */
-export function findSpanIndex(spans: readonly Span[], direction: number): number {
+export function findSpanIndex(spans: readonly Pick<Span, 'end'>[], direction: number): number {
   let lowIndex = 0;
   let highIndex = spans.length - 1;
   while (lowIndex < highIndex) {
@@ -102,8 +105,8 @@ function insertOccluder(spans: Span[], start: number, end: number, occluder: Occ
     let overlapEnd = span.end < end ? span.end : end;
 
     // The lead is positive where the new occluder is nearer, and is linear in the direction.
-    const leadIntercept = intercept - span.occluder.intercept * (1 + DEPTH_TOLERANCE);
-    const leadGradient = gradient - span.occluder.gradient * (1 + DEPTH_TOLERANCE);
+    const leadIntercept = intercept - span.occluder.intercept * MIN_DEPTH_RATIO;
+    const leadGradient = gradient - span.occluder.gradient * MIN_DEPTH_RATIO;
     const isNearerAtStart = leadIntercept + leadGradient * overlapStart > 0;
     const isNearerAtEnd = leadIntercept + leadGradient * overlapEnd > 0;
     if (!isNearerAtStart && !isNearerAtEnd) continue;

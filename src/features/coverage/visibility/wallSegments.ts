@@ -1,0 +1,37 @@
+import { computeBounds, type Bounds } from '../../../core/geometry/bounds';
+import { isSamePoint, type Point } from '../../../core/geometry/point';
+import type { Segment } from '../../../core/geometry/polyline';
+
+export interface WallSegment extends Segment {
+  /**
+   * Present on the sides of a column, which run clockwise around it. From outside these bounds,
+   * the sides that face away are hidden by the others and need not be drawn.
+   */
+  readonly columnBounds?: Bounds;
+}
+
+/** Appends the segments of the polyline `points`, leaving out those of zero length. */
+export function appendWallSegments(segments: WallSegment[], points: readonly Point[]): void {
+  const winding = findColumnWinding(points);
+  const columnBounds = winding === 0 ? undefined : computeBounds(points);
+  for (let index = 1; index < points.length; index += 1) {
+    const start = points[winding < 0 ? index : index - 1]!;
+    const end = points[winding < 0 ? index - 1 : index]!;
+    if (!isSamePoint(start, end)) segments.push({ start, end, columnBounds });
+  }
+}
+
+/** 1 for a closed convex quadrilateral that runs clockwise, -1 for anticlockwise, otherwise 0. */
+function findColumnWinding(points: readonly Point[]): number {
+  if (points.length !== 5 || !isSamePoint(points[0]!, points[4]!)) return 0;
+  let turnSum = 0;
+  for (let index = 0; index < 4; index += 1) {
+    const start = points[index]!;
+    const corner = points[index + 1]!;
+    const end = points[(index + 2) % 4]!;
+    turnSum += Math.sign(
+      (corner.x - start.x) * (end.y - corner.y) - (corner.y - start.y) * (end.x - corner.x),
+    );
+  }
+  return Math.trunc(turnSum / 4);
+}
