@@ -1,0 +1,31 @@
+import { Linking, Platform } from 'react-native';
+import type { IncomingFiles } from '../services';
+import type { DeviceFileStore } from './DeviceFileStore';
+import { receiveDocument } from './pickedFile';
+
+/** Android's content URIs often end in an id instead of a file name. */
+function getDisplayName(uri: string): string {
+  const lastSegment = decodeURIComponent(uri.replace(/\?.*/, '')).split(/[/:]/).at(-1);
+  return lastSegment?.includes('.') ? lastSegment : 'Document';
+}
+
+export function createIncomingFiles(fileStore: DeviceFileStore): IncomingFiles {
+  // On Android a `file:` URI from another app could name one of this app's private files.
+  const acceptedScheme = Platform.OS === 'ios' ? 'file://' : 'content://';
+  let isLaunchUriRead = false;
+
+  return {
+    subscribe(onFile, onError) {
+      const openUri = async (uri: string | null | undefined) => {
+        if (!uri?.startsWith(acceptedScheme)) return;
+        onFile(await receiveDocument(fileStore, uri, getDisplayName(uri)));
+      };
+      if (!isLaunchUriRead) Linking.getInitialURL().then(openUri).catch(onError);
+      isLaunchUriRead = true;
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        openUri(url).catch(onError),
+      );
+      return () => subscription.remove();
+    },
+  };
+}
