@@ -17,6 +17,8 @@ import { ProjectDefaultsPage } from './ProjectDefaultsPage';
 import { ProjectOverviewPage } from './ProjectOverviewPage';
 import { ProjectsPage } from './ProjectsPage';
 import { ReplacePlanImagePage } from './ReplacePlanImagePage';
+import { ReportPage } from './ReportPage';
+import { ReportPreviewPage } from './ReportPreviewPage';
 import type { RouteParams } from './routes';
 import { SettingsPage } from './SettingsPage';
 
@@ -48,6 +50,8 @@ export function RootNavigator() {
         <Stack.Screen name="ProjectOverview" component={ProjectOverviewPage} />
         <Stack.Screen name="ProjectDefaults" component={ProjectDefaultsPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
+        <Stack.Screen name="Report" component={ReportPage} />
+        <Stack.Screen name="ReportPreview" component={ReportPreviewPage} />
       </Stack.Navigator>
       <IncomingFileHandler />
     </NavigationContainer>

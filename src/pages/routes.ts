@@ -17,6 +17,7 @@ export type RouteParams = {
   Equipment: { projectId: string };
   Materials: { projectId: string };
   Report: { projectId: string };
+  ReportPreview: { pdfPath: string; projectName: string };
 
   AddPlan: { projectId: string; file?: PickedFile };
   ReplacePlanImage: { projectId: string; planId: string };

@@ -113,7 +113,7 @@ export function drawCaptions(
   { cameras, headEnds }: Markers,
   context: DrawingContext,
 ): { shapes: Shape[]; omittedCount: number } {
-  if (context.isThumbnail) return { shapes: [], omittedCount: 0 };
+  if (context.detail !== 'full') return { shapes: [], omittedCount: 0 };
 
   const placer = new CaptionPlacer(projectBounds(context.visibleBounds, context));
   let omittedCount = placeLabels(placer, context);

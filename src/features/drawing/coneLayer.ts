@@ -30,7 +30,7 @@ function drawQuietCones(
   cameras: readonly Camera[],
   emphasis: number,
   scene: CoverageScene,
-  { plan, palette, scale, cullBounds, isThumbnail }: DrawingContext,
+  { plan, palette, scale, cullBounds, detail }: DrawingContext,
 ): PathShape[] {
   const listConePaths = (level: DoriLevel) =>
     cameras.map((camera) => getRingsPath(getCone(camera, scene, level), cullBounds));
@@ -39,9 +39,9 @@ function drawQuietCones(
     fillOpacity: CONE_OPACITY * emphasis,
     stroke: palette.accent,
     strokeOpacity: 0.5 * emphasis,
-    strokeWidth: (isThumbnail ? 0.5 : 1) / scale,
+    strokeWidth: (detail === 'thumbnail' ? 0.5 : 1) / scale,
   });
-  if (isThumbnail) return cones;
+  if (detail === 'thumbnail') return cones;
 
   const fadeLevels = DORI_LEVELS_FAR_TO_NEAR.slice(
     0,

@@ -24,8 +24,8 @@ export interface DrawingOptions {
   readonly excludedIds?: ReadonlySet<string>;
   /** When present, only these entities are drawn. All walls still clip the cones. */
   readonly includedIds?: ReadonlySet<string>;
-  /** A thumbnail has thin walls, cones and a dot per camera. */
-  readonly detail?: 'full' | 'thumbnail';
+  /** An overview has only walls, cones and a dot per camera. A thumbnail also omits the fade. */
+  readonly detail?: 'full' | 'overview' | 'thumbnail';
   /** Replaces the cones of unselected cameras. */
   readonly coverageMap?: {
     readonly levelOutlines: Readonly<Record<DoriLevel, Rings>>;
@@ -48,19 +48,18 @@ export interface DrawingContext extends DrawingOptions {
   readonly scene: CoverageScene | undefined;
   readonly selectedIds: ReadonlySet<string>;
   readonly cullBounds: Bounds;
-  readonly isThumbnail: boolean;
+  readonly detail: NonNullable<DrawingOptions['detail']>;
 }
 
 export function createDrawingContext(
   document: PlanDocument,
   options: DrawingOptions,
 ): DrawingContext {
-  const { hiddenLayers = [], excludedIds, includedIds } = options;
-  const isThumbnail = options.detail === 'thumbnail';
+  const { hiddenLayers = [], detail = 'full', excludedIds, includedIds } = options;
 
   function listDrawn<Entity extends { id: string }>(layer: LayerName, entities: readonly Entity[]) {
     if (hiddenLayers.includes(layer)) return [];
-    if (isThumbnail && layer !== 'cameras' && layer !== 'walls') return [];
+    if (detail !== 'full' && layer !== 'cameras' && layer !== 'walls') return [];
     if (!excludedIds && !includedIds) return entities;
     return entities.filter(({ id }) => !excludedIds?.has(id) && (includedIds?.has(id) ?? true));
   }
@@ -79,7 +78,7 @@ export function createDrawingContext(
     scene: getCoverageScene(document, options.targetHeightM),
     selectedIds: options.selectedIds ?? new Set(),
     cullBounds: expandBounds(options.visibleBounds, CULL_MARGIN / options.scale),
-    isThumbnail,
+    detail,
   };
 }
 

@@ -10,7 +10,7 @@ import { formatMove, formatRelativeCircle, formatRoundedBox } from './pathData';
 import { mergePaths, type PathShape } from './shapes';
 
 const DOT_RADIUS = 4.5;
-const THUMBNAIL_DOT_RADIUS = 2;
+const REDUCED_DOT_RADII = { overview: 4, thumbnail: 2 };
 const HALO_RADIUS = 21;
 /** Markers whose centres are closer than this hide each other's glyph. */
 const MIN_MARKER_SPACING = 19;
@@ -67,9 +67,10 @@ function shrinkOverlappingMarkers(markers: readonly Marker<Camera>[]): Marker<Ca
 export function layOutMarkers(context: DrawingContext): Markers {
   const { cameras, headEnds } = context.content;
   return {
-    cameras: context.isThumbnail
-      ? listVisibleMarkers(cameras, THUMBNAIL_DOT_RADIUS, context)
-      : shrinkOverlappingMarkers(listVisibleMarkers(cameras, CAMERA_RADIUS, context)),
+    cameras:
+      context.detail !== 'full'
+        ? listVisibleMarkers(cameras, REDUCED_DOT_RADII[context.detail], context)
+        : shrinkOverlappingMarkers(listVisibleMarkers(cameras, CAMERA_RADIUS, context)),
     headEnds: listVisibleMarkers(headEnds, HEAD_END_HALF_SIDE, context),
   };
 }
@@ -104,8 +105,8 @@ function drawCameras(
 
 export function drawMarkers({ cameras, headEnds }: Markers, context: DrawingContext): PathShape[] {
   const { palette } = context;
-  if (context.isThumbnail) {
-    const dots = repeatAtCentres(cameras, formatRelativeCircle(THUMBNAIL_DOT_RADIUS));
+  if (context.detail !== 'full') {
+    const dots = repeatAtCentres(cameras, formatRelativeCircle(REDUCED_DOT_RADII[context.detail]));
     return mergePaths('cameras', dots, { fill: palette.accent });
   }
 

@@ -1,0 +1,158 @@
+import { formatCount } from '../../../core/units/formatCount';
+import { computeDrawnExtent } from '../../drawing/planExtent';
+import { fitFrame } from '../figures/figureFrame';
+import { createPicture } from '../figures/picture';
+import { createPlanFigure } from '../figures/planFigure';
+import {
+  createFittedText,
+  createGap,
+  createRow,
+  createSpace,
+  createText,
+  measureStyledText,
+  stackBlocks,
+  sumHeights,
+  type Block,
+} from '../html/blocks';
+import { createStatistics, createWarning } from '../html/elements';
+import { findCoverPlan } from '../imageRequests';
+import type { ReportContext } from '../reportContext';
+import { joinParts } from './reportText';
+import {
+  createCableStatistic,
+  createCameraStatistic,
+  createPowerStatistic,
+  listStorageStatistics,
+} from './summary';
+
+const MAX_LOGO_SIZE = { widthPt: 132, heightPt: 39 };
+const MAX_WARNINGS_HEIGHT_PT = 105;
+const MIN_FIGURE_HEIGHT_PT = 150;
+const FIGURE_SPACE_PT = 24;
+
+function describeParties({ document: { project } }: ReportContext): string {
+  return joinParts(project.client && `Prepared for ${project.client}`, project.site);
+}
+
+function describeReference({ document }: ReportContext): string | undefined {
+  const { reference } = document.reportOptions;
+  return reference ? `Reference ${reference}` : undefined;
+}
+
+function createLetterhead(context: ReportContext): Block {
+  const { settings, flow, dateText } = context;
+  const logo = settings.logoUri
+    ? createPicture(context, settings.logoUri, MAX_LOGO_SIZE)
+    : undefined;
+  const logoColumns = logo ? [logo, createGap(10.5)] : [];
+
+  const asideLines = [dateText, describeReference(context) ?? []].flat();
+  const asideWidthPt = Math.min(
+    150,
+    Math.max(...asideLines.map((line) => measureStyledText(line, 'note'))),
+  );
+  const companyWidthPt = flow.widthPt - asideWidthPt - 18 - (logo ? logo.widthPt + 10.5 : 0);
+  const contactLines = [
+    settings.companyAddress,
+    joinParts(settings.companyPhone, settings.companyEmail, settings.companyWebsite),
+  ].flatMap((line) => (line ? [createText(line, 'note', companyWidthPt)] : []));
+  const companyName = createFittedText(
+    settings.companyName,
+    ['heading', 'bodyStrong'],
+    companyWidthPt,
+    2,
+  );
+
+  return createRow(
+    [
+      ...logoColumns,
+      { block: stackBlocks([companyName, ...contactLines]), widthPt: companyWidthPt },
+      createGap(18),
+      {
+        block: stackBlocks(asideLines.map((line) => createText(line, 'note', asideWidthPt))),
+        widthPt: asideWidthPt,
+        className: 'right',
+      },
+    ],
+    'centred',
+  );
+}
+
+function createTitle(context: ReportContext): Block {
+  const { widthPt } = context.flow;
+  return stackBlocks([
+    createText('CCTV system design', 'eyebrow', widthPt),
+    createSpace(6),
+    createFittedText(context.document.project.name, ['display', 'title', 'heading'], widthPt, 3),
+    createSpace(6),
+    createFittedText(describeParties(context), ['lead', 'note'], widthPt, 3),
+  ]);
+}
+
+/** The leading warnings that fit the cover, followed by a pointer to the rest. */
+function layOutWarnings(warnings: readonly string[], widthPt: number) {
+  const blocks: Block[] = [];
+  for (const warning of warnings) {
+    const block = stackBlocks([createSpace(4.5), createWarning(warning, widthPt)]);
+    if (sumHeights([...blocks, block]) > MAX_WARNINGS_HEIGHT_PT) break;
+    blocks.push(block);
+  }
+  const remainingWarnings = warnings.slice(blocks.length);
+  if (remainingWarnings.length > 0) {
+    const countText = formatCount(remainingWarnings.length, 'further point');
+    const text = `See the end of this report for ${countText} to check.`;
+    blocks.push(createSpace(4.5), createText(text, 'warning', widthPt));
+  }
+  return {
+    block: stackBlocks(blocks.length > 0 ? [createSpace(12), ...blocks] : []),
+    remainingWarnings,
+  };
+}
+
+/** Returns the warnings that did not fit. */
+export function addCover(context: ReportContext, warnings: readonly string[]): readonly string[] {
+  const { flow, document } = context;
+  const statistics = [
+    createCameraStatistic(context),
+    createCableStatistic(context),
+    createPowerStatistic(context),
+    ...listStorageStatistics(context),
+  ];
+  const warningLayout = layOutWarnings(warnings, flow.widthPt);
+  const summary = stackBlocks([createStatistics(statistics, flow.widthPt), warningLayout.block]);
+
+  flow.addBlock(createLetterhead(context));
+  flow.addBlock(createTitle(context), { spaceBeforePt: 54 });
+
+  const coverPlan = findCoverPlan(document);
+  const figureHeightPt = flow.remainingHeightPt - summary.heightPt - 2 * FIGURE_SPACE_PT - 9;
+  if (coverPlan && figureHeightPt >= MIN_FIGURE_HEIGHT_PT) {
+    const extent = computeDrawnExtent(coverPlan, document.project.targetHeightM);
+    const frame = fitFrame(extent, { widthPt: flow.widthPt, heightPt: figureHeightPt });
+    const options = { detail: 'overview', isIllustration: true } as const;
+    flow.addBlock(createPlanFigure(context, coverPlan, frame, options), {
+      spaceBeforePt: FIGURE_SPACE_PT,
+    });
+  }
+  flow.addBlock(summary, { spaceBeforePt: FIGURE_SPACE_PT });
+  flow.startPage();
+  return warningLayout.remainingWarnings;
+}
+
+/** Names the project on the first page of a report without a cover. */
+export function addMasthead(context: ReportContext): void {
+  const { flow, document, settings, dateText } = context;
+  const details = joinParts(
+    describeParties(context),
+    settings.companyName,
+    describeReference(context),
+    dateText,
+  );
+  flow.addMasthead(
+    stackBlocks([
+      createText(document.project.name, 'eyebrow', flow.widthPt),
+      createText(details, 'note', flow.widthPt),
+      createSpace(21),
+    ]),
+  );
+}

@@ -1,0 +1,149 @@
+import type { PlanDocument } from '../../../core/model/planDocument';
+import { lightColors as colors } from '../../../core/ui/tokens';
+import { METRES_PER_FOOT } from '../../../core/units/length';
+import type { Formatter } from '../../../core/units/formatter';
+import {
+  computeFractionAtLevel,
+  convertToCoveredPct,
+  DEFAULT_MIN_COVERAGE_FRACTION,
+  getAreaResults,
+  getCoverageMap,
+  isAreaMet,
+  type AreaResult,
+  type CoverageMap,
+} from '../../coverage/planCoverage';
+import { sortNaturally } from '../../../core/units/naturalOrder';
+import { computeDrawnExtent } from '../../drawing/planExtent';
+import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
+import { fitSnugFrame } from '../figures/figureFrame';
+import { createPlanFigure } from '../figures/planFigure';
+import {
+  createRow,
+  createSpace,
+  createText,
+  stackBlocks,
+  sumHeights,
+  type Block,
+} from '../html/blocks';
+import { createHeading, createLegend } from '../html/elements';
+import { addTable, layOutTable, type Table } from '../html/table';
+import type { ReportContext } from '../reportContext';
+import { describeTargetHeight, ignoresObstacles, NO_WALLS_NOTICE } from './reportText';
+
+const TABLE_SPACE_PT = 16.5;
+const MIN_FIGURE_HEIGHT_PT = 380;
+const BAR_HEIGHT_PT = 7.5;
+const BASIS_NAMES = {
+  areas: 'the marked areas',
+  walls: 'the space inside the walls',
+  plan: 'the plan',
+};
+
+function formatSurface(areaM2: number, formatter: Formatter): string {
+  const value = formatter.units === 'metric' ? areaM2 : areaM2 / METRES_PER_FOOT ** 2;
+  return `${formatter.formatCompactNumber(value, value < 10 ? 1 : 0)} ${formatter.lengthUnit}²`;
+}
+
+function createAreaTable(results: readonly AreaResult[], formatter: Formatter): Table {
+  return {
+    title: 'Areas',
+    headingLevel: 'heading',
+    aside: `An area is met when ${convertToCoveredPct(DEFAULT_MIN_COVERAGE_FRACTION)}% of it reaches its level`,
+    columns: [
+      { title: 'Area', kind: 'text' },
+      { title: 'Required level', kind: 'text' },
+      { title: 'Size', kind: 'number' },
+      { title: 'At that level', kind: 'number' },
+      { title: 'Result', kind: 'number' },
+    ],
+    rows: sortNaturally(results, ({ area }) => area.name).map((result) => ({
+      kind: 'data',
+      cells: [
+        { text: result.area.name, styleName: 'cellStrong' },
+        DORI_LEVELS[result.area.requiredLevel].name,
+        formatSurface(result.areaM2, formatter),
+        `${convertToCoveredPct(result.coveredFraction)}%`,
+        isAreaMet(result) ? 'Met' : { text: 'Below level', styleName: 'warning' },
+      ],
+    })),
+  };
+}
+
+/** The headline share, a bar of all shares, and the legend that names them. */
+function createShares(planDocument: PlanDocument, map: CoverageMap, widthPt: number): Block {
+  const { coneLevel } = planDocument.plan;
+  const shares = [
+    ...DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
+      name: DORI_LEVELS[level].name,
+      fraction: map.levelFractions[level],
+      color: colors.level[level],
+    })),
+    { name: 'Blind (hatched)', fraction: map.blindFraction, color: colors.danger },
+  ];
+  const bar = createRow(
+    shares.map(({ fraction, color }) => ({
+      block: {
+        html: `<div style="height:${BAR_HEIGHT_PT}pt;background:${color}"></div>`,
+        heightPt: BAR_HEIGHT_PT,
+      },
+      widthPt: Math.floor(widthPt * fraction * 100) / 100,
+    })),
+    'bar',
+  );
+  const legendEntries = shares.map(({ name, fraction, color }) => ({
+    text: `${name} ${formatSharePct(fraction)}`,
+    swatchStyle: `background:${color}`,
+  }));
+  const coveredPct = convertToCoveredPct(computeFractionAtLevel(map, coneLevel));
+  const headline = `${coveredPct}% of ${BASIS_NAMES[map.basis]} at ${DORI_LEVELS[coneLevel].name} or better`;
+  return stackBlocks([
+    createSpace(12),
+    createText(headline, 'bodyStrong', widthPt),
+    createSpace(4.5),
+    bar,
+    createSpace(6),
+    createLegend(legendEntries, widthPt),
+    ...(ignoresObstacles(planDocument) ? [createText(NO_WALLS_NOTICE, 'note', widthPt)] : []),
+  ]);
+}
+
+/** A share that exists never reads 0%. */
+function formatSharePct(fraction: number): string {
+  return fraction > 0 && fraction < 0.005 ? '<1%' : `${Math.round(fraction * 100)}%`;
+}
+
+/** Adds nothing for an uncalibrated plan, which a warning reports. */
+export function addCoveragePage(context: ReportContext, planDocument: PlanDocument): void {
+  const { flow, formatter } = context;
+  const { widthPt } = flow;
+  const { targetHeightM } = context.document.project;
+  const coverageMap = getCoverageMap(planDocument, targetHeightM);
+  if (!coverageMap) return;
+
+  const results = getAreaResults(planDocument, targetHeightM);
+  const table = createAreaTable(results, formatter);
+  const aside = `Best level ${describeTargetHeight(context)}`;
+  const heading = createHeading('title', `Coverage: ${planDocument.plan.name}`, aside, widthPt);
+  const shares = createShares(planDocument, coverageMap, widthPt);
+
+  flow.startPage();
+  const fullHeightPt = flow.remainingHeightPt - heading.heightPt - shares.heightPt;
+  const sharedHeightPt =
+    fullHeightPt - TABLE_SPACE_PT - sumHeights(layOutTable(table, widthPt).blocks);
+  const frame = fitSnugFrame(computeDrawnExtent(planDocument, targetHeightM), {
+    widthPt,
+    heightPt: sharedHeightPt >= MIN_FIGURE_HEIGHT_PT ? sharedHeightPt : fullHeightPt,
+  });
+  const figure = createPlanFigure(context, planDocument, frame, {
+    coverageMap,
+    hiddenLayers: ['cables', 'labels'],
+    areaCaptions: new Map(
+      results.map(({ area, coveredFraction }) => [
+        area.id,
+        `${convertToCoveredPct(coveredFraction)}%`,
+      ]),
+    ),
+  });
+  flow.addBlock(stackBlocks([heading, figure, shares]));
+  addTable(flow, table, TABLE_SPACE_PT);
+}

@@ -1,0 +1,46 @@
+import type { Camera } from '../../../core/model/camera';
+import type { DoriLevel } from '../../../core/model/fields';
+import type { PlanDocument } from '../../../core/model/planDocument';
+import { FACE_HEIGHT_M } from '../../../core/model/project';
+import type { Formatter } from '../../../core/units/formatter';
+import { sortNaturally } from '../../../core/units/naturalOrder';
+import { DORI_LEVELS } from '../../optics/doriLevels';
+import { computeMaxDistanceM } from '../../optics/pixelDensity';
+import type { ExportInput } from '../reportInput';
+
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(...parts: readonly (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function sortCameras({ cameras }: PlanDocument): Camera[] {
+  return sortNaturally(cameras, ({ label }) => label);
+}
+
+export function computeLevelDistanceM(camera: Camera, level: DoriLevel): number {
+  return computeMaxDistanceM(camera, DORI_LEVELS[level].densityPxPerM);
+}
+
+export function formatResolution({ resW, resH }: Camera): string {
+  return `${resW} × ${resH}`;
+}
+
+export function formatDensity(level: DoriLevel, formatter: Formatter): string {
+  return `${formatter.formatCompactNumber(DORI_LEVELS[level].densityPxPerM, 1)} px/m`;
+}
+
+/** "at face height, 1.6 m", "at floor level" or "at a height of 1.0 m". */
+export function describeTargetHeight({ document, formatter }: ExportInput): string {
+  const { targetHeightM } = document.project;
+  if (targetHeightM === 0) return 'at floor level';
+  const heightText = formatter.formatLength(targetHeightM);
+  return targetHeightM === FACE_HEIGHT_M
+    ? `at face height, ${heightText}`
+    : `at a height of ${heightText}`;
+}
+
+export function ignoresObstacles({ plan, cameras, walls }: PlanDocument): boolean {
+  return plan.pxPerMetre !== undefined && cameras.length > 0 && walls.length === 0;
+}
+
+export const NO_WALLS_NOTICE = 'No walls were drawn, so obstacles were not taken into account.';
