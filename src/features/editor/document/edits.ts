@@ -51,9 +51,9 @@ function translatePoint(point: Point, offset: Point): Point {
 
 /** An end that belongs to a camera or head-end moves with it, and only with it. */
 function moveRoute(route: CableRoute, ids: IdSet, offset: Point): CableRoute {
-  const isBodyMoved = ids.has(route.id);
   const isStartMoved = ids.has(getSourceId(route) ?? route.id);
   const isEndMoved = ids.has(route.headEndId ?? route.id);
+  const isBodyMoved = ids.has(route.id) || (isStartMoved && isEndMoved);
   const lastIndex = route.points.length - 1;
   if (!isStartMoved && !isEndMoved && (!isBodyMoved || lastIndex === 1)) return route;
 

@@ -2,26 +2,18 @@ import { useState } from 'react';
 import { IconButton } from '../../../core/ui/IconButton';
 import { LayersIcon, Redo2Icon, Undo2Icon } from '../../../core/ui/icons';
 import { ScreenHeader } from '../../../core/ui/ScreenHeader';
-import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
-import { formatShortCableTotal } from '../../cabling/cableText';
 import { selectCabling } from '../../cabling/cableTotals';
+import { describePlan } from '../../cabling/describePlan';
 import { useSettings } from '../../settings/useSettings';
 import { LayersSheet } from '../panels/LayersSheet';
 import { useEditor, useEditorState } from '../store/useEditor';
 
-/** "5 cameras · 148.2 m cable". An uncalibrated plan counts its cables instead. */
 function useTotalsText(): string {
-  const settings = useSettings();
-  const formatter = useFormatter();
   const project = useEditorState((state) => state.project);
-  const { plan, cameras, routes } = useEditorState((state) => state.document);
-  const camerasText = formatCount(cameras.length, 'camera');
-  if (routes.length === 0) return camerasText;
-  if (plan.pxPerMetre === undefined)
-    return `${camerasText} · ${formatCount(routes.length, 'cable')}`;
-  const total = selectCabling(project, settings).totalsByPlanId.get(plan.id);
-  return `${camerasText} · ${formatShortCableTotal(total, formatter)} cable`;
+  const document = useEditorState((state) => state.document);
+  const { totalsByPlanId } = selectCabling(project, useSettings());
+  return describePlan(document, totalsByPlanId.get(document.plan.id), useFormatter());
 }
 
 export function EditorHeader({ onBack }: { onBack: () => void }) {

@@ -48,7 +48,7 @@ export interface EditorEnvironment {
 
 export type EditorSession = Pick<ProjectSession, 'store' | 'getDocument' | 'update'>;
 
-const CAMERA_LIMIT_NOTICE = `A project holds up to ${LIMITS.cameraCount} cameras. Start another project for the rest.`;
+const CAMERA_LIMIT_NOTICE = `A project holds up to ${LIMITS.cameraCount} cameras. Start another for the rest.`;
 
 function countCameras({ plans }: ProjectDocument): number {
   return plans.reduce((count, { cameras }) => count + cameras.length, 0);

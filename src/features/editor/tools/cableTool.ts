@@ -67,16 +67,14 @@ function addRoute(
   };
 }
 
-/** An uplink may be drawn in either direction. */
-function addUplink(sketch: PolylineSketch, firstId: string, lastId: string, context: ToolContext) {
-  const { points } = sketch;
-  const notice = getUplinkRefusal(context.project, firstId, lastId);
-  if (!notice) return addRoute({ points, sourceHeadEndId: firstId, headEndId: lastId }, context);
-  if (getUplinkRefusal(context.project, lastId, firstId)) {
-    return { state: { sketch: removeLastPoint(sketch) }, notice };
-  }
-  const reversedPoints = [...points].reverse();
-  return addRoute({ points: reversedPoints, sourceHeadEndId: lastId, headEndId: firstId }, context);
+/** An uplink runs from a switch, whichever end it was drawn from. */
+function addUplink(sketch: PolylineSketch, first: HeadEnd, last: HeadEnd, context: ToolContext) {
+  const isReversed = first.kind !== 'switch' && last.kind === 'switch';
+  const [source, target] = isReversed ? [last, first] : [first, last];
+  const notice = getUplinkRefusal(context.project, source.id, target.id);
+  if (notice) return { state: { sketch: removeLastPoint(sketch) }, notice };
+  const points = isReversed ? [...sketch.points].reverse() : sketch.points;
+  return addRoute({ points, sourceHeadEndId: source.id, headEndId: target.id }, context);
 }
 
 export function finishCable(state: CableToolState, context: ToolContext): ToolStep<CableToolState> {
@@ -88,7 +86,7 @@ export function finishCable(state: CableToolState, context: ToolContext): ToolSt
   const firstDevice = findDeviceAt(first, context);
   const lastDevice = findDeviceAt(last, context);
   if (firstDevice?.collectionName === 'headEnds' && lastDevice?.collectionName === 'headEnds') {
-    return addUplink(sketch, firstDevice.entity.id, lastDevice.entity.id, context);
+    return addUplink(sketch, firstDevice.entity, lastDevice.entity, context);
   }
 
   const isReversed =

@@ -68,10 +68,11 @@ function handleTap(point: Point, context: ToolContext): ToolStep<SelectState> {
   const handle = findHandle(point, context);
   const hits = findHits(context.document, point, context.scale);
   const isOnMarker = hits.some((hit) => !isShapeEntry(hit));
-  if (handle?.kind === 'rotation' && !isOnMarker) return { state: IDLE };
-  // On a shared path a tap means "next route"; dragging the handle still inserts a vertex.
-  if (handle?.kind === 'vertex' || (handle?.kind === 'insertion' && hits.length <= 1)) {
-    return tapVertexHandle(handle, context);
+  if (handle?.kind === 'vertex') return tapVertexHandle(handle, context);
+  if (handle && !isOnMarker) {
+    if (handle.kind === 'rotation') return { state: IDLE };
+    // On a shared path a tap means "next route"; dragging the handle still inserts a vertex.
+    if (hits.length <= 1) return tapVertexHandle(handle, context);
   }
   return { state: IDLE, selection: selectAt(point, context) };
 }
