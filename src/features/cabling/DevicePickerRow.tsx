@@ -1,14 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { ListCard } from '../../core/ui/Card';
-import { Divider } from '../../core/ui/Divider';
 import type { IconComponent } from '../../core/ui/icons';
 import { ListRow } from '../../core/ui/ListRow';
+import { ListSheet, MAX_SHORT_LIST_LENGTH } from '../../core/ui/ListSheet';
 import { SearchField } from '../../core/ui/SearchField';
-import { Sheet } from '../../core/ui/Sheet';
 
-/** Longer lists get a search field and are virtualized. */
-const MAX_PLAIN_OPTION_COUNT = 12;
 const NO_DEVICE_TITLE = 'None';
 
 interface Device {
@@ -54,11 +49,10 @@ function DeviceSheet<Item extends Device>({
   const [devices] = useState(listDevices);
   const [query, setQuery] = useState('');
 
-  function renderRow(device: Item | undefined) {
+  function renderRow({ device }: { device?: Item }) {
     const isSelected = device?.id === selected?.id;
     return (
       <ListRow
-        key={device?.id ?? NO_DEVICE_TITLE}
         title={device?.label ?? NO_DEVICE_TITLE}
         subtitle={device && describeDevice(device)}
         isSelected={isSelected}
@@ -70,35 +64,21 @@ function DeviceSheet<Item extends Device>({
     );
   }
 
-  if (devices.length <= MAX_PLAIN_OPTION_COUNT) {
-    return (
-      <Sheet title={label} onClose={onClose}>
-        <ListCard>{[undefined, ...devices].map(renderRow)}</ListCard>
-      </Sheet>
-    );
-  }
-
   const searchText = query.trim().toLowerCase();
   const matches = devices.filter((device) =>
     `${device.label} ${describeDevice(device) ?? ''}`.toLowerCase().includes(searchText),
   );
   return (
-    <Sheet
+    <ListSheet
       title={label}
+      items={[{}, ...matches.map((device) => ({ device }))]}
+      renderRow={renderRow}
+      searchField={
+        devices.length >= MAX_SHORT_LIST_LENGTH && (
+          <SearchField value={query} onChangeText={setQuery} placeholder="Search" />
+        )
+      }
       onClose={onClose}
-      isScrollable={false}
-      isFullHeight
-      pinned={<SearchField value={query} onChangeText={setQuery} placeholder="Search" />}
-    >
-      <FlashList
-        data={matches}
-        extraData={selected}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={renderRow(undefined)}
-        ItemSeparatorComponent={Divider}
-        keyboardShouldPersistTaps="handled"
-      />
-    </Sheet>
+    />
   );
 }

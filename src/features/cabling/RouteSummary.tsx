@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { CableRoute } from '../../core/model/cableRoute';
 import type { ProjectDocument } from '../../core/model/projectDocument';
 import { Banner } from '../../core/ui/Banner';
+import { PanelHeader } from '../../core/ui/PanelHeader';
 import { Stack } from '../../core/ui/Stack';
 import type { Formatter } from '../../core/units/formatter';
 import { useFormatter } from '../../core/units/useFormatter';
@@ -10,7 +11,6 @@ import { describeLengthStatus, formatRunTitle } from './cableText';
 import { selectCabling, type CableRun } from './cableTotals';
 import { FigureRow, type Figure } from './FigureRow';
 import type { RouteLength } from './routeLength';
-import { SummaryHeader } from './SummaryHeader';
 
 interface RouteSummaryProps {
   document: Pick<ProjectDocument, 'plans'>;
@@ -48,7 +48,7 @@ export function RouteSummary({ document, route, actions }: RouteSummaryProps) {
   const lengthNotice = describeLengthStatus(run, formatter);
   return (
     <Stack gap="sm">
-      <SummaryHeader
+      <PanelHeader
         title={formatRunTitle(run)}
         subtitle={`${run.cableType} · ${run.length ? lengthSource : 'length n/a'}`}
         actions={actions}

@@ -1,20 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import type { ProjectDocument } from '../../core/model/projectDocument';
+import { findPlanDocument, type ProjectDocument } from '../../core/model/projectDocument';
 import { Banner } from '../../core/ui/Banner';
 import { Button } from '../../core/ui/Button';
-import { ListCard } from '../../core/ui/Card';
-import { Divider } from '../../core/ui/Divider';
 import { ListRow } from '../../core/ui/ListRow';
-import { Sheet } from '../../core/ui/Sheet';
+import { ListSheet } from '../../core/ui/ListSheet';
 import { Stack } from '../../core/ui/Stack';
 import { formatCount } from '../../core/units/formatCount';
-import type { Check, CheckGroup, CheckKind, CheckTarget } from './check';
+import type { CheckKind, CheckTarget } from './check';
 import { useCheckGroups } from './useCheckGroups';
 
 const MAX_COLLAPSED_GROUP_COUNT = 3;
-/** Longer lists are virtualized. */
-const MAX_PLAIN_ROW_COUNT = 12;
 
 interface CheckListProps {
   document: Pick<ProjectDocument, 'project' | 'plans'>;
@@ -57,53 +52,23 @@ export function CheckList({ document, onOpenTarget }: CheckListProps) {
         />
       )}
       {openGroup && (
-        <CheckGroupSheet
-          document={document}
-          group={openGroup}
-          onOpenTarget={openTarget}
+        <ListSheet
+          title={openGroup.title}
+          items={openGroup.checks}
+          renderRow={({ text, target }) => (
+            <ListRow
+              title={text}
+              subtitle={
+                target.type === 'entity'
+                  ? findPlanDocument(document, target.planId)?.plan.name
+                  : undefined
+              }
+              onPress={() => openTarget(target)}
+            />
+          )}
           onClose={() => setOpenKind(undefined)}
         />
       )}
     </Stack>
-  );
-}
-
-function CheckGroupSheet({
-  document,
-  group,
-  onOpenTarget,
-  onClose,
-}: CheckListProps & { group: CheckGroup; onClose: () => void }) {
-  const planNamesById = new Map(document.plans.map(({ plan }) => [plan.id, plan.name]));
-  const isVirtualized = group.checks.length > MAX_PLAIN_ROW_COUNT;
-
-  function renderRow({ text, target }: Check, index: number) {
-    return (
-      <ListRow
-        key={index}
-        title={text}
-        subtitle={target.type === 'entity' ? planNamesById.get(target.planId) : undefined}
-        onPress={() => onOpenTarget(target)}
-      />
-    );
-  }
-
-  return (
-    <Sheet
-      title={group.title}
-      onClose={onClose}
-      isScrollable={!isVirtualized}
-      isFullHeight={isVirtualized}
-    >
-      {isVirtualized ? (
-        <FlashList
-          data={group.checks}
-          renderItem={({ item, index }) => renderRow(item, index)}
-          ItemSeparatorComponent={Divider}
-        />
-      ) : (
-        <ListCard>{group.checks.map(renderRow)}</ListCard>
-      )}
-    </Sheet>
   );
 }

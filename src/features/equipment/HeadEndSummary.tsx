@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { HeadEnd } from '../../core/model/headEnd';
 import type { ProjectDocument } from '../../core/model/projectDocument';
+import { PanelHeader } from '../../core/ui/PanelHeader';
 import { Stack } from '../../core/ui/Stack';
-import { SummaryHeader } from '../cabling/SummaryHeader';
 import { useSettings } from '../settings/useSettings';
 import { describeHeadEndRole } from './equipmentText';
 import { HeadEndFigures } from './HeadEndFigures';
@@ -19,7 +19,7 @@ export function HeadEndSummary({ document, headEnd, actions }: HeadEndSummaryPro
   if (!load) return null;
   return (
     <Stack gap="sm">
-      <SummaryHeader title={headEnd.label} subtitle={describeHeadEndRole(load)} actions={actions} />
+      <PanelHeader title={headEnd.label} subtitle={describeHeadEndRole(load)} actions={actions} />
       <HeadEndFigures load={load} />
     </Stack>
   );

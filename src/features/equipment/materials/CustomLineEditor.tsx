@@ -23,6 +23,13 @@ export function CustomLineEditor({ lineId, onClose }: CustomLineEditorProps) {
   function deleteLine(line: CustomLine) {
     updatePricing((pricing) => deleteCustomLine(pricing, line.id));
     onClose();
+    showToast({
+      message: `Deleted ${line.description}`,
+      action: {
+        label: 'Undo',
+        onPress: () => updatePricing((pricing) => saveCustomLine(pricing, line)),
+      },
+    });
   }
 
   return (
