@@ -63,3 +63,8 @@ export async function fillField(label: string | RegExp, text: string): Promise<v
     text,
   );
 }
+
+/** Waits for an element with this role and accessible name, and presses the topmost one. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  await fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1)!);
+}

@@ -30,6 +30,7 @@ import type { CheckTarget } from '../features/checks/check';
 import { CheckList } from '../features/checks/CheckList';
 import { PlanThumbnail } from '../features/drawing/PlanThumbnail';
 import { ProjectTotals } from '../features/equipment/ProjectTotals';
+import { ResizeGridSheet } from '../features/plan-import/ResizeGridSheet';
 import { EditProjectSheet } from '../features/projects/overview/EditProjectSheet';
 import { ExportNote } from '../features/projects/overview/ExportNote';
 import { NotesCard } from '../features/projects/overview/NotesCard';
@@ -181,6 +182,9 @@ export function ProjectOverviewPage({ navigation, route }: PageProps<'ProjectOve
       </Screen>
       {sheet?.type === 'details' && (
         <EditProjectSheet initialFocus={sheet.initialFocus} onClose={closeSheet} />
+      )}
+      {sheet?.type === 'resizeGrid' && (
+        <ResizeGridSheet planId={sheet.planId} onClose={closeSheet} />
       )}
     </>
   );

@@ -14,7 +14,10 @@ import type { PageProps } from './routes';
 
 export function SettingsPage({ navigation }: PageProps<'Settings'>) {
   const { form, failureMessage, hasUnsavedChanges, retrySave } = useSettingsForm();
-  useDiscardGuard(hasUnsavedChanges);
+  useDiscardGuard(
+    hasUnsavedChanges,
+    failureMessage ? undefined : 'The value marked in red was not saved. The others were.',
+  );
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import {
   Pressable,
   TextInput,
@@ -14,6 +14,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
   label: string;
   isInvalid?: boolean;
+  /** Each new value above 0 focuses the input, which also scrolls it into view. */
+  focusRequestId?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +25,7 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
 export function InputBox({
   label,
   isInvalid,
+  focusRequestId,
   leading,
   trailing,
   style,
@@ -34,6 +37,10 @@ export function InputBox({
   const { colors, isDark } = useTheme();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
+  useEffect(() => {
+    if (focusRequestId) inputRef.current?.focus();
+  }, [focusRequestId]);
+
   const { multiline, onSubmitEditing } = inputProps;
   const returnKeyProps: TextInputProps =
     multiline || onSubmitEditing

@@ -13,6 +13,7 @@ export interface NumberFieldProps<Value extends number | undefined>
   onValidityChange?: (isValid: boolean) => void;
   placeholder?: string;
   autoFocus?: boolean;
+  focusRequestId?: number;
 }
 
 export function NumberField<Value extends number | undefined>(props: NumberFieldProps<Value>) {
@@ -40,6 +41,7 @@ export function NumberField<Value extends number | undefined>(props: NumberField
         accessibilityHint={error ?? rules.unit}
         placeholder={placeholder}
         autoFocus={autoFocus}
+        focusRequestId={props.focusRequestId}
         {...inputProps}
       />
     </FieldFrame>

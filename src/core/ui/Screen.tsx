@@ -11,8 +11,8 @@ import { useContentStyle, usePageMargin } from './useContentStyle';
 
 /** Space kept between the caret and the keyboard: the keyboard bar and the field's error line. */
 const CARET_CLEARANCE = KEYBOARD_BAR_HEIGHT + 56;
-
-const LARGE_TITLE_HEIGHT = 44;
+/** The scroll offset at which a large title has left the screen. */
+const SCROLLED_OFFSET = 32;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The content starts with the title in large type, so the header shows it only after a scroll. */
@@ -49,13 +49,14 @@ export function Screen({
       <ScreenHeader {...headerProps} title={hasLargeTitle && !isScrolled ? undefined : title} />
       {!!banner && <View style={{ paddingHorizontal: pageMargin }}>{banner}</View>}
       {!!pinned && <View style={[styles.pinned, { paddingHorizontal: pageMargin }]}>{pinned}</View>}
+      {isScrolled && <View style={styles.scrollEdge} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) =>
-            setIsScrolled(nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT)
+            setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
           }
           style={styles.body}
           contentContainerStyle={[contentStyle, styles.content]}
@@ -77,6 +78,7 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   pinned: { gap: spacing.sm, paddingBottom: spacing.sm },
+  scrollEdge: { height: 1, marginBottom: -1, zIndex: 1, backgroundColor: colors.border },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
 }));

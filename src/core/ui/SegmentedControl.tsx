@@ -47,7 +47,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     borderRadius: radii.field - 3,
   },
   selectedSegment: {
-    backgroundColor: isDark ? '#3A4661' : colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: '0px 1px 3px rgba(15, 23, 40, 0.14)',
   },
 }));

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
 import {
@@ -8,6 +9,13 @@ import {
   type FontWeight,
   type TextVariant,
 } from './tokens';
+
+/** Inter's tabular forms widen the hyphen too, which pulls "DS-2CD" and "head-end" apart. */
+function hasHyphen(content: NativeTextProps['children']): boolean {
+  return Children.toArray(content).some(
+    (child) => typeof child === 'string' && /\S-\S/.test(child),
+  );
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,7 +38,8 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, fontVariant: ['tabular-nums'] },
+        { color: colors[color], textAlign: align },
+        !hasHyphen(props.children) && { fontVariant: ['tabular-nums'] },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

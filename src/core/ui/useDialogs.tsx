@@ -51,10 +51,10 @@ function createDialogs(store: OverlayStore) {
     return choice === true;
   }
 
-  function confirmDiscard(): Promise<boolean> {
+  function confirmDiscard(message = 'What you entered has not been saved.'): Promise<boolean> {
     return confirm({
       title: 'Discard changes?',
-      message: 'What you entered has not been saved.',
+      message,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,

@@ -1,12 +1,16 @@
 const SORT_KEY_DIGIT_COUNT = 12;
 
-/** Pads each digit run and drops case and accents, so plain string order becomes natural order. */
-function createSortKey(text: string): string {
+/** Drops case and accents: "Müller" gives "muller". */
+export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
+    .toLowerCase();
+}
+
+/** Pads each digit run, so that plain string order becomes natural order. */
+function createSortKey(text: string): string {
+  return foldText(text).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
 }
 
 function compareStrings(first: string, second: string): number {

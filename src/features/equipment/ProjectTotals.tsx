@@ -1,6 +1,6 @@
 import type { ProjectDocument } from '../../core/model/projectDocument';
 import { FieldRow } from '../../core/ui/FieldRow';
-import { CableIcon, CctvIcon, HardDriveIcon, ZapIcon } from '../../core/ui/icons';
+import { CableIcon, CctvIcon } from '../../core/ui/icons';
 import { StatTile } from '../../core/ui/StatTile';
 import { formatCount } from '../../core/units/formatCount';
 import { useFormatter } from '../../core/units/useFormatter';
@@ -8,8 +8,10 @@ import { countBoxes, selectCableOrders } from '../cabling/cableOrder';
 import { formatBoxCount, formatShortCableTotal, formatUnmeasuredCount } from '../cabling/cableText';
 import { selectCabling } from '../cabling/cableTotals';
 import { useSettings } from '../settings/useSettings';
+import { PoeLoadTile } from './PoeLoadTile';
 import { selectPoeLoad } from './power';
-import { formatRetention, formatStorageTotal, selectStorage } from './storage';
+import { selectStorage } from './storage';
+import { StorageTile } from './StorageTile';
 
 interface TileProps {
   document: ProjectDocument;
@@ -54,45 +56,6 @@ function CableTile({ document, onPress }: TileProps) {
   );
 }
 
-function PowerTile({ document, onPress }: TileProps) {
-  const formatter = useFormatter();
-  const { loadW, budgetW, excessW } = selectPoeLoad(document, useSettings());
-  const hasBudget = budgetW !== undefined;
-  return (
-    <StatTile
-      icon={ZapIcon}
-      label="PoE load"
-      value={formatter.formatCompactNumber(loadW, 2)}
-      unit={hasBudget ? `W of ${formatter.formatPower(budgetW)}` : 'W'}
-      caption={hasBudget ? undefined : 'No budget set'}
-      progress={hasBudget ? { fraction: loadW / budgetW, isOver: excessW > 0 } : undefined}
-      onPress={onPress}
-    />
-  );
-}
-
-function StorageTile({ document, onPress }: TileProps) {
-  const storage = selectStorage(document);
-  const excludedCount = storage.excludedCameras.length;
-  const [value = '', unit] = formatStorageTotal(storage, useFormatter()).split(/ (?=[GT]B$)/);
-  const caption = [
-    formatRetention(storage),
-    excludedCount > 0 && `${formatCount(excludedCount, 'camera')} excluded`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <StatTile
-      icon={HardDriveIcon}
-      label="Storage"
-      value={value}
-      unit={unit}
-      caption={caption}
-      onPress={onPress}
-    />
-  );
-}
-
 interface ProjectTotalsProps {
   document: ProjectDocument;
   onOpenCameras: () => void;
@@ -107,6 +70,7 @@ export function ProjectTotals({
   onOpenCables,
   onOpenEquipment,
 }: ProjectTotalsProps) {
+  const settings = useSettings();
   return (
     <>
       <FieldRow>
@@ -114,8 +78,8 @@ export function ProjectTotals({
         <CableTile document={document} onPress={onOpenCables} />
       </FieldRow>
       <FieldRow>
-        <PowerTile document={document} onPress={onOpenEquipment} />
-        <StorageTile document={document} onPress={onOpenEquipment} />
+        <PoeLoadTile poeLoad={selectPoeLoad(document, settings)} onPress={onOpenEquipment} />
+        <StorageTile storage={selectStorage(document)} onPress={onOpenEquipment} />
       </FieldRow>
     </>
   );

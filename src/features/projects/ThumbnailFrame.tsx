@@ -21,6 +21,7 @@ interface ThumbnailFrameProps {
   planDocument: PlanDocument | undefined;
   targetHeightM: number;
   size: number;
+  isLoading?: boolean;
 }
 
 export function ThumbnailFrame({
@@ -28,6 +29,7 @@ export function ThumbnailFrame({
   planDocument,
   targetHeightM,
   size,
+  isLoading,
 }: ThumbnailFrameProps) {
   const styles = useStyles();
   const innerSize = size - 2;
@@ -41,7 +43,7 @@ export function ThumbnailFrame({
           height={innerSize}
         />
       ) : (
-        <Icon icon={MapIcon} size={26} color="borderStrong" />
+        !isLoading && <Icon icon={MapIcon} size={26} color="borderStrong" />
       )}
     </View>
   );

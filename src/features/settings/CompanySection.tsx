@@ -1,16 +1,27 @@
 import { Card } from '../../core/ui/Card';
+import { Disclosure } from '../../core/ui/Disclosure';
 import { FormTextField } from '../../core/ui/form/FormFields';
 import { SectionHeader } from '../../core/ui/SectionHeader';
 import { LogoPicker } from './LogoPicker';
+import { useSettings } from './useSettings';
 import type { SettingsForm } from './useSettingsForm';
 
 export function CompanySection({ form }: { form: SettingsForm }) {
+  const { companyPhone, companyEmail, companyWebsite, companyAddress } = useSettings();
+  const contactSummary = [companyPhone, companyEmail, companyWebsite, companyAddress]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       <SectionHeader title="Your company" description="Printed on the cover of each report." />
       <Card>
         <LogoPicker />
         <FormTextField form={form} name="companyName" label="Company name" autoCapitalize="words" />
+      </Card>
+      <Disclosure
+        title="Contact details"
+        summary={contactSummary || 'Phone, email, website and address'}
+      >
         <FormTextField
           form={form}
           name="companyPhone"
@@ -42,7 +53,7 @@ export function CompanySection({ form }: { form: SettingsForm }) {
           autoComplete="street-address"
           autoCapitalize="words"
         />
-      </Card>
+      </Disclosure>
     </>
   );
 }

@@ -19,11 +19,15 @@ export function FormTextField<Input extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<TextFieldProps, Input, Output>) {
-  const { value, setValue, schema, error } = useFormField<string, Input, Output>({ form, name });
+  const { value, setValue, schema, error, focusRequestId } = useFormField<string, Input, Output>({
+    form,
+    name,
+  });
   return (
     <TextField
       {...props}
       value={value ?? ''}
+      focusRequestId={focusRequestId}
       error={error ?? props.error}
       onChangeText={(text) => setValue(text === '' && isOptionalSchema(schema) ? undefined : text)}
     />
@@ -35,13 +39,18 @@ export function FormNumberField<Input extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<OptionalNumberFieldProps, Input, Output>) {
-  const { value, setValue, schema, error } = useFormField<number | undefined, Input, Output>({
+  const { value, setValue, schema, error, focusRequestId } = useFormField<
+    number | undefined,
+    Input,
+    Output
+  >({
     form,
     name,
   });
   return (
     <NumberField
       {...props}
+      focusRequestId={focusRequestId}
       value={value}
       schema={schema}
       error={error ?? props.error}

@@ -27,7 +27,7 @@ export function useFormField<Value, Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output>) {
   const { control } = form;
   const value = useWatch({ control, name }) as Value | undefined;
-  const { errors, isSubmitted } = useFormState({ control });
+  const { errors, isSubmitted, submitCount } = useFormState({ control });
   const [isEdited, setIsEdited] = useState(false);
   const schema = useMemo(
     () => getFieldSchema(form.schema, name) as z.ZodType<Value>,
@@ -38,10 +38,26 @@ export function useFormField<Value, Input extends FieldValues, Output>({
   const isAwaitingInput =
     (value === undefined || value === '') && !isEdited && !isSubmitted && error?.type !== 'custom';
 
+  // A refused submit moves the focus to the first invalid field, which may be scrolled out of view.
+  const [submit, setSubmit] = useState({ count: submitCount, focusRequestId: 0 });
+  if (submit.count !== submitCount) {
+    const firstIssue = form.schema.safeParse(form.getValues()).error?.issues[0];
+    setSubmit({
+      count: submitCount,
+      focusRequestId: firstIssue?.path.join('.') === name ? submitCount : 0,
+    });
+  }
+
   function setValue(nextValue: Value | undefined) {
     setIsEdited(true);
     form.setValue(name, nextValue as PathValue<Input, typeof name>, { shouldDirty: true });
   }
 
-  return { value, setValue, schema, error: isAwaitingInput ? undefined : error?.message };
+  return {
+    value,
+    setValue,
+    schema,
+    focusRequestId: submit.focusRequestId,
+    error: isAwaitingInput ? undefined : error?.message,
+  };
 }

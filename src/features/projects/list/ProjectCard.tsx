@@ -24,14 +24,14 @@ interface ProjectCardProps {
 }
 
 /** Each card loads its own counts and first plan, so the list reads only what is on screen. */
-function useProjectSummary({ id, updatedAt }: Project) {
+function useProjectSummary(projectId: string) {
   const { projects } = useRepositories();
-  // Every edit moves `updatedAt`, so it alone decides when the summary is stale.
   const loadSummary = useCallback(
-    async () => ({ ...(await projects.loadProjectSummary(id)), updatedAt }),
-    [projects, id, updatedAt],
+    () => projects.loadProjectSummary(projectId),
+    [projects, projectId],
   );
-  return useDatabaseQuery(loadSummary, []).data;
+  // Every edit inside a project also writes the project's row.
+  return useDatabaseQuery(loadSummary, ['projects']).data;
 }
 
 export const ProjectCard = memo(function ProjectCard({
@@ -42,7 +42,7 @@ export const ProjectCard = memo(function ProjectCard({
 }: ProjectCardProps) {
   const styles = useStyles();
   const { locale } = useFormatter();
-  const summary = useProjectSummary(project);
+  const summary = useProjectSummary(project.id);
   const subtitle = project.client || project.site;
   const facts = [
     ...(summary
@@ -64,6 +64,7 @@ export const ProjectCard = memo(function ProjectCard({
           planDocument={summary?.firstPlan}
           targetHeightM={project.targetHeightM}
           size={THUMBNAIL_SIZE}
+          isLoading={!summary}
         />
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2} style={styles.besideMenu}>

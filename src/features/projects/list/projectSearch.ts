@@ -1,5 +1,5 @@
 import type { Project } from '../../../core/model/project';
-import { sortNaturally } from '../../../core/units/naturalOrder';
+import { foldText, sortNaturally } from '../../../core/units/naturalOrder';
 
 export const PROJECT_ORDERS = ['updated', 'name', 'client'] as const;
 export type ProjectOrder = (typeof PROJECT_ORDERS)[number];
@@ -18,13 +18,6 @@ export function sortProjects(
     ),
     ...projects.filter(({ client }) => !client),
   ];
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 /** Keeps the projects whose name, client and site contain every word of `query`, in any case or accent. */

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../core/ui/Card';
 import { Icon } from '../../../core/ui/Icon';
 import { LockIcon } from '../../../core/ui/icons';
@@ -10,7 +11,7 @@ export function NotesCard({ notes, onEdit }: { notes: string; onEdit: () => void
       title="Private notes"
       action={<Icon icon={LockIcon} size={16} color="textMuted" />}
       onPress={onEdit}
-      style={{ gap: 6 }}
+      style={styles.card}
     >
       <Text color={hasNotes ? 'text' : 'textMuted'} numberOfLines={6}>
         {hasNotes ? notes : 'Site contacts, access, reminders. Never printed in the report.'}
@@ -18,3 +19,5 @@ export function NotesCard({ notes, onEdit }: { notes: string; onEdit: () => void
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 6 } });
