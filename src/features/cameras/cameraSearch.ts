@@ -35,10 +35,18 @@ const QUANTITY_PATTERN = /^[\d.]+m[mp]$/;
 
 /** The items, in order, that contain every word of `query`. */
 export function searchEntries<Item>(entries: readonly SearchEntry<Item>[], query: string): Item[] {
-  return normalizeText(query)
+  // The longest word usually excludes the most entries, so it is tested first.
+  const words = normalizeText(query)
     .split(/\s+/)
     .filter(Boolean)
     .map((word) => (QUANTITY_PATTERN.test(word) ? ` ${word}` : word))
-    .reduce((matches, word) => matches.filter((entry) => entry.searchText.includes(word)), entries)
-    .map(({ item }) => item);
+    .sort((first, second) => second.length - first.length);
+
+  const items: Item[] = [];
+  for (const { item, searchText } of entries) {
+    let wordIndex = 0;
+    while (wordIndex < words.length && searchText.includes(words[wordIndex]!)) wordIndex += 1;
+    if (wordIndex === words.length) items.push(item);
+  }
+  return items;
 }

@@ -11,7 +11,7 @@ import { formatCount } from '../../../core/units/formatCount';
 import type { CameraEdit } from '../cameraEdit';
 import { CameraTextField } from '../form/CameraTextField';
 import { FormScrollView } from '../form/FormScrollView';
-import { findResolution, RESOLUTION_OPTIONS } from '../form/resolutions';
+import { findResolutionName, RESOLUTIONS, RESOLUTION_OPTIONS } from '../form/resolutions';
 import { createTemplateEdit } from '../templates/templateEdit';
 import { TemplatePicker } from '../templates/TemplatePicker';
 import { SelectionNumberField } from './SelectionNumberField';
@@ -30,7 +30,7 @@ export function SelectionDetails({ cameras, onEdit }: SelectionDetailsProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const fieldProps = { cameras, onEdit };
   const model = getSharedValue(cameras, 'model');
-  const resolution = findResolution({
+  const resolution = findResolutionName({
     resW: getSharedValue(cameras, 'resW').value,
     resH: getSharedValue(cameras, 'resH').value,
   });
@@ -84,7 +84,7 @@ export function SelectionDetails({ cameras, onEdit }: SelectionDetailsProps) {
           label="Resolution"
           options={RESOLUTION_OPTIONS}
           value={resolution}
-          onChange={onEdit}
+          onChange={(name) => onEdit(RESOLUTIONS[name])}
         />
         <SelectionNumberField
           {...fieldProps}

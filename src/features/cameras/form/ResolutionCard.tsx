@@ -5,7 +5,7 @@ import { FieldRow } from '../../../core/ui/FieldRow';
 import { NumberField } from '../../../core/ui/NumberField';
 import { Text } from '../../../core/ui/Text';
 import { describeEstimate } from './estimateText';
-import { findResolution, RESOLUTION_OPTIONS } from './resolutions';
+import { findResolutionName, RESOLUTIONS, RESOLUTION_OPTIONS } from './resolutions';
 import type { CameraFormState } from './useCameraForm';
 
 const OPTIONS = [...RESOLUTION_OPTIONS, { label: 'Other', value: null }];
@@ -13,7 +13,7 @@ const OPTIONS = [...RESOLUTION_OPTIONS, { label: 'Other', value: null }];
 export function ResolutionCard({ form }: { form: CameraFormState }) {
   const { camera, applyEdit, getNumberProps } = form;
   const [isCustomChosen, setIsCustomChosen] = useState(false);
-  const resolution = findResolution(camera);
+  const resolution = findResolutionName(camera);
   // Once shown, the fields stay, so that typing through a usual size does not remove them.
   if (!resolution && !isCustomChosen) setIsCustomChosen(true);
 
@@ -34,7 +34,7 @@ export function ResolutionCard({ form }: { form: CameraFormState }) {
         value={isCustomChosen ? null : resolution}
         onChange={(value) => {
           setIsCustomChosen(value === null);
-          if (value) applyEdit(value);
+          if (value) applyEdit(RESOLUTIONS[value]);
         }}
       />
       {isCustomChosen && (

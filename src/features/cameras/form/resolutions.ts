@@ -2,14 +2,24 @@ import type { CameraSpecification } from '../../../core/model/camera';
 
 type Resolution = Pick<CameraSpecification, 'resW' | 'resH'>;
 
-export const RESOLUTION_OPTIONS = [
-  { label: '2 MP', value: { resW: 1920, resH: 1080 } },
-  { label: '4 MP', value: { resW: 2560, resH: 1440 } },
-  { label: '5 MP', value: { resW: 2592, resH: 1944 } },
-  { label: '4K', value: { resW: 3840, resH: 2160 } },
-];
+export const RESOLUTIONS = {
+  '2 MP': { resW: 1920, resH: 1080 },
+  '4 MP': { resW: 2560, resH: 1440 },
+  '5 MP': { resW: 2592, resH: 1944 },
+  '4K': { resW: 3840, resH: 2160 },
+} as const satisfies Record<string, Resolution>;
 
-/** The value of the matching option, which chips compare by reference. */
-export function findResolution({ resW, resH }: Partial<Resolution>): Resolution | undefined {
-  return RESOLUTION_OPTIONS.find(({ value }) => value.resW === resW && value.resH === resH)?.value;
+type ResolutionName = keyof typeof RESOLUTIONS;
+
+const RESOLUTION_NAMES = Object.keys(RESOLUTIONS) as ResolutionName[];
+
+export const RESOLUTION_OPTIONS = RESOLUTION_NAMES.map((name) => ({ value: name, label: name }));
+
+export function findResolutionName({
+  resW,
+  resH,
+}: Partial<Resolution>): ResolutionName | undefined {
+  return RESOLUTION_NAMES.find(
+    (name) => RESOLUTIONS[name].resW === resW && RESOLUTIONS[name].resH === resH,
+  );
 }

@@ -22,5 +22,7 @@ export function createLensEdit(
   }
   const requiredMm = computeRequiredFocalLengthMm(camera, lineOfSightM, densityPxPerM);
   const fMm = Math.max(FOCAL_LENGTH_RANGE_MM.min, roundUpFocalLengthMm(requiredMm));
-  return fMm <= FOCAL_LENGTH_RANGE_MM.max ? { cameraType, lensType: 'fixed', fMm } : undefined;
+  return fMm <= FOCAL_LENGTH_RANGE_MM.max
+    ? { cameraType, lensType: 'fixed', fMm, statedHfovDeg: undefined, statedVfovDeg: undefined }
+    : undefined;
 }

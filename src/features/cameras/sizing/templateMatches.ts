@@ -31,18 +31,42 @@ function computeDistanceAtZoomM(
   return computeMaxDistanceM(zoomed, densityPxPerM);
 }
 
+/** Distances at 1 px/m, kept so that each keystroke only divides. */
+const unitDistances = new WeakMap<CameraSpecification, { wideM: number; teleM: number }>();
+
+function getUnitDistances(specification: CameraSpecification) {
+  const cached = unitDistances.get(specification);
+  if (cached) return cached;
+  const range = getZoomRange(specification);
+  const wideM = computeDistanceAtZoomM(specification, range?.fMinMm ?? specification.fMm, 1);
+  const distances = {
+    wideM,
+    teleM: range ? computeDistanceAtZoomM(specification, range.fMaxMm, 1) : wideM,
+  };
+  unitDistances.set(specification, distances);
+  return distances;
+}
+
 /** How far the widest setting overshoots; undefined when the longest setting falls short. */
 function computeSurplusM(
   specification: CameraSpecification,
   { lineOfSightM, densityPxPerM }: Requirement,
 ): number | undefined {
-  const range = getZoomRange(specification);
-  const widestMm = range?.fMinMm ?? specification.fMm;
-  const surplusM = computeDistanceAtZoomM(specification, widestMm, densityPxPerM) - lineOfSightM;
-  if (surplusM >= 0) return surplusM;
-  const canZoomToTarget =
-    range && computeDistanceAtZoomM(specification, range.fMaxMm, densityPxPerM) >= lineOfSightM;
-  return canZoomToTarget ? 0 : undefined;
+  const { wideM, teleM } = getUnitDistances(specification);
+  if (teleM / densityPxPerM < lineOfSightM) return undefined;
+  return Math.max(0, wideM / densityPxPerM - lineOfSightM);
+}
+
+interface Candidate {
+  readonly template: CameraTemplate;
+  readonly surplusM: number;
+}
+
+function compareCandidates(first: Candidate, second: Candidate): number {
+  return (
+    first.surplusM - second.surplusM ||
+    first.template.specification.poeW - second.template.specification.poeW
+  );
 }
 
 /** Steps through the range, because stated angles leave no closed form. */
@@ -69,17 +93,15 @@ export function findTemplateMatches(
   requirement: Requirement,
   maxCount: number,
 ): TemplateMatch[] {
-  const best: { template: CameraTemplate; surplusM: number }[] = [];
+  const best: Candidate[] = [];
   for (const template of templates) {
     const surplusM = computeSurplusM(template.specification, requirement);
-    if (surplusM === undefined || surplusM > (best[maxCount - 1]?.surplusM ?? Infinity)) continue;
-    best.push({ template, surplusM });
-    best.sort(
-      (first, second) =>
-        first.surplusM - second.surplusM ||
-        first.template.specification.poeW - second.template.specification.poeW,
-    );
-    best.splice(maxCount);
+    if (surplusM === undefined) continue;
+    const candidate = { template, surplusM };
+    const worst = best[maxCount - 1];
+    if (worst && compareCandidates(candidate, worst) >= 0) continue;
+    best.push(candidate);
+    best.sort(compareCandidates).splice(maxCount);
   }
   return best.map(({ template }) => ({
     template,
