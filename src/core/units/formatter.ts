@@ -21,6 +21,8 @@ export interface Formatter {
   formatCompactLength(lengthM: number): string;
   /** `formatLength` without the unit. */
   formatLengthValue(lengthM: number): string;
+  /** "24 m²" or "258 ft²"; one decimal below 10. */
+  formatArea(areaM2: number): string;
   formatAngle(angleDeg: number): string;
   formatPower(powerW: number): string;
   formatStorage(storageGb: number): string;
@@ -69,6 +71,10 @@ export function createFormatter(locale: Locale, units: UnitSystem): Formatter {
     formatLength: (lengthM) => `${formatLengthValue(lengthM)} ${lengthUnit}`,
     formatCompactLength: (lengthM) =>
       `${formatCompactNumber(convertToDisplayLength(lengthM, units), 1)} ${lengthUnit}`,
+    formatArea(areaM2) {
+      const value = areaM2 * convertToDisplayLength(1, units) ** 2;
+      return `${formatCompactNumber(value, value < 10 ? 1 : 0)} ${lengthUnit}²`;
+    },
     formatAngle: (angleDeg) => `${formatNumber(angleDeg, 1)}°`,
     formatPower: (powerW) => `${formatCompactNumber(powerW, 2)} W`,
     formatStorage: (storageGb) =>

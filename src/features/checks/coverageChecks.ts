@@ -3,7 +3,8 @@ import type { ProjectDocument } from '../../core/model/projectDocument';
 import { runInSlices, type TaskOptions } from '../../core/services/timeSlicing';
 import { sortNaturally } from '../../core/units/naturalOrder';
 import { getCoverageScene, hasCoverage } from '../coverage/coverageCache';
-import { convertToCoveredPct, getAreaResults, isAreaMet } from '../coverage/planCoverage';
+import { convertToCoveredPct, isAreaMet } from '../coverage/areaCoverage';
+import { getAreaResults } from '../coverage/planCoverage';
 import { DORI_LEVELS } from '../optics/doriLevels';
 import { createEntityTarget, type Check } from './check';
 

@@ -1,10 +1,8 @@
-import { computeBounds, expandBounds, isPointInBounds } from '../../core/geometry/bounds';
+import { computeBounds } from '../../core/geometry/bounds';
 import { computeSignedArea } from '../../core/geometry/polygon';
 import type { CoverageArea } from '../../core/model/coverageArea';
-import { DORI_LEVELS } from '../optics/doriLevels';
-import { getCone } from './coverageCache';
+import { filterCamerasReaching, getCone } from './coverageCache';
 import type { CoverageCamera } from './coverageCamera';
-import { computeReachM } from './footprint';
 import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
 import type { CoverageScene } from './scene';
 
@@ -30,7 +28,7 @@ export function computeAreaCoverage(
   cameras: readonly CoverageCamera[],
   scene: CoverageScene,
 ): AreaCoverage {
-  const { pxPerMetre, targetHeightM } = scene;
+  const { pxPerMetre } = scene;
   const bounds = computeBounds(points);
   const cellSizePx = Math.sqrt(Math.abs(computeSignedArea(points)) / AREA_CELL_COUNT);
   const minCellSizePx = Math.max(cellSizePx, MIN_CELL_SIZE_M * pxPerMetre);
@@ -39,10 +37,7 @@ export function computeAreaCoverage(
   fillRing(grid, uncoveredMask, points, 1);
   const areaCellCount = countMaskedCells(uncoveredMask);
 
-  const { densityPxPerM } = DORI_LEVELS[requiredLevel];
-  for (const camera of cameras) {
-    const reachPx = computeReachM(camera, targetHeightM, densityPxPerM) * pxPerMetre;
-    if (!isPointInBounds(camera, expandBounds(bounds, reachPx))) continue;
+  for (const camera of filterCamerasReaching(cameras, scene, bounds)) {
     for (const ring of getCone(camera, scene, requiredLevel)) {
       fillRing(grid, uncoveredMask, ring, 0);
     }

@@ -1,8 +1,6 @@
 import type { FootprintCamera } from './coverageCamera';
 import { computeFootprint } from './footprint';
 
-export { computeReachM } from './footprint';
-
 const MAX_TILT_DEG = 90;
 const REACH_TOLERANCE_M = 0.001;
 

@@ -2,6 +2,7 @@
  * Documents are immutable, so a reference identifies its content. These caches are WeakMaps on
  * those references: an edit recomputes only what it touched, and nothing needs invalidating.
  */
+import { computeBounds, hasBoundsOverlap, type Bounds } from '../../core/geometry/bounds';
 import type { Point } from '../../core/geometry/point';
 import { computeSignedArea } from '../../core/geometry/polygon';
 import type { DoriLevel } from '../../core/model/fields';
@@ -22,6 +23,7 @@ interface CameraEntry {
   readonly view: CameraView | undefined;
   readonly conesByDensity: Map<number, Point[][]>;
   blindZone?: Point[][];
+  bounds?: Bounds;
 }
 
 const scenesByWalls = new WeakMap<object, CoverageScene>();
@@ -92,6 +94,19 @@ export function getBlindZone(camera: CoverageCamera, scene: CoverageScene): Poin
       entry.view && footprint ? traceBlindZone(entry.view, footprint, scene.pxPerMetre) : [];
   }
   return entry.blindZone;
+}
+
+/** The cameras whose cone may reach into `bounds`. */
+export function filterCamerasReaching<Camera extends CoverageCamera>(
+  cameras: readonly Camera[],
+  scene: CoverageScene,
+  bounds: Bounds,
+): Camera[] {
+  return cameras.filter((camera) => {
+    const entry = getCameraEntry(camera, scene);
+    entry.bounds ??= computeBounds(getCone(camera, scene, 'D').flat());
+    return hasBoundsOverlap(entry.bounds, bounds);
+  });
 }
 
 export function hasCoverage(

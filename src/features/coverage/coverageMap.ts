@@ -2,6 +2,7 @@ import { computeBounds } from '../../core/geometry/bounds';
 import type { Point } from '../../core/geometry/point';
 import type { DoriLevel } from '../../core/model/fields';
 import { DORI_LEVELS_NEAR_TO_FAR } from '../optics/doriLevels';
+import { convertToCoveredPct } from './areaCoverage';
 import { getCone } from './coverageCache';
 import type { CoverageCamera } from './coverageCamera';
 import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
@@ -80,4 +81,14 @@ export function computeFractionAtLevel(
     (sum, other) => sum + levelFractions[other],
     0,
   );
+}
+
+/** Whole percentages that add up to 100, and to the rounded-down share of each level or better. */
+export function computeMapPercentages(
+  map: Pick<CoverageMap, 'levelFractions'>,
+): Record<DoriLevel | 'blind', number> {
+  const { I, R, O, D } = mapLevels((level) =>
+    convertToCoveredPct(computeFractionAtLevel(map, level)),
+  );
+  return { I, R: R - I, O: O - R, D: D - O, blind: 100 - D };
 }

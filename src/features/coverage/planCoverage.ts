@@ -1,7 +1,9 @@
+import { computeBounds } from '../../core/geometry/bounds';
+import { listBoundsCorners } from '../../core/geometry/rectangle';
 import type { CoverageArea } from '../../core/model/coverageArea';
 import type { PlanDocument } from '../../core/model/planDocument';
 import { computeAreaCoverage, type AreaCoverage } from './areaCoverage';
-import { getCoverageScene } from './coverageCache';
+import { filterCamerasReaching, getCoverageScene } from './coverageCache';
 import { computeCoverageMap, type CoverageMap, type MapRegion } from './coverageMap';
 import { getEnclosedSpaces } from './rooms/roomOutline';
 import type { CoverageScene } from './scene';
@@ -26,7 +28,10 @@ function getCachedResult<Result>(
   computeResult: () => Result,
 ): Result {
   const entry = cache.get(key);
-  if (entry?.inputs.every((input, index) => input === inputs[index])) return entry.result;
+  const isCurrent =
+    entry?.inputs.length === inputs.length &&
+    entry.inputs.every((input, index) => input === inputs[index]);
+  if (isCurrent) return entry.result;
   const result = computeResult();
   cache.set(key, { inputs, result });
   return result;
@@ -38,12 +43,13 @@ export function getAreaResults(document: CoverageSource, targetHeightM: number):
   const scene = areas.length > 0 ? getCoverageScene(document, targetHeightM) : undefined;
   return getCachedResult(resultsByAreas, areas, [scene, cameras], () => {
     if (!scene) return [];
-    return areas.map((area) =>
-      getCachedResult(resultsByArea, area, [scene, cameras], () => ({
+    return areas.map((area) => {
+      const nearbyCameras = filterCamerasReaching(cameras, scene, computeBounds(area.points));
+      return getCachedResult(resultsByArea, area, [scene, ...nearbyCameras], () => ({
         area,
-        ...computeAreaCoverage(area, cameras, scene),
-      })),
-    );
+        ...computeAreaCoverage(area, nearbyCameras, scene),
+      }));
+    });
   });
 }
 
@@ -66,14 +72,6 @@ function findMapRegion({ plan, areas }: CoverageSource, scene: CoverageScene): M
   }
   const { rooms, columns } = getEnclosedSpaces(scene);
   if (rooms.length > 0) return { basis: 'walls', rings: rooms, holes: columns };
-  const outline = [
-    { x: 0, y: 0 },
-    { x: plan.widthPx, y: 0 },
-    { x: plan.widthPx, y: plan.heightPx },
-    { x: 0, y: plan.heightPx },
-  ];
+  const outline = listBoundsCorners({ minX: 0, minY: 0, maxX: plan.widthPx, maxY: plan.heightPx });
   return { basis: 'plan', rings: [outline], holes: [] };
 }
-
-export { computeFractionAtLevel, type CoverageMap } from './coverageMap';
-export { convertToCoveredPct, DEFAULT_MIN_COVERAGE_FRACTION, isAreaMet } from './areaCoverage';

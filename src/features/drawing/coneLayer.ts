@@ -1,7 +1,7 @@
 import { expandBounds, isPointInBounds } from '../../core/geometry/bounds';
 import type { Camera } from '../../core/model/camera';
 import type { DoriLevel } from '../../core/model/fields';
-import { computeReachM } from '../coverage/centreLine';
+import { computeReachM } from '../coverage/footprint';
 import { getBlindZone, getCone } from '../coverage/coverageCache';
 import type { CoverageScene } from '../coverage/scene';
 import { DORI_LEVELS, DORI_LEVELS_FAR_TO_NEAR } from '../optics/doriLevels';

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import {
+  BrickWallIcon,
   CableIcon,
   CctvIcon,
   EraserIcon,
@@ -7,9 +8,13 @@ import {
   MousePointer2Icon,
   RulerIcon,
   ServerIcon,
+  SquareDashedIcon,
   TypeIcon,
   type IconComponent,
 } from '../../core/ui/icons';
+import { AreaControls } from './areas/AreaControls';
+import { AreaOverlay } from './areas/AreaOverlay';
+import { areaTool } from './areas/areaTool';
 import {
   CableOverlay,
   LassoOverlay,
@@ -21,6 +26,7 @@ import { CameraControls } from './controls/CameraControls';
 import { HeadEndControls } from './controls/HeadEndControls';
 import { LabelPrompt } from './controls/LabelPrompt';
 import { MultiSelectControls, SelectControls } from './controls/SelectControls';
+import { CoveragePanel } from './coverage/CoveragePanel';
 import { useEditorState } from './store/useEditor';
 import { cableTool } from './tools/cableTool';
 import { cameraTool } from './tools/cameraTool';
@@ -31,6 +37,9 @@ import { measureTool } from './tools/measureTool';
 import { multiSelectTool } from './tools/multiSelectTool';
 import { selectTool } from './tools/selectTool';
 import type { Tool } from './tools/tool';
+import { WallControls } from './walls/WallControls';
+import { WallOverlay } from './walls/WallOverlay';
+import { wallTool } from './walls/wallTool';
 
 /** A tool and the components that are mounted while it is active. */
 export interface ToolEntry {
@@ -60,6 +69,21 @@ const TOOL_ENTRIES: readonly ToolEntry[] = [
     icon: CableIcon,
     Controls: CableControls,
     Overlay: CableOverlay,
+  },
+  {
+    tool: wallTool,
+    label: 'Wall',
+    icon: BrickWallIcon,
+    Controls: WallControls,
+    Overlay: WallOverlay,
+  },
+  {
+    tool: areaTool,
+    label: 'Area',
+    icon: SquareDashedIcon,
+    Controls: AreaControls,
+    Panel: CoveragePanel,
+    Overlay: AreaOverlay,
   },
   { tool: headEndTool, label: 'Equipment', icon: ServerIcon, Controls: HeadEndControls },
   { tool: labelTool, label: 'Label', icon: TypeIcon, Controls: LabelPrompt },

@@ -1,7 +1,7 @@
-import { computeBounds, hasBoundsOverlap } from '../../core/geometry/bounds';
+import { computeBounds } from '../../core/geometry/bounds';
 import type { Camera } from '../../core/model/camera';
 import { computeAreaCoverage, type AreaCoverage } from '../coverage/areaCoverage';
-import { getCone } from '../coverage/coverageCache';
+import { filterCamerasReaching } from '../coverage/coverageCache';
 import type { FootprintCamera } from '../coverage/coverageCamera';
 import type { Candidate } from './candidates';
 import type { PlacementRequest } from './placementProblem';
@@ -23,32 +23,32 @@ export function createProposalEvaluator<Template extends FootprintCamera>({
   cameras,
   template,
 }: PlacementRequest<Template>): ProposalEvaluator<Template> {
-  const proposals = new Map<Candidate, { id: number; camera: ProposedCamera<Template> }>();
+  const proposals = new Map<Candidate, ProposedCamera<Template>>();
+  const cameraIds = new Map<ProposedCamera<Template>, number>();
   const coveragesByKey = new Map<string, AreaCoverage>();
 
-  function getProposal(candidate: Candidate) {
-    let proposal = proposals.get(candidate);
-    if (!proposal) {
+  function getCamera(candidate: Candidate) {
+    let camera = proposals.get(candidate);
+    if (!camera) {
       const { position, bearingDeg, tiltDeg } = candidate;
-      const { x, y } = position.mount;
-      proposal = { id: proposals.size, camera: { ...template, x, y, bearingDeg, tiltDeg } };
-      proposals.set(candidate, proposal);
+      camera = { ...template, x: position.mount.x, y: position.mount.y, bearingDeg, tiltDeg };
+      proposals.set(candidate, camera);
+      cameraIds.set(camera, cameraIds.size);
     }
-    return proposal;
+    return camera;
   }
 
   function* measureAreas(candidates: readonly Candidate[]): SearchTask<AreaCoverage[]> {
-    const proposed = candidates.map(getProposal).sort((first, second) => first.id - second.id);
-    const viewBounds = proposed.map(({ camera }) =>
-      computeBounds(getCone(camera, scene, 'D').flat()),
-    );
+    const proposedCameras = candidates.map(getCamera);
     const coverages: AreaCoverage[] = [];
     for (const [areaIndex, area] of areas.entries()) {
-      const bounds = computeBounds(area.points);
-      const nearby = proposed.filter((_, index) => hasBoundsOverlap(viewBounds[index]!, bounds));
-      const key = `${areaIndex}:${nearby.map(({ id }) => id).join()}`;
+      const nearby = filterCamerasReaching(proposedCameras, scene, computeBounds(area.points));
+      const key = `${areaIndex}:${nearby
+        .map((camera) => cameraIds.get(camera))
+        .sort()
+        .join()}`;
       if (!coveragesByKey.has(key)) {
-        const allCameras = [...cameras, ...nearby.map(({ camera }) => camera)];
+        const allCameras = [...cameras, ...nearby];
         coveragesByKey.set(key, computeAreaCoverage(area, allCameras, scene));
         yield 0;
       }
@@ -57,5 +57,5 @@ export function createProposalEvaluator<Template extends FootprintCamera>({
     return coverages;
   }
 
-  return { getCamera: (candidate) => getProposal(candidate).camera, measureAreas };
+  return { getCamera, measureAreas };
 }

@@ -1,10 +1,7 @@
 import type { DoriLevel } from '../../../core/model/fields';
 import type { Formatter } from '../../../core/units/formatter';
-import {
-  computeCentreLineRange,
-  computeFurthestTiltDeg,
-  computeReachM,
-} from '../../coverage/centreLine';
+import { computeCentreLineRange, computeFurthestTiltDeg } from '../../coverage/centreLine';
+import { computeReachM } from '../../coverage/footprint';
 import type { FootprintCamera } from '../../coverage/coverageCamera';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 

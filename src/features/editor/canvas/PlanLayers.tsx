@@ -4,6 +4,7 @@ import { CanvasLayer } from '../../../core/canvas/CanvasLayer';
 import { useTheme } from '../../../core/ui/theme';
 import { DrawingShapes } from '../../drawing/DrawingShapes';
 import { getDrawingPalette } from '../../drawing/palette';
+import { useCoverageDrawing } from '../coverage/useCoverage';
 import { useEditorState } from '../store/useEditor';
 import { drawDraftLayer, drawStaticLayer, type LayerOptions } from './drawLayers';
 
@@ -29,12 +30,13 @@ function useLayerOptions(): LayerOptions {
 export const StaticLayer = memo(function StaticLayer() {
   const { viewport } = useCanvasView();
   const options = useLayerOptions();
-  const document = useEditorState((state) => state.document);
+  const { document, coverageMap, areaCaptions } = useCoverageDrawing();
   const selection = useEditorState((state) => state.draft?.selection ?? state.selection);
   const draggedIds = useEditorState((state) => state.draft?.changedIds);
   const drawing = useMemo(
-    () => drawStaticLayer(document, selection, draggedIds, options),
-    [document, selection, draggedIds, options],
+    () =>
+      drawStaticLayer(document, selection, draggedIds, { ...options, coverageMap, areaCaptions }),
+    [document, selection, draggedIds, options, coverageMap, areaCaptions],
   );
   return (
     <CanvasLayer>

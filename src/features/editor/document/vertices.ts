@@ -1,6 +1,7 @@
 import { interpolatePoint, isSamePoint, type Point } from '../../../core/geometry/point';
 import { listRingEdges } from '../../../core/geometry/polygon';
 import { listSegments } from '../../../core/geometry/polyline';
+import { findAreaError } from '../../coverage/areaValidation';
 import type { PlanEntry } from './entities';
 
 export type ShapeEntry = PlanEntry<'routes' | 'walls' | 'areas'>;
@@ -68,6 +69,7 @@ export function removeVertex(entry: ShapeEntry, vertexIndex: number): ShapeEntry
 
 /** Returns the message with which an edit that produced `entry` is refused, if it is invalid. */
 export function findShapeError(entry: ShapeEntry): string | undefined {
+  if (entry.collectionName === 'areas') return findAreaError(entry.entity.points);
   const [first, ...others] = entry.entity.points;
   const isCollapsed = !first || others.every((point) => isSamePoint(point, first));
   return isCollapsed ? 'Keep the ends apart.' : undefined;

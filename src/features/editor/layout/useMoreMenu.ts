@@ -1,5 +1,13 @@
-import { ImageIcon, ListIcon, ScalingIcon, ShareIcon, WaypointsIcon } from '../../../core/ui/icons';
+import {
+  ImageIcon,
+  ListIcon,
+  ScalingIcon,
+  ScanEyeIcon,
+  ShareIcon,
+  WaypointsIcon,
+} from '../../../core/ui/icons';
 import { useDialogs } from '../../../core/ui/useDialogs';
+import { showCoverageMap } from '../areas/areaCommands';
 import { isEditable } from '../document/entities';
 import { listUncabledCameras } from '../document/routeEnds';
 import { connectAllCameras } from '../store/commands';
@@ -36,6 +44,7 @@ export function useMoreMenu(actions: MoreMenuActions): () => void {
           disabled: !canConnect,
           onPress: () => connectAllCameras(editor),
         },
+        { label: 'Coverage map', icon: ScanEyeIcon, onPress: () => showCoverageMap(editor) },
         { label: 'Camera list', icon: ListIcon, onPress: actions.onOpenCameraList },
         { label: 'Share picture', icon: ShareIcon, onPress: actions.onShareView },
         document.plan.imageUri !== undefined && {

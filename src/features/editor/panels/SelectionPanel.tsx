@@ -8,9 +8,11 @@ import { RouteSummary } from '../../cabling/RouteSummary';
 import { CameraSummary } from '../../cameras/details/CameraSummary';
 import { HeadEndSummary } from '../../equipment/HeadEndSummary';
 import { formatCameraSummary } from '../../optics/cameraSummary';
+import { AreaPanel } from '../areas/AreaPanel';
 import { updateEntity } from '../document/edits';
 import { findSoleEntity, pickEntities } from '../document/entities';
 import { useEditor, useEditorState } from '../store/useEditor';
+import { WallPanel } from '../walls/WallPanel';
 import { SelectionActions } from './SelectionActions';
 import { describeContent, formatCameraTitle } from './selectionText';
 
@@ -68,6 +70,10 @@ export function SelectionPanel() {
       return <HeadEndSummary document={project} headEnd={entry.entity} actions={detailsActions} />;
     case 'labels':
       return <LabelPanel label={entry.entity} />;
+    case 'walls':
+      return <WallPanel wall={entry.entity} />;
+    case 'areas':
+      return <AreaPanel area={entry.entity} />;
     default: {
       const content = pickEntities(document, selection);
       const hasCameras = content.cameras.length > 0;

@@ -197,7 +197,9 @@ export class Editor {
     this.dispatchEvent({ type: 'cancel' });
     const { tool } = this.getState();
     if (isToolInProgress(this.getState()))
-      this.updateTool(tool, () => ({ state: tool.initialState }));
+      this.updateTool(tool, (state) => ({
+        state: tool.discardProgress?.(state) ?? tool.initialState,
+      }));
   }
 
   dispatchEvent(event: ToolEvent): void {

@@ -6,6 +6,7 @@ import {
   snapToWall,
   type SnapSource,
 } from '../document/snapping';
+import { snapToWallMount } from '../walls/wallMountSnap';
 
 // Each list is in order of preference.
 
@@ -20,6 +21,7 @@ export const VERTEX_SNAP_SOURCES: readonly SnapSource[] = [
 export const MARKER_SNAP_SOURCES: readonly SnapSource[] = [snapToVertex, snapToWall, snapToGrid];
 
 export const CAMERA_SNAP_SOURCES: readonly SnapSource[] = [
+  snapToWallMount,
   createVertexSnapSource(['routes']),
   snapToGrid,
 ];

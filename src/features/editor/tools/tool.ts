@@ -63,6 +63,8 @@ export interface Tool<State = unknown> {
   getHint(state: State, context: ToolContext): string;
   /** True while `state` holds unfinished work. The back button or another tool discards it. */
   isInProgress?(state: State): boolean;
+  /** `state` without its unfinished work, for a tool with settings to keep. Default: `initialState`. */
+  discardProgress?(state: State): State;
   /** A drag from `point` that edits existing entities. The editor runs it; the tool sees no events. */
   findManipulation?(point: Point, context: ToolContext): Manipulation | undefined;
   /** True when any other drag from `point` should pan the canvas. */

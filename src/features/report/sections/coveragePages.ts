@@ -3,15 +3,12 @@ import { lightColors as colors } from '../../../core/ui/tokens';
 import { METRES_PER_FOOT } from '../../../core/units/length';
 import type { Formatter } from '../../../core/units/formatter';
 import {
-  computeFractionAtLevel,
   convertToCoveredPct,
   DEFAULT_MIN_COVERAGE_FRACTION,
-  getAreaResults,
-  getCoverageMap,
   isAreaMet,
-  type AreaResult,
-  type CoverageMap,
-} from '../../coverage/planCoverage';
+} from '../../coverage/areaCoverage';
+import { computeFractionAtLevel, type CoverageMap } from '../../coverage/coverageMap';
+import { getAreaResults, getCoverageMap, type AreaResult } from '../../coverage/planCoverage';
 import { sortNaturally } from '../../../core/units/naturalOrder';
 import { computeDrawnExtent } from '../../drawing/planExtent';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
