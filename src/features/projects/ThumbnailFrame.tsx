@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import type { PlanDocument } from '../../core/model/planDocument';
 import { Icon } from '../../core/ui/Icon';
@@ -6,7 +7,9 @@ import { MapIcon } from '../../core/ui/icons';
 import { createThemedStyles } from '../../core/ui/theme';
 import { radii } from '../../core/ui/tokens';
 
-export interface ThumbnailProps {
+const BORDER_WIDTH = 1;
+
+interface ThumbnailProps {
   planDocument: PlanDocument;
   targetHeightM: number;
   width: number;
@@ -32,18 +35,22 @@ export function ThumbnailFrame({
   isLoading,
 }: ThumbnailFrameProps) {
   const styles = useStyles();
-  const innerSize = size - 2;
+  const innerSize = size - 2 * BORDER_WIDTH;
+  const fallbackIcon = <Icon icon={MapIcon} size={26} color="borderStrong" />;
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
       {planDocument ? (
-        <Thumbnail
-          planDocument={planDocument}
-          targetHeightM={targetHeightM}
-          width={innerSize}
-          height={innerSize}
-        />
+        // A plan that cannot be drawn must not take the list of the others with it.
+        <ErrorBoundary fallback={fallbackIcon} resetKeys={[planDocument]}>
+          <Thumbnail
+            planDocument={planDocument}
+            targetHeightM={targetHeightM}
+            width={innerSize}
+            height={innerSize}
+          />
+        </ErrorBoundary>
       ) : (
-        !isLoading && <Icon icon={MapIcon} size={26} color="borderStrong" />
+        !isLoading && fallbackIcon
       )}
     </View>
   );
@@ -55,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.field,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },

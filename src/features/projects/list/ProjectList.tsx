@@ -89,6 +89,8 @@ export function ProjectList({ projects, Thumbnail, onOpen, onExport }: ProjectLi
 
   return (
     <FlashList
+      // Recycled cells keep their position in the view tree, which is the screen reader's order.
+      key={order}
       data={matches}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
