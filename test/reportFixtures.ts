@@ -117,7 +117,7 @@ function createSiteCase(layout, settings = {}) {
 
 /** Projects, with every section on, that exercise the report's layout. */
 export const LAYOUT_CASES = {
-  house: () => createSiteCase(HOUSE, { paperSize: 'letter', units: 'imperial' }),
+  house: () => createSiteCase(HOUSE, { paperSize: 'letter', units: 'imperial', boxLengthM: 304.8 }),
   shop: () => createSiteCase(SHOP, { poeBudgetW: 60 }),
   warehouse: () => createSiteCase(WAREHOUSE),
   markup: () => createLongTextCase('<b>A&B</b> A$&B "quoted" <script>x</script> Müller '),

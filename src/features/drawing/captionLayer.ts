@@ -4,6 +4,7 @@ import { isPointInRing } from '../../core/geometry/polygon';
 import type { Camera } from '../../core/model/camera';
 import type { CoverageArea } from '../../core/model/coverageArea';
 import type { HeadEnd } from '../../core/model/headEnd';
+import type { Label } from '../../core/model/label';
 import { placeBandCaptions } from './bandCaptions';
 import { CaptionPlacer } from './captionPlacer';
 import {
@@ -30,6 +31,8 @@ const CAPTION_DIRECTIONS = [
   [1, 1],
   [-1, 1],
 ] as const;
+/** Vertical shifts of a label, best first, in steps that clear a marker at the label's position. */
+const LABEL_SHIFTS = [0, 0.6, -0.6, 1.15, -1.15, 1.8, -1.8];
 /** Positions in an area's bounding box, as fractions of its sides, best first. */
 const AREA_CAPTION_FRACTIONS = [0.5, 0.3, 0.7, 0.15, 0.85];
 
@@ -56,32 +59,34 @@ function placeMarkerCaption(
   return placer.placeCaption(entity.id, size, candidateCentres, { background: paper, text: ink });
 }
 
-/** A label stays where the user put it, so it gives way only to another label. */
-function placeLabels(placer: CaptionPlacer, context: DrawingContext): number {
-  const { palette, selectedIds } = context;
-  const { selected, unselected } = splitBySelection(context.content.labels, context);
-  let omittedCount = 0;
-  for (const label of [...selected, ...unselected]) {
-    if (!isPointInBounds(label, context.visibleBounds)) continue;
-    const size = measureLabel(label.text);
-    const centre = placer.moveOnScreen(projectPoint(label, context), size);
-    const box = createCentredBox(centre, size.width, size.height);
-
-    if (selectedIds.has(label.id)) {
-      placer.addCaption(label.id, size, centre, {
-        background: palette.accent,
-        text: palette.onAccent,
-      });
-    } else if (placer.isFree(box)) {
-      placer.addCaption(label.id, size, centre, {
-        background: palette.paper,
-        text: palette.mutedInk,
-      });
-    } else {
-      omittedCount += 1;
-    }
+function placeLabel(label: Label, placer: CaptionPlacer, context: DrawingContext): boolean {
+  const { palette } = context;
+  const size = measureLabel(label.text);
+  const position = projectPoint(label, context);
+  const isSelected = context.selectedIds.has(label.id);
+  const colors = isSelected
+    ? { background: palette.accent, text: palette.onAccent }
+    : { background: palette.paper, text: palette.mutedInk };
+  if (isSelected) {
+    placer.addCaption(label.id, size, placer.moveOnScreen(position, size), colors);
+    return true;
   }
-  return omittedCount;
+  const shifts = context.canShiftLabels ? LABEL_SHIFTS : [0];
+  const candidateCentres = shifts.map((shift) =>
+    placer.moveOnScreen(
+      { x: position.x, y: position.y + shift * (size.height / 2 + CAMERA_RADIUS) },
+      size,
+    ),
+  );
+  return placer.placeCaption(label.id, size, candidateCentres, colors);
+}
+
+/** Returns the number of labels that found no room. */
+function placeLabels(placer: CaptionPlacer, context: DrawingContext): number {
+  const { selected, unselected } = splitBySelection(context.content.labels, context);
+  return [...selected, ...unselected].filter(
+    (label) => isPointInBounds(label, context.visibleBounds) && !placeLabel(label, placer, context),
+  ).length;
 }
 
 function placeAreaCaption(area: CoverageArea, placer: CaptionPlacer, context: DrawingContext) {
@@ -113,20 +118,23 @@ export function drawCaptions(
   { cameras, headEnds }: Markers,
   context: DrawingContext,
 ): { shapes: Shape[]; omittedCount: number } {
-  if (context.detail !== 'full') return { shapes: [], omittedCount: 0 };
+  if (context.detail === 'thumbnail') return { shapes: [], omittedCount: 0 };
 
-  const placer = new CaptionPlacer(projectBounds(context.visibleBounds, context));
-  let omittedCount = placeLabels(placer, context);
-  for (const box of context.reservedBoxes ?? []) placer.reserveBox(box);
-
+  const placer = new CaptionPlacer(
+    projectBounds(context.visibleBounds, context),
+    context.palette.mutedInk,
+  );
   const markers = [...headEnds, ...cameras];
   const dotCount = cameras.filter(({ radius }) => radius < CAMERA_RADIUS).length;
-  const isOverview = dotCount > MAX_CAPTIONED_DOT_COUNT;
+  const isOverview = context.detail === 'overview' || dotCount > MAX_CAPTIONED_DOT_COUNT;
   const captioned = markers.filter(({ entity }) => isPointInBounds(entity, context.visibleBounds));
-  if (!isOverview) {
-    for (const { centre, radius } of markers)
-      placer.reserveBox(createCentredBox(centre, 2 * radius));
-  }
+
+  // A label that cannot shift is placed before the markers, so that no marker makes it disappear.
+  let omittedCount = context.canShiftLabels ? 0 : placeLabels(placer, context);
+  for (const box of context.reservedBoxes ?? []) placer.reserveBox(box);
+  for (const { centre, radius } of isOverview ? [] : markers)
+    placer.reserveBox(createCentredBox(centre, 2 * radius));
+  if (context.canShiftLabels) omittedCount += placeLabels(placer, context);
 
   for (const marker of captioned) {
     if (marker.isSelected && !placeMarkerCaption(marker, placer, context)) omittedCount += 1;

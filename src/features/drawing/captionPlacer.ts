@@ -1,4 +1,4 @@
-import type { Bounds } from '../../core/geometry/bounds';
+import { expandBounds, type Bounds } from '../../core/geometry/bounds';
 import { clampNumber } from '../../core/geometry/clamp';
 import type { Point } from '../../core/geometry/point';
 import {
@@ -15,6 +15,8 @@ import { mergePaths, type Shape, type TextShape } from './shapes';
 /** From the top of a line to the baseline that centres Inter's capitals in it. */
 const BASELINE_OFFSET = CAPTION_LINE_HEIGHT / 2 + CAPTION_FONT_SIZE * 0.36;
 
+const EDGE_MARGIN = 3;
+
 export interface CaptionColors {
   readonly background: string;
   readonly text: string;
@@ -26,8 +28,11 @@ export class CaptionPlacer {
   private readonly boxPathsByColor = new Map<string, string[]>();
   private readonly texts: TextShape[] = [];
   private readonly screenBounds: Bounds;
+  private readonly outlineColor: string;
 
-  constructor(screenBounds: Bounds) {
+  /** The outline tells a caption that covers part of a wall from a gap in that wall. */
+  constructor(screenBounds: Bounds, outlineColor: string) {
+    this.outlineColor = outlineColor;
     this.screenBounds = screenBounds;
   }
 
@@ -35,13 +40,9 @@ export class CaptionPlacer {
     this.grid.addBox(box);
   }
 
-  isFree(box: Bounds): boolean {
-    return this.grid.isFree(box);
-  }
-
   /** The point nearest to `centre` at which a caption of `size` is wholly on screen. */
   moveOnScreen(centre: Point, { width, height }: CaptionSize): Point {
-    const { minX, minY, maxX, maxY } = this.screenBounds;
+    const { minX, minY, maxX, maxY } = expandBounds(this.screenBounds, -EDGE_MARGIN);
     return {
       x: clampNumber(centre.x, minX + width / 2, maxX - width / 2),
       y: clampNumber(centre.y, minY + height / 2, maxY - height / 2),
@@ -89,7 +90,13 @@ export class CaptionPlacer {
 
   listShapes(): Shape[] {
     const boxes = [...this.boxPathsByColor].flatMap(([fill, paths]) =>
-      mergePaths(`captions-${fill}`, paths, { fill, fillOpacity: 0.92 }),
+      mergePaths(`captions-${fill}`, paths, {
+        fill,
+        fillOpacity: 0.94,
+        stroke: this.outlineColor,
+        strokeOpacity: 0.3,
+        strokeWidth: 0.75,
+      }),
     );
     return [...boxes, ...this.texts];
   }

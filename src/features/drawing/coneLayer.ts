@@ -1,4 +1,9 @@
-import { expandBounds, isPointInBounds } from '../../core/geometry/bounds';
+import {
+  computeBounds,
+  expandBounds,
+  hasBoundsOverlap,
+  type Bounds,
+} from '../../core/geometry/bounds';
 import type { Camera } from '../../core/model/camera';
 import type { DoriLevel } from '../../core/model/fields';
 import { computeReachM } from '../coverage/footprint';
@@ -12,11 +17,22 @@ import { mergePaths, type PathShape } from './shapes';
 
 const CONE_OPACITY = 0.17;
 const FADE_STEP_OPACITY = 0.05;
-const BAND_OPACITY = 0.5;
+const BAND_OPACITIES: Record<DoriLevel, number> = { I: 0.64, R: 0.52, O: 0.42, D: 0.4 };
+
+const reachBoundsByCamera = new WeakMap<Camera, { scene: CoverageScene; bounds: Bounds }>();
 
 export function computeReachPx(camera: Camera, level: DoriLevel, scene: CoverageScene): number {
   const reachM = computeReachM(camera, scene.targetHeightM, DORI_LEVELS[level].densityPxPerM);
   return reachM * scene.pxPerMetre;
+}
+
+/** Contains everything that is drawn for `camera`, and needs no visibility pass. */
+function getReachBounds(camera: Camera, scene: CoverageScene): Bounds {
+  const cached = reachBoundsByCamera.get(camera);
+  if (cached?.scene === scene) return cached.bounds;
+  const bounds = expandBounds(computeBounds([camera]), computeReachPx(camera, 'D', scene));
+  reachBoundsByCamera.set(camera, { scene, bounds });
+  return bounds;
 }
 
 /** The camera that shows its four bands: the selection, when that is exactly one camera. */
@@ -78,7 +94,7 @@ function drawBands(camera: Camera, scene: CoverageScene, context: DrawingContext
   const fills = DORI_LEVELS_FAR_TO_NEAR.flatMap((level, index) =>
     mergePaths(`band-${level}`, conePaths.slice(index, index + 2), {
       fill: palette.level[level],
-      fillOpacity: BAND_OPACITY,
+      fillOpacity: BAND_OPACITIES[level],
       fillRule: 'evenodd',
     }),
   );
@@ -126,11 +142,8 @@ export function drawCones(context: DrawingContext): PathShape[] {
   const { scene, cullBounds, coverageMap } = context;
   if (!scene) return [];
 
-  // Culling by reach first avoids computing the cones of cameras far from the visible bounds.
-  const cameras = context.content.cameras.filter(
-    (camera) =>
-      isPointInBounds(camera, cullBounds) ||
-      isPointInBounds(camera, expandBounds(cullBounds, computeReachPx(camera, 'D', scene))),
+  const cameras = context.content.cameras.filter((camera) =>
+    hasBoundsOverlap(getReachBounds(camera, scene), cullBounds),
   );
   const { selected, unselected } = splitBySelection(cameras, context);
   const bandedCamera = findBandedCamera(context);

@@ -11,6 +11,15 @@ import type { Rings } from './pathData';
 /** Keeps a marker or a stroke whose centre lies just outside the visible bounds. */
 const CULL_MARGIN = 20;
 
+/** An overview shows each camera as a dot without a caption. A thumbnail also omits the fade. */
+type Detail = 'full' | 'overview' | 'thumbnail';
+
+const OMITTED_LAYERS: Record<Detail, readonly LayerName[]> = {
+  full: [],
+  overview: ['cables', 'labels'],
+  thumbnail: ['cables', 'labels', 'areas'],
+};
+
 export interface DrawingOptions {
   /** Screen units per plan pixel. */
   readonly scale: number;
@@ -24,8 +33,7 @@ export interface DrawingOptions {
   readonly excludedIds?: ReadonlySet<string>;
   /** When present, only these entities are drawn. All walls still clip the cones. */
   readonly includedIds?: ReadonlySet<string>;
-  /** An overview has only walls, cones and a dot per camera. A thumbnail also omits the fade. */
-  readonly detail?: 'full' | 'overview' | 'thumbnail';
+  readonly detail?: Detail;
   /** Replaces the cones of unselected cameras. */
   readonly coverageMap?: {
     readonly levelOutlines: Readonly<Record<DoriLevel, Rings>>;
@@ -35,6 +43,8 @@ export interface DrawingOptions {
   readonly areaCaptions?: ReadonlyMap<string, string>;
   /** Screen boxes that captions keep clear of, such as a scale bar. */
   readonly reservedBoxes?: readonly Bounds[];
+  /** Lets a label move off a marker. The editor cannot, because it hit-tests the stored position. */
+  readonly canShiftLabels?: boolean;
   /** The renderer turns the plan 90° anticlockwise; markers and captions stay upright. */
   readonly isTurned?: boolean;
 }
@@ -48,7 +58,7 @@ export interface DrawingContext extends DrawingOptions {
   readonly scene: CoverageScene | undefined;
   readonly selectedIds: ReadonlySet<string>;
   readonly cullBounds: Bounds;
-  readonly detail: NonNullable<DrawingOptions['detail']>;
+  readonly detail: Detail;
 }
 
 export function createDrawingContext(
@@ -59,7 +69,7 @@ export function createDrawingContext(
 
   function listDrawn<Entity extends { id: string }>(layer: LayerName, entities: readonly Entity[]) {
     if (hiddenLayers.includes(layer)) return [];
-    if (detail !== 'full' && layer !== 'cameras' && layer !== 'walls') return [];
+    if (OMITTED_LAYERS[detail].includes(layer)) return [];
     if (!excludedIds && !includedIds) return entities;
     return entities.filter(({ id }) => !excludedIds?.has(id) && (includedIds?.has(id) ?? true));
   }

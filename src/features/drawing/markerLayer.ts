@@ -107,7 +107,11 @@ export function drawMarkers({ cameras, headEnds }: Markers, context: DrawingCont
   const { palette } = context;
   if (context.detail !== 'full') {
     const dots = repeatAtCentres(cameras, formatRelativeCircle(REDUCED_DOT_RADII[context.detail]));
-    return mergePaths('cameras', dots, { fill: palette.accent });
+    return mergePaths('cameras', dots, {
+      fill: context.coverageMap ? palette.ink : palette.accent,
+      stroke: palette.paper,
+      strokeWidth: REDUCED_DOT_RADII[context.detail] / 4,
+    });
   }
 
   const selectedCameras = cameras.filter(({ isSelected }) => isSelected);

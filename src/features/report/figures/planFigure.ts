@@ -85,6 +85,7 @@ export function createDrawingOptions(frame: FigureFrame, targetHeightM: number):
     visibleBounds: computeFrameBounds(frame),
     targetHeightM,
     palette: LIGHT_PALETTE,
+    canShiftLabels: true,
   };
 }
 

@@ -1,31 +1,26 @@
 import { expandBounds, type Bounds } from '../../../core/geometry/bounds';
 import { clampNumber } from '../../../core/geometry/clamp';
-import type { Point } from '../../../core/geometry/point';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import type { PageSize } from '../../../core/services/services';
 import { countOmittedCaptions } from '../../drawing/drawPlan';
 import { computeDrawnExtent, computePlanExtent } from '../../drawing/planExtent';
-import { fitSnugFrame, FRAME_PADDING, POINTS_PER_UNIT, type FigureFrame } from './figureFrame';
+import {
+  fitFrame,
+  fitSnugFrame,
+  FRAME_PADDING,
+  POINTS_PER_UNIT,
+  type FigureFrame,
+} from './figureFrame';
 import { createDrawingOptions } from './planFigure';
 
 /** With less paper per marker than this, markers and captions hide the plan under them. */
-const MIN_AREA_PER_MARKER_PT2 = 3600;
-/** The columns and rows to try, in order. Each step enlarges the plan. */
-const GRID_SIZES = [
-  [2, 1],
-  [1, 2],
-  [3, 1],
-  [2, 2],
-  [1, 3],
-  [3, 2],
-  [2, 3],
-  [3, 3],
-  [4, 3],
-  [3, 4],
-  [4, 4],
-  [6, 6],
-  [8, 8],
-] as const;
+const MIN_AREA_PER_MARKER_PT2 = 6500;
+const MIN_CROWD_SIZE = 30;
+/** Leaves room for the index of sheets under the key plan. */
+const KEY_PLAN_HEIGHT_FRACTION = 0.68;
+const MAX_TILES_PER_SIDE = 12;
+/** A tiling is tried only if it shows the plan this much larger than the one before it. */
+const MIN_SCALE_GAIN = 1.1;
 
 export interface PlanSheets {
   /** Shows the whole plan. With `enlargements` it is a key plan, without captions. */
@@ -39,43 +34,110 @@ interface SheetSpace {
   readonly fullSize: PageSize;
 }
 
-function listMarkerPoints({ cameras, headEnds, labels }: PlanDocument): Point[] {
-  return [...cameras, ...headEnds, ...labels];
-}
-
 function countOmissions(document: PlanDocument, frame: FigureFrame, targetHeightM: number): number {
   return countOmittedCaptions(document, createDrawingOptions(frame, targetHeightM));
 }
 
-function isCrowded(document: PlanDocument, extent: Bounds, scale: number): boolean {
+export function isCrowded(document: PlanDocument, extent: Bounds, scale: number): boolean {
+  const markerCount = document.cameras.length + document.headEnds.length;
   const areaPx2 = (extent.maxX - extent.minX) * (extent.maxY - extent.minY);
   const areaPt2 = areaPx2 * (scale * POINTS_PER_UNIT) ** 2;
-  return areaPt2 < MIN_AREA_PER_MARKER_PT2 * (document.cameras.length + document.headEnds.length);
+  return markerCount >= MIN_CROWD_SIZE && areaPt2 < MIN_AREA_PER_MARKER_PT2 * markerCount;
 }
 
-/** Cuts `extent` into equal tiles, and returns a frame for each one that holds a marker or a label. */
-function splitExtent(
-  points: readonly Point[],
+interface Tiling {
+  readonly columnCount: number;
+  readonly rowCount: number;
+  readonly isTurned: boolean;
+  readonly scale: number;
+}
+
+function computeTile(
   extent: Bounds,
-  [columnCount, rowCount]: readonly [number, number],
+  { columnCount, rowCount }: Pick<Tiling, 'columnCount' | 'rowCount'>,
+  tileIndex: number,
+): Bounds {
+  const width = (extent.maxX - extent.minX) / columnCount;
+  const height = (extent.maxY - extent.minY) / rowCount;
+  const minX = extent.minX + (tileIndex % columnCount) * width;
+  const minY = extent.minY + Math.floor(tileIndex / columnCount) * height;
+  return { minX, minY, maxX: minX + width, maxY: minY + height };
+}
+
+/** Ways to cut `extent` into equal tiles, from the fewest tiles and the smallest scale upwards. */
+function listTilings(extent: Bounds, size: PageSize, singleSheetScale: number): Tiling[] {
+  const counts = Array.from({ length: MAX_TILES_PER_SIDE }, (_, index) => index + 1);
+  const tilings = [false, true].flatMap((isTurned) =>
+    counts.flatMap((columnCount) =>
+      counts.map((rowCount) => {
+        const tile = computeTile(extent, { columnCount, rowCount }, 0);
+        return { columnCount, rowCount, isTurned, scale: fitFrame(tile, size, isTurned).scale };
+      }),
+    ),
+  );
+  const countTiles = ({ columnCount, rowCount }: Tiling) => columnCount * rowCount;
+  tilings.sort(
+    (first, second) => countTiles(first) - countTiles(second) || second.scale - first.scale,
+  );
+
+  const usefulTilings: Tiling[] = [];
+  for (const tiling of tilings) {
+    const previousScale = usefulTilings.at(-1)?.scale ?? singleSheetScale;
+    if (countTiles(tiling) > 1 && tiling.scale >= previousScale * MIN_SCALE_GAIN)
+      usefulTilings.push(tiling);
+  }
+  return usefulTilings;
+}
+
+/** A frame for each tile that holds a camera, a head-end or a label. */
+function listTileFrames(
+  document: PlanDocument,
+  extent: Bounds,
+  tiling: Tiling,
   size: PageSize,
 ): FigureFrame[] {
-  const tileWidth = (extent.maxX - extent.minX) / columnCount;
-  const tileHeight = (extent.maxY - extent.minY) / rowCount;
-  const tileIndexes = new Set(
-    points.map(({ x, y }) => {
-      const column = clampNumber(Math.floor((x - extent.minX) / tileWidth), 0, columnCount - 1);
-      const row = clampNumber(Math.floor((y - extent.minY) / tileHeight), 0, rowCount - 1);
-      return row * columnCount + column;
-    }),
+  const findIndex = (position: number, min: number, max: number, count: number) =>
+    clampNumber(Math.floor(((position - min) / (max - min)) * count), 0, count - 1);
+  const tileIndexes = [...document.cameras, ...document.headEnds, ...document.labels].map(
+    ({ x, y }) =>
+      findIndex(y, extent.minY, extent.maxY, tiling.rowCount) * tiling.columnCount +
+      findIndex(x, extent.minX, extent.maxX, tiling.columnCount),
   );
-  return [...tileIndexes]
+  return [...new Set(tileIndexes)]
     .sort((first, second) => first - second)
-    .map((tileIndex) => {
-      const minX = extent.minX + (tileIndex % columnCount) * tileWidth;
-      const minY = extent.minY + Math.floor(tileIndex / columnCount) * tileHeight;
-      return fitSnugFrame({ minX, minY, maxX: minX + tileWidth, maxY: minY + tileHeight }, size);
+    .map((tileIndex) =>
+      fitSnugFrame(computeTile(extent, tiling, tileIndex), size, tiling.isTurned),
+    );
+}
+
+/** The first tiling that omits the fewest captions; undefined when none improves on `single`. */
+function chooseTiling(
+  document: PlanDocument,
+  extent: Bounds,
+  single: FigureFrame,
+  size: PageSize,
+  targetHeightM: number,
+): Tiling | undefined {
+  const tilings = listTilings(extent, size, single.scale);
+  const roomyTilings = tilings.filter(({ scale }) => !isCrowded(document, extent, scale));
+  let bestTiling: Tiling | undefined;
+  let fewestOmissions = isCrowded(document, extent, single.scale)
+    ? Infinity
+    : countOmissions(document, single, targetHeightM);
+
+  for (const tiling of roomyTilings.length > 0 ? roomyTilings : tilings.slice(-1)) {
+    const { scale, isTurned } = tiling;
+    const omissionCount = countOmittedCaptions(document, {
+      ...createDrawingOptions({ ...single, scale, isTurned }, targetHeightM),
+      visibleBounds: expandBounds(extent, FRAME_PADDING / scale),
     });
+    if (omissionCount < fewestOmissions) {
+      bestTiling = tiling;
+      fewestOmissions = omissionCount;
+    }
+    if (omissionCount === 0) break;
+  }
+  return bestTiling;
 }
 
 /**
@@ -102,28 +164,15 @@ export function layOutPlanSheets(
   );
   if (legibleFrame) return { main: legibleFrame, enlargements: [] };
 
-  const main = fitSnugFrame(drawnExtent, fullSize);
-  const points = listMarkerPoints(document);
-  let best = { enlargements: [] as FigureFrame[], omissionCount: Infinity };
-  for (const gridSize of GRID_SIZES) {
-    const enlargements = splitExtent(points, drawnExtent, gridSize, fullSize);
-    const scale = enlargements[0]?.scale ?? 0;
-    const isLast = gridSize === GRID_SIZES[GRID_SIZES.length - 1];
-    if (!isLast && isCrowded(document, drawnExtent, scale)) continue;
-
-    const visibleBounds = expandBounds(drawnExtent, FRAME_PADDING / scale);
-    const omissionCount = countOmittedCaptions(document, {
-      ...createDrawingOptions(main, targetHeightM),
-      scale,
-      visibleBounds,
-    });
-    if (omissionCount < best.omissionCount) best = { enlargements, omissionCount };
-    if (omissionCount === 0) break;
-  }
-
-  // Markers at one position collide at any scale, and then more sheets do not help.
-  const isImprovement =
-    isCrowded(document, drawnExtent, main.scale) ||
-    best.omissionCount < countOmissions(document, main, targetHeightM);
-  return { main, enlargements: isImprovement ? best.enlargements : [] };
+  const single = fitSnugFrame(drawnExtent, fullSize);
+  const tiling = chooseTiling(document, drawnExtent, single, fullSize, targetHeightM);
+  if (!tiling) return { main: single, enlargements: [] };
+  return {
+    main: fitSnugFrame(
+      drawnExtent,
+      { ...fullSize, heightPt: fullSize.heightPt * KEY_PLAN_HEIGHT_FRACTION },
+      tiling.isTurned,
+    ),
+    enlargements: listTileFrames(document, drawnExtent, tiling, fullSize),
+  };
 }

@@ -77,7 +77,7 @@ export function createSideViewFigure(
       Math.min(cameraPoint.y + 32, groundY - 18),
     ),
     createLabel(`Coverage height ${formatter.formatLength(targetHeightM)}`, widthPx, targetY - 5),
-    createLabel(formatter.lengthUnit, 16, tickY),
+    createLabel(`Side view, ground distances in ${formatter.lengthUnit}`, widthPx, 18),
     ...view.ticks.map(({ x, distanceM }) =>
       createLabel(formatter.formatLengthValue(distanceM), x, tickY),
     ),

@@ -16,8 +16,8 @@ export interface Column {
 
 export const EMPTY_BLOCK: Block = { html: '', heightPt: 0 };
 
-/** Text whose first letter is Hebrew or Arabic. */
-const RIGHT_TO_LEFT_START = /^[^a-z\u00c0-\u058f\u0900-\ud7ff]*[\u0590-\u08ff]/i;
+/** Latin, Greek, Cyrillic and East Asian letters, then Hebrew and Arabic ones, which are captured. */
+const FIRST_LETTER = /[a-z\u00c0-\u024f\u0370-\u058f\u3040-\ud7a3]|([\u05d0-\u05ea\u0620-\u064a])/i;
 
 export function measureStyledText(text: string, styleName: TextStyleName): number {
   return Math.ceil(measureText(text, TEXT_STYLES[styleName].sizePt)) + 1;
@@ -46,7 +46,7 @@ export function createProseLines(text: string, widthPt: number): Block[] {
     .split(/\r\n|[\r\n\u2028\u2029]/)
     .filter((paragraph, index, all) => paragraph.trim() !== '' || all[index - 1]?.trim());
   return paragraphs.flatMap((paragraph) => {
-    const direction = RIGHT_TO_LEFT_START.test(paragraph) ? 'rtl' : 'ltr';
+    const direction = FIRST_LETTER.exec(paragraph)?.[1] ? 'rtl' : 'ltr';
     const lines = wrapText(paragraph.replace(/\t/g, '    '), TEXT_STYLES.body.sizePt, widthPt);
     return lines.map((line) => createLine(line, 'body', ` dir="${direction}"`));
   });

@@ -1,7 +1,9 @@
+import { weakMapMemoize } from 'reselect';
 import {
   createBox,
   createLines,
   createRow,
+  EMPTY_BLOCK,
   measureStyledText,
   stackBlocks,
   sumHeights,
@@ -160,13 +162,14 @@ function createBand({ kind, text, aside = '' }: BandRow, widthPt: number): Block
   );
 }
 
-interface TableLayout {
-  readonly continuation: Block;
-  /** The first holds the heading and the header. None ends with a group row or starts with a total. */
-  readonly blocks: readonly Block[];
+/** Rows that stay together, and what precedes them when they start a page. */
+interface TableSegment {
+  readonly block: Block;
+  readonly continuation?: Block;
 }
 
-export function layOutTable(table: Table, widthPt: number): TableLayout {
+/** The first segment holds the heading. None ends with a group row or starts with a total. */
+function computeSegments(table: Table, widthPt: number): TableSegment[] {
   const widthsPt = computeColumnWidths(table, widthPt);
   const layouts = table.columns.map(({ kind }, index) => ({
     kind,
@@ -176,31 +179,52 @@ export function layOutTable(table: Table, widthPt: number): TableLayout {
   const header = stackBlocks(createRowParts(titles, layouts, 'columnTitle', 'tableHeader'));
   const createTop = (level: Table['headingLevel'], title: string) =>
     stackBlocks([createHeading(level, title, table.aside ?? '', widthPt), header]);
+  const repeatedTop = createTop('heading', `${table.title}, continued`);
 
-  const blocks: Block[] = [];
+  const segments: TableSegment[] = [];
   let leadingBlocks = [createTop(table.headingLevel, table.title)];
+  let groupContinuation = repeatedTop;
   for (const row of table.rows) {
-    if (row.kind === 'data') {
-      const parts = createRowParts(row.cells, layouts, 'cell', '');
-      blocks.push(stackBlocks([...leadingBlocks, ...parts.slice(0, 1)]), ...parts.slice(1));
-      leadingBlocks = [];
-    } else if (row.kind === 'group') {
+    if (row.kind === 'group') {
       leadingBlocks.push(createBand(row, widthPt));
+      const repeatedBand = createBand({ ...row, text: `${row.text}, continued` }, widthPt);
+      groupContinuation = stackBlocks([repeatedTop, repeatedBand]);
+    } else if (row.kind === 'data') {
+      for (const part of createRowParts(row.cells, layouts, 'cell', '')) {
+        const continuation = leadingBlocks.length > 0 ? repeatedTop : groupContinuation;
+        segments.push({
+          block: stackBlocks([...leadingBlocks, part]),
+          continuation: segments.length > 0 ? continuation : undefined,
+        });
+        leadingBlocks = [];
+      }
     } else {
-      blocks.push(stackBlocks([...blocks.splice(-1), createBand(row, widthPt)]));
+      const previous = segments.pop();
+      const block = stackBlocks([previous?.block ?? EMPTY_BLOCK, createBand(row, widthPt)]);
+      segments.push({ ...previous, block });
     }
   }
-  return { continuation: createTop('heading', `${table.title}, continued`), blocks };
+  return segments;
+}
+
+/** A table is measured to size the figure above it, and then printed. */
+const getSegments = weakMapMemoize(computeSegments);
+
+function sumSegmentHeights(segments: readonly TableSegment[]): number {
+  return sumHeights(segments.map(({ block }) => block));
+}
+
+export function measureTableHeight(table: Table, widthPt: number): number {
+  return sumSegmentHeights(getSegments(table, widthPt));
 }
 
 /** Adds `table` row by row, repeating its header on each page. A table without rows adds nothing. */
 export function addTable(flow: PageFlow, table: Table, spaceBeforePt = SECTION_SPACE_PT): void {
-  const { continuation, blocks } = layOutTable(table, flow.widthPt);
-  if (blocks.length === 0) return;
-  const heightPt = sumHeights(blocks);
-  const isShort = heightPt <= flow.pageHeightPt / 2;
-  flow.ensureSpace(spaceBeforePt + (isShort ? heightPt : sumHeights(blocks.slice(0, 3))));
-  blocks.forEach((block, index) =>
-    flow.addBlock(block, index === 0 ? { spaceBeforePt } : { continuation }),
+  const segments = getSegments(table, flow.widthPt);
+  if (segments.length === 0) return;
+  const isShort = sumSegmentHeights(segments) <= flow.pageHeightPt / 3;
+  flow.ensureSpace(spaceBeforePt + sumSegmentHeights(isShort ? segments : segments.slice(0, 3)));
+  segments.forEach(({ block, continuation }, index) =>
+    flow.addBlock(block, { continuation, spaceBeforePt: index === 0 ? spaceBeforePt : 0 }),
   );
 }

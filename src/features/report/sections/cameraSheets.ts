@@ -31,7 +31,8 @@ import { createLevelBadge } from './levelGuide';
 import { computeLevelDistanceM, formatResolution, joinParts } from './reportText';
 
 const GAP_PT = 9;
-const FIGURE_HEIGHT_PT = 168;
+/** Two sheets fit on a Letter page. */
+const FIGURE_HEIGHT_PT = 183;
 const PHOTO_HEIGHT_PT = 122;
 const FACT_COLUMN_COUNT = 4;
 const MIN_SURROUNDINGS_M = 2;
@@ -98,7 +99,7 @@ function createFacts(
   return stackBlocks([
     createFactRow({
       'Mounting height': formatter.formatLength(camera.mountHeightM),
-      'Bearing, clockwise from plan top': formatter.formatAngle(camera.bearingDeg),
+      'Bearing (0° is up on the plan)': formatter.formatAngle(camera.bearingDeg),
       'Tilt down': formatter.formatAngle(camera.tiltDeg),
       [camera.isCorridorMode ? 'View, corridor mode' : 'View']:
         `${formatter.formatAngle(horizontalDeg)} × ${formatter.formatAngle(verticalDeg)}`,

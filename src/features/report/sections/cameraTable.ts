@@ -9,7 +9,7 @@ import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { computeFieldOfView } from '../../optics/fieldOfView';
 import type { Table, TableColumn, TableRow } from '../html/table';
 import type { ExportInput } from '../reportInput';
-import { computeLevelDistanceM, formatResolution, joinParts, sortCameras } from './reportText';
+import { computeLevelDistanceM, formatResolution, sortCameras } from './reportText';
 
 const COLUMNS: readonly TableColumn[] = [
   { title: 'Camera', kind: 'text' },
@@ -36,10 +36,13 @@ function createCameraRow(camera: Camera, { document, settings, formatter }: Expo
       {
         text: [camera.label, camera.purpose].filter(Boolean).join(' '),
         styleName: 'cellStrong',
-        detail: joinParts(camera.model, formatResolution(camera)),
+        detail: camera.model,
       },
-      { text: formatLens(camera, formatter), detail: describeZoomSetting(camera, formatter) },
-      formatter.formatAngle(computeFieldOfView(camera).horizontalDeg),
+      { text: formatLens(camera, formatter), detail: formatResolution(camera) },
+      {
+        text: formatter.formatAngle(computeFieldOfView(camera).horizontalDeg),
+        detail: describeZoomSetting(camera, formatter),
+      },
       {
         text: formatter.formatLength(camera.mountHeightM),
         detail: `${formatter.formatNumber(camera.tiltDeg, 0)}° tilt`,

@@ -129,7 +129,7 @@ export function addCover(context: ReportContext, warnings: readonly string[]): r
   if (coverPlan && figureHeightPt >= MIN_FIGURE_HEIGHT_PT) {
     const extent = computeDrawnExtent(coverPlan, document.project.targetHeightM);
     const frame = fitFrame(extent, { widthPt: flow.widthPt, heightPt: figureHeightPt });
-    const options = { detail: 'overview', isIllustration: true } as const;
+    const options = { detail: 'overview', hiddenLayers: ['areas'], isIllustration: true } as const;
     flow.addBlock(createPlanFigure(context, coverPlan, frame, options), {
       spaceBeforePt: FIGURE_SPACE_PT,
     });

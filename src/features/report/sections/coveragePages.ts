@@ -14,16 +14,10 @@ import { computeDrawnExtent } from '../../drawing/planExtent';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { fitSnugFrame } from '../figures/figureFrame';
 import { createPlanFigure } from '../figures/planFigure';
-import {
-  createRow,
-  createSpace,
-  createText,
-  stackBlocks,
-  sumHeights,
-  type Block,
-} from '../html/blocks';
+import { isCrowded } from '../figures/planSheets';
+import { createRow, createSpace, createText, stackBlocks, type Block } from '../html/blocks';
 import { createHeading, createLegend } from '../html/elements';
-import { addTable, layOutTable, type Table } from '../html/table';
+import { addTable, measureTableHeight, type Table } from '../html/table';
 import type { ReportContext } from '../reportContext';
 import { describeTargetHeight, ignoresObstacles, NO_WALLS_NOTICE } from './reportText';
 
@@ -125,14 +119,15 @@ export function addCoveragePage(context: ReportContext, planDocument: PlanDocume
 
   flow.startPage();
   const fullHeightPt = flow.remainingHeightPt - heading.heightPt - shares.heightPt;
-  const sharedHeightPt =
-    fullHeightPt - TABLE_SPACE_PT - sumHeights(layOutTable(table, widthPt).blocks);
-  const frame = fitSnugFrame(computeDrawnExtent(planDocument, targetHeightM), {
+  const sharedHeightPt = fullHeightPt - TABLE_SPACE_PT - measureTableHeight(table, widthPt);
+  const extent = computeDrawnExtent(planDocument, targetHeightM);
+  const frame = fitSnugFrame(extent, {
     widthPt,
     heightPt: sharedHeightPt >= MIN_FIGURE_HEIGHT_PT ? sharedHeightPt : fullHeightPt,
   });
   const figure = createPlanFigure(context, planDocument, frame, {
     coverageMap,
+    detail: isCrowded(planDocument, extent, frame.scale) ? 'overview' : 'full',
     hiddenLayers: ['cables', 'labels'],
     areaCaptions: new Map(
       results.map(({ area, coveredFraction }) => [

@@ -47,8 +47,8 @@ function createLevelColumn(level: DoriLevel, widthPt: number, context: ReportCon
       'centred',
     ),
     createSpace(4.5),
-    createText(meaning, 'cell', widthPt),
     createText(formatDensity(level, context.formatter), 'note', widthPt),
+    createText(meaning, 'cell', widthPt),
   ]);
   return { block, widthPt };
 }

@@ -1,3 +1,4 @@
+import { isPointInBounds } from '../../../core/geometry/bounds';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { lightColors as colors } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
@@ -9,9 +10,9 @@ import { DORI_LEVELS } from '../../optics/doriLevels';
 import { computeFrameBounds, FRAME_PADDING, type FigureFrame } from '../figures/figureFrame';
 import { createPlanFigure } from '../figures/planFigure';
 import { layOutPlanSheets } from '../figures/planSheets';
-import { createSpace, createText, stackBlocks, sumHeights, type Block } from '../html/blocks';
+import { createSpace, createText, stackBlocks, type Block } from '../html/blocks';
 import { createHeading, createLegend, type LegendEntry } from '../html/elements';
-import { addTable, layOutTable } from '../html/table';
+import { addTable, measureTableHeight, type Table, type TableRow } from '../html/table';
 import type { ReportContext } from '../reportContext';
 import { createPlanCameraTable } from './cameraTable';
 import {
@@ -20,6 +21,7 @@ import {
   ignoresObstacles,
   joinParts,
   NO_WALLS_NOTICE,
+  sortCameras,
 } from './reportText';
 
 const TABLE_SPACE_PT = 16.5;
@@ -115,6 +117,29 @@ function drawSheetOutlines(enlargements: readonly FigureFrame[], main: FigureFra
   ];
 }
 
+function createSheetIndex(planDocument: PlanDocument, enlargements: readonly FigureFrame[]): Table {
+  const cameras = sortCameras(planDocument);
+  const rows = enlargements.map((frame, index): TableRow => {
+    const bounds = computeFrameBounds(frame, FRAME_PADDING - 1);
+    const labels = cameras
+      .filter((camera) => isPointInBounds(camera, bounds))
+      .map(({ label }) => label);
+    return {
+      kind: 'data',
+      cells: [{ text: `Sheet ${index + 1}`, styleName: 'cellStrong' }, labels.join(', ')],
+    };
+  });
+  return {
+    title: 'Enlarged sheets',
+    headingLevel: 'heading',
+    columns: [
+      { title: 'Sheet', kind: 'text' },
+      { title: 'Cameras', kind: 'text' },
+    ],
+    rows,
+  };
+}
+
 /** A plan with its legend, its enlarged sheets if it needs them, and its camera table. */
 export function* addPlanPages(context: ReportContext, planDocument: PlanDocument): Generator<void> {
   const { flow, document } = context;
@@ -127,7 +152,7 @@ export function* addPlanPages(context: ReportContext, planDocument: PlanDocument
 
   flow.startPage();
   const fullHeightPt = flow.remainingHeightPt - heading.heightPt - caption.heightPt;
-  const tableHeightPt = table ? TABLE_SPACE_PT + sumHeights(layOutTable(table, widthPt).blocks) : 0;
+  const tableHeightPt = table ? TABLE_SPACE_PT + measureTableHeight(table, widthPt) : 0;
   const sharedHeightPt = fullHeightPt - tableHeightPt;
   const { main, enlargements } = layOutPlanSheets(planDocument, document.project.targetHeightM, {
     fullSize: { widthPt, heightPt: fullHeightPt },
@@ -143,12 +168,11 @@ export function* addPlanPages(context: ReportContext, planDocument: PlanDocument
   } else {
     const keyPlan = createPlanFigure(context, planDocument, main, {
       detail: 'overview',
+      hiddenLayers: ['areas'],
       overlayShapes: drawSheetOutlines(enlargements, main),
     });
-    const keyText = `The numbers refer to the ${formatCount(enlargements.length, 'enlarged sheet')} after this plan.`;
-    flow.addBlock(
-      stackBlocks([heading, keyPlan, createSpace(7.5), createText(keyText, 'note', widthPt)]),
-    );
+    flow.addBlock(stackBlocks([heading, keyPlan]));
+    addTable(flow, createSheetIndex(planDocument, enlargements), TABLE_SPACE_PT);
   }
 
   for (const [index, frame] of enlargements.entries()) {
