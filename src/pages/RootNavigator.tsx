@@ -9,6 +9,7 @@ import { CameraTemplatesPage } from './CameraTemplatesPage';
 import { SensorPresetsPage } from './SensorPresetsPage';
 import { AddPlanPage } from './AddPlanPage';
 import { CalibrationPage } from './CalibrationPage';
+import { CameraListImportPage } from './CameraListImportPage';
 import { IncomingFileHandler } from './navigation/IncomingFileHandler';
 import { ScreenScope } from './navigation/ScreenScope';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
@@ -52,6 +53,7 @@ export function RootNavigator() {
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen name="Report" component={ReportPage} />
         <Stack.Screen name="ReportPreview" component={ReportPreviewPage} />
+        <Stack.Screen name="CameraListImport" component={CameraListImportPage} />
       </Stack.Navigator>
       <IncomingFileHandler />
     </NavigationContainer>

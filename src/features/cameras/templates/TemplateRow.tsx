@@ -9,7 +9,7 @@ interface TemplateRowProps {
   specification: CameraSpecification;
   /** Replaces the default line of figures. */
   subtitle?: string;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function TemplateRow({
