@@ -33,7 +33,6 @@ export function Calculator({ onEditPresets }: { onEditPresets: () => void }) {
       >
         <View style={styles.edgeToEdge}>
           <ResultsTable
-            title="Distance"
             rows={LEVEL_2025_ROWS}
             columns={createResultColumns(camera, form.hasValidOptics)}
           />

@@ -38,11 +38,11 @@ export function SelectionDetails({ cameras, onEdit }: SelectionDetailsProps) {
   return (
     <FormScrollView sideMargin={spacing.lg}>
       <Text variant="caption" color="textMuted">
-        {`What you change applies to ${formatCount(cameras.length, 'camera')}. The rest stays as it is.`}
+        {`Only what you change is applied to ${formatCount(cameras.length, 'camera')}.`}
       </Text>
       <Card title="Recording">
         <ChipGroup
-          label="Keep recordings for, in days"
+          label="Days to keep"
           options={RETENTION_OPTIONS}
           value={getSharedValue(cameras, 'retentionDays').value}
           onChange={(retentionDays) => onEdit({ retentionDays })}

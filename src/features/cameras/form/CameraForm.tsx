@@ -78,7 +78,6 @@ export function CameraForm({
           <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
             <ListCard>
               <ResultsTable
-                title="Distance"
                 rows={RESULT_ROWS}
                 columns={createResultColumns(camera, hasValidOptics)}
               />

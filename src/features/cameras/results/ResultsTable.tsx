@@ -7,24 +7,39 @@ import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { NO_RESULT, type ResultColumn, type ResultRow } from './resultRows';
 
+/** Characters that fit one of three columns on a small phone; the bold column fits one fewer. */
+const MAX_CELL_LENGTH = 7;
+
 interface ResultsTableProps {
-  title: string;
   rows: readonly ResultRow[];
   columns: readonly ResultColumn[];
 }
 
-export function ResultsTable({ title, rows, columns }: ResultsTableProps) {
+const isCurrent = ({ name }: ResultColumn) => name === undefined || name === 'Current';
+
+export function ResultsTable({ rows, columns }: ResultsTableProps) {
   const styles = useStyles();
   const formatter = useFormatter();
   const nameStyle = [styles.name, useIsLargeText() && styles.fullWidthName];
-  const isCurrent = ({ name }: ResultColumn) => name === undefined || name === 'Current';
+  const body = rows.map((row) => ({
+    row,
+    cells: columns.map((column) => ({
+      column,
+      text: column.camera ? row.formatValue(column.camera, formatter) : NO_RESULT,
+    })),
+  }));
+  const isUnitInTitle =
+    columns.length > 1 &&
+    body.some(({ cells }) =>
+      cells.some(({ column, text }) => text.length > MAX_CELL_LENGTH - (isCurrent(column) ? 1 : 0)),
+    );
 
   return (
     <View>
       <View style={[styles.row, styles.header]}>
         <View style={nameStyle}>
           <Text variant="caption" color="textMuted" role="heading">
-            {title}
+            {isUnitInTitle ? `Distance in ${formatter.lengthUnit}` : 'Distance'}
           </Text>
         </View>
         {columns.map(
@@ -42,11 +57,7 @@ export function ResultsTable({ title, rows, columns }: ResultsTableProps) {
             ),
         )}
       </View>
-      {rows.map((row) => {
-        const cells = columns.map((column) => ({
-          column,
-          text: column.camera ? row.formatValue(column.camera, formatter) : NO_RESULT,
-        }));
+      {body.map(({ row, cells }) => {
         const spokenCells = cells.map(({ column, text }) =>
           column.name ? `${column.name} ${text}` : text,
         );
@@ -75,7 +86,7 @@ export function ResultsTable({ title, rows, columns }: ResultsTableProps) {
                 color={isCurrent(column) ? 'text' : 'textMuted'}
                 style={styles.cell}
               >
-                {text}
+                {isUnitInTitle ? text.replace(` ${formatter.lengthUnit}`, '') : text}
               </Text>
             ))}
           </View>

@@ -31,8 +31,6 @@ import type { SideViewState } from './useSideViewState';
 const HEIGHT = 156;
 const MARKER_SIZE = 26;
 const BUBBLE_WIDTH = 168;
-/** Keeps the bubble clear of the tilt label. */
-const BUBBLE_MIN_LEFT = 64;
 const MIN_FIGURE_HEIGHT = 14;
 const PLANE_LABEL_WIDTH = 116;
 const EDGE_MARGIN = 12;
@@ -85,7 +83,7 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
     : NO_RESULT;
   const bubbleLeft = clampNumber(
     personX - BUBBLE_WIDTH / 2,
-    BUBBLE_MIN_LEFT,
+    cameraPoint.x + MARKER_SIZE / 2,
     widthPx - BUBBLE_WIDTH,
   );
 

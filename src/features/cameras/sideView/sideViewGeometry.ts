@@ -1,4 +1,5 @@
 import { convertToRadians } from '../../../core/geometry/angle';
+import { clampNumber } from '../../../core/geometry/clamp';
 import type { Point } from '../../../core/geometry/point';
 import type { DoriLevel } from '../../../core/model/fields';
 import type { FootprintCamera } from '../../coverage/coverageCamera';
@@ -10,6 +11,8 @@ export const BAND_THICKNESS_PX = 8;
 
 /** Room for the height label on the left, the camera marker above and the distances below. */
 const MARGINS_PX = { left: 52, top: 34, bottom: 32 };
+/** Extra room on the left for a camera that sees behind itself. */
+const BEHIND_WIDTH_PX = 28;
 const MIN_TICK_SPACING_PX = 36;
 const EXTENT_MARGIN_FACTOR = 1.18;
 
@@ -45,8 +48,6 @@ export interface SideView {
   readonly blindZone?: Span;
   /** Band ends, left to right, far enough apart for a label each. */
   readonly ticks: readonly { readonly x: number; readonly distanceM: number }[];
-  /** Where the last band ends, when that is beyond the right edge. */
-  readonly overflowM?: number;
 }
 
 export function computeSideView(camera: FootprintCamera, options: SideViewOptions): SideView {
@@ -58,20 +59,20 @@ export function computeSideView(camera: FootprintCamera, options: SideViewOption
   const topM = Math.max(camera.mountHeightM, targetHeightM, PERSON_HEIGHT_M * 1.4);
   const verticalPxPerM = (groundY - MARGINS_PX.top) / topM;
 
-  const behindM = Math.max(0, -(outerBand?.nearM ?? 0));
+  const seesBehind = outerBand !== undefined && outerBand.nearM < 0;
+  const cameraX = MARGINS_PX.left + (seesBehind ? BEHIND_WIDTH_PX : 0);
   const aheadM =
     Math.max(computeShownDistanceM(groundBands, extent), includedDistanceM) * EXTENT_MARGIN_FACTOR;
-  const plotWidthPx = widthPx - MARGINS_PX.left;
-  const horizontalPxPerM = Math.min(verticalPxPerM, plotWidthPx / (behindM + aheadM));
+  const horizontalPxPerM = Math.min(verticalPxPerM, (widthPx - cameraX) / aheadM);
 
   const cameraPoint = {
-    x: MARGINS_PX.left + behindM * horizontalPxPerM,
+    x: cameraX,
     y: groundY - camera.mountHeightM * verticalPxPerM,
   };
   const convertToX = (distanceM: number) => cameraPoint.x + distanceM * horizontalPxPerM;
   const createSpan = (startM: number, endM: number) => ({
-    startX: Math.min(convertToX(startM), widthPx),
-    endX: Math.min(convertToX(endM), widthPx),
+    startX: clampNumber(convertToX(startM), 0, widthPx),
+    endX: clampNumber(convertToX(endM), 0, widthPx),
   });
   const frame = { cameraPoint, groundY, widthPx, horizontalPxPerM, verticalPxPerM };
   const extentM = (widthPx - cameraPoint.x) / horizontalPxPerM;
@@ -91,7 +92,6 @@ export function computeSideView(camera: FootprintCamera, options: SideViewOption
       .reverse(),
     blindZone: blindEndM > 0 ? createSpan(0, blindEndM) : undefined,
     ticks: selectTicks(groundBands, extentM, convertToX),
-    overflowM: outerBand && outerBand.farM > extentM ? outerBand.farM : undefined,
   };
 }
 
