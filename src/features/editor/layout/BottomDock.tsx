@@ -6,15 +6,14 @@ import { createThemedStyles } from '../../../core/ui/theme';
 import { floatingShadow, radii, spacing } from '../../../core/ui/tokens';
 import { NO_IDS } from '../document/entities';
 import { DetailsSheet } from '../panels/DetailsSheet';
-import { hasDetails } from '../store/editorState';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { Toolbar } from './Toolbar';
 import { ToolControls } from './ToolControls';
 import { ToolHint } from './ToolHint';
 import { usePanel } from './usePanel';
 
-/** The height with a camera selected, above the safe area. The plan is fitted clear of it. */
-export const BOTTOM_DOCK_HEIGHT = 196;
+/** The plan is fitted clear of this height: a camera's summary, the toolbar and part of the controls. */
+export const BOTTOM_DOCK_HEIGHT = 216;
 const SWIPE_DISTANCE = 24;
 
 /** Swiping up opens the selection's details, and swiping down deselects. */
@@ -27,9 +26,8 @@ function SwipeablePanel({ children }: { children: ReactNode }) {
     activeOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
     disableReanimated: true,
     onDeactivate: ({ translationY }) => {
-      const { document, selection } = editor.getState();
       if (translationY > 0) editor.selectEntities(NO_IDS);
-      else if (hasDetails(document, selection)) editor.setDetailsOpen(true);
+      else editor.setDetailsOpen(true);
     },
   });
   return (

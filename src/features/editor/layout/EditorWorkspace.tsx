@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CanvasHandle } from '../../../core/canvas/Canvas';
 import type { Insets } from '../../../core/canvas/viewport';
 import type { Camera } from '../../../core/model/camera';
+import { yieldToEventLoop } from '../../../core/services/timeSlicing';
 import { IconButton } from '../../../core/ui/IconButton';
 import { MaximizeIcon } from '../../../core/ui/icons';
 import { spacing } from '../../../core/ui/tokens';
@@ -65,6 +66,13 @@ export function EditorWorkspace(planActions: PlanActions) {
     canvasRef.current?.centerOn(camera);
   }
 
+  async function editCamera(camera: Camera) {
+    showCamera(camera);
+    // iOS presents the details sheet only after the list's sheet is gone.
+    await yieldToEventLoop();
+    editor.setDetailsOpen(true);
+  }
+
   return (
     <View style={styles.workspace}>
       {isSideLayout && <ToolRail onMorePress={showMoreMenu} />}
@@ -93,7 +101,11 @@ export function EditorWorkspace(planActions: PlanActions) {
         {isSideLayout ? <SideDock /> : <BottomDock onMorePress={showMoreMenu} />}
       </View>
       {isCameraListOpen && (
-        <CameraListSheet onSelect={showCamera} onClose={() => setIsCameraListOpen(false)} />
+        <CameraListSheet
+          onShowOnPlan={showCamera}
+          onEdit={(camera) => void editCamera(camera)}
+          onClose={() => setIsCameraListOpen(false)}
+        />
       )}
     </View>
   );

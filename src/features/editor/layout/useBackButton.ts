@@ -1,5 +1,5 @@
 import { useContext, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { ScreenFocusContext } from '../../../core/database/screenFocusContext';
 import { handleBackPress } from '../store/commands';
 import { useEditor } from '../store/useEditor';
@@ -9,7 +9,7 @@ export function useBackButton(): void {
   const editor = useEditor();
   const isScreenFocused = useContext(ScreenFocusContext);
   useEffect(() => {
-    if (!isScreenFocused) return;
+    if (!isScreenFocused || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBackPress(editor),
     );

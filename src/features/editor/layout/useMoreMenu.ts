@@ -45,7 +45,12 @@ export function useMoreMenu(actions: MoreMenuActions): () => void {
           onPress: () => connectAllCameras(editor),
         },
         { label: 'Coverage map', icon: ScanEyeIcon, onPress: () => showCoverageMap(editor) },
-        { label: 'Camera list', icon: ListIcon, onPress: actions.onOpenCameraList },
+        {
+          label: 'Camera list',
+          icon: ListIcon,
+          disabled: document.cameras.length === 0,
+          onPress: actions.onOpenCameraList,
+        },
         { label: 'Share picture', icon: ShareIcon, onPress: actions.onShareView },
         document.plan.imageUri !== undefined && {
           label: 'Calibrate',

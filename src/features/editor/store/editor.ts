@@ -164,9 +164,12 @@ export class Editor {
     this.store.setState({ selection, isDetailsOpen });
   }
 
-  setDetailsOpen(isDetailsOpen: boolean): void {
-    const history = { ...this.getState().history, mergeKey: undefined };
-    this.store.setState({ isDetailsOpen, history });
+  setDetailsOpen(isOpen: boolean): void {
+    const { document, selection, history } = this.getState();
+    this.store.setState({
+      isDetailsOpen: isOpen && hasDetails(document, selection),
+      history: { ...history, mergeKey: undefined },
+    });
   }
 
   /** Deletes `ids` as one history entry, after asking once about the routes of deleted cameras. */
