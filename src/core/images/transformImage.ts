@@ -1,11 +1,12 @@
 import type { FilterMode, ImageFormat, MipmapMode } from '@shopify/react-native-skia';
-import { computeRectifyingHomography } from '../geometry/homography';
+import { computeRectifyingHomography, type Homography } from '../geometry/homography';
 import type { SkiaApi } from '../services/services';
 import { DamagedImageError } from './imageErrors';
 import type { ImageLayout, ImageSize } from './imageLayout';
 import type { OutputFormat } from './imageSource';
 
 // Importing Skia's enums as values would load its native module, so the types check these numbers.
+const NEAREST_FILTER: FilterMode.Nearest = 0;
 const LINEAR_FILTER: FilterMode.Linear = 1;
 const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
 const SKIA_FORMATS: { jpeg: ImageFormat.JPEG; png: ImageFormat.PNG } = { jpeg: 3, png: 4 };
@@ -20,6 +21,11 @@ export interface ImageTransform {
 
 export interface EncodedImage extends ImageSize {
   readonly base64: string;
+}
+
+/** True for an unscaled crop or quarter turn, where interpolation costs time and changes nothing. */
+function isPixelAligned(homography: Homography): boolean {
+  return homography.every((value) => Math.abs(value - Math.round(value)) < 1e-9);
 }
 
 /**
@@ -50,9 +56,11 @@ export function transformImage(
     if (!surface) throw new Error(`Surface.Make failed for ${widthPx} × ${heightPx} px`);
     const canvas = track(surface).getCanvas();
     canvas.clear(skia.Color('#FFFFFF'));
-    canvas.concat([...computeRectifyingHomography(corners, widthPx, heightPx)]);
+    const homography = computeRectifyingHomography(corners, widthPx, heightPx);
+    canvas.concat([...homography]);
+    const filter = isPixelAligned(homography) ? NEAREST_FILTER : LINEAR_FILTER;
     // Without mipmaps, thin lines vanish when downscaling.
-    canvas.drawImageOptions(source, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP);
+    canvas.drawImageOptions(source, 0, 0, filter, NEAREST_MIPMAP);
 
     const output = track(surface.makeImageSnapshot());
     return { base64: output.encodeToBase64(SKIA_FORMATS[format], JPEG_QUALITY), widthPx, heightPx };

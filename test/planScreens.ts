@@ -1,0 +1,53 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import type { Point } from '../src/core/geometry/point';
+import type { PlanDocument } from '../src/core/model/planDocument';
+import { findCanvas } from './canvasDriver';
+import { createProjectDocument } from './factories';
+import { fillField, pressButton, renderApp, type RenderAppOptions } from './renderApp';
+import { loadSkia } from './skia';
+
+type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
+export const PDF_FILE = { name: 'Floors.pdf', bytes: Buffer.from('%PDF-1.7\n') };
+
+export async function openProject({
+  plans = [],
+  ...options
+}: RenderAppOptions & { plans?: PlanDocument[] } = {}) {
+  const project = createProjectDocument({ project: { name: 'Depot' }, plans });
+  const app = await renderApp({ projects: [project], skia: await loadSkia(), ...options });
+  await pressButton(/^Depot/);
+  return app;
+}
+
+export async function openAddPlan(options: Parameters<typeof openProject>[0] = {}) {
+  const app = await openProject(options);
+  await pressButton('Add plan');
+  return app;
+}
+
+export async function choosePlanFile(app: TestApp, file: { name: string; bytes: Uint8Array }) {
+  app.services.documentPicker.enqueue(file);
+  await pressButton(/^PDF or image file/);
+}
+
+export async function pressRadio(name: string) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}
+
+export async function loadPlans(app: TestApp) {
+  return (await app.loadStoredProject()).plans;
+}
+
+export async function choosePlanAction(planName: string, label: string) {
+  await pressButton(`Actions for ${planName}`);
+  await fireEventAsync.press(await screen.findByRole('menuitem', { name: label }));
+}
+
+/** Taps both ends of a length on the calibration canvas, and types its real length. */
+export async function enterKnownLength(start: Point, end: Point, lengthText: string) {
+  const canvas = await findCanvas();
+  await canvas.tap(start);
+  await canvas.tap(end);
+  await fillField('Real length', lengthText);
+}
