@@ -1,6 +1,7 @@
 import { computeBounds } from '../../core/geometry/bounds';
 import { computeSignedArea } from '../../core/geometry/polygon';
 import type { CoverageArea } from '../../core/model/coverageArea';
+import { findAreaError } from './areaValidation';
 import { filterCamerasReaching, getCone } from './coverageCache';
 import type { CoverageCamera } from './coverageCamera';
 import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
@@ -30,7 +31,8 @@ export function computeAreaCoverage(
 ): AreaCoverage {
   const { pxPerMetre } = scene;
   const bounds = computeBounds(points);
-  const cellSizePx = Math.sqrt(Math.abs(computeSignedArea(points)) / AREA_CELL_COUNT);
+  const areaPx2 = Math.abs(computeSignedArea(points));
+  const cellSizePx = Math.sqrt(areaPx2 / AREA_CELL_COUNT);
   const minCellSizePx = Math.max(cellSizePx, MIN_CELL_SIZE_M * pxPerMetre);
   const grid = createCellGrid(bounds, minCellSizePx, MAX_GRID_CELL_COUNT);
   const uncoveredMask = createCells(grid);
@@ -43,7 +45,8 @@ export function computeAreaCoverage(
     }
   }
   return {
-    areaM2: areaCellCount * (grid.cellSizePx / pxPerMetre) ** 2,
+    areaM2:
+      (findAreaError(points) ? areaCellCount * grid.cellSizePx ** 2 : areaPx2) / pxPerMetre ** 2,
     coveredFraction: areaCellCount === 0 ? 0 : 1 - countMaskedCells(uncoveredMask) / areaCellCount,
   };
 }
