@@ -11,8 +11,8 @@ interface HandleDragOptions {
   /** Handles stay inside this size. */
   readonly contentSize: Size;
   readonly onMove: (index: number, point: Point) => void;
-  /** A tap on the content, away from every handle. */
-  readonly onTap?: (point: Point) => void;
+  /** `handleIndex` is the handle under the finger, if there is one. */
+  readonly onTap?: (point: Point, handleIndex: number | undefined) => void;
 }
 
 export function findNearestIndex(points: readonly Point[], target: Point): number {
@@ -43,7 +43,8 @@ export function useHandleDrag({ handles, contentSize, onMove, onTap }: HandleDra
       grabHandle(point, scale);
       return drag.current ? undefined : 'pan';
     }
-    if (!drag.current) return type === 'tap' ? onTap?.(clampToContent(point)) : undefined;
+    if (type === 'tap') return onTap?.(clampToContent(point), drag.current?.index);
+    if (!drag.current) return;
 
     const { index, origin, downPoint } = drag.current;
     if (type === 'move') {

@@ -7,8 +7,11 @@ export interface PointPair extends Segment {
   /** Whether the user has moved either point from its default position. */
   readonly isMoved: boolean;
   movePoint(index: number, point: Point): void;
-  /** Moves the first point that is still at its default position, or else the nearer one. */
-  placePoint(point: Point): void;
+  /**
+   * Moves the first point that is still at its default position, or else the nearer one. A tap on a
+   * point that the user has already set, given as `tappedIndex`, changes nothing.
+   */
+  placePoint(point: Point, tappedIndex: number | undefined): void;
 }
 
 /** Two points that the user sets by dragging or tapping. */
@@ -20,7 +23,8 @@ export function usePointPair(defaults: Segment): PointPair {
   const movePoint = (index: number, point: Point) =>
     setMovedPoints((points) => points.map((old, oldIndex) => (oldIndex === index ? point : old)));
 
-  const placePoint = (point: Point) => {
+  const placePoint = (point: Point, tappedIndex: number | undefined) => {
+    if (tappedIndex !== undefined && movedPoints[tappedIndex]) return;
     const unmovedIndex = movedPoints.indexOf(undefined);
     movePoint(unmovedIndex >= 0 ? unmovedIndex : findNearestIndex([start, end], point), point);
   };

@@ -35,7 +35,9 @@ export function DimensionLine({
   const centre = interpolatePoint(start, end, 0.5);
   const captionWidthDp =
     (caption?.length ?? 0) * CAPTION_CHARACTER_WIDTH_DP + 2 * CAPTION_PADDING_DP;
-  const hasRoomForCaption = lengthDp > captionWidthDp + 3 * HANDLE_RADIUS_DP;
+  const hasRoomForCaption =
+    Math.abs(end.x - start.x) > captionWidthDp + 3 * HANDLE_RADIUS_DP ||
+    Math.abs(end.y - start.y) > CAPTION_HEIGHT_DP + 3 * HANDLE_RADIUS_DP;
   const captionY = hasRoomForCaption
     ? centre.y
     : Math.min(start.y, end.y) - HANDLE_RADIUS_DP - CAPTION_HEIGHT_DP;

@@ -6,6 +6,7 @@ import { PlanBackground } from '../../core/canvas/PlanBackground';
 import { ScaleBar } from '../../core/canvas/ScaleBar';
 import type { Plan } from '../../core/model/plan';
 import { Button } from '../../core/ui/Button';
+import { ListCard } from '../../core/ui/Card';
 import { ChipGroup } from '../../core/ui/Chip';
 import { NumberField } from '../../core/ui/NumberField';
 import type { ScreenHeaderProps } from '../../core/ui/ScreenHeader';
@@ -118,11 +119,14 @@ export function DrawingScaleStep({
           : `That makes the whole plan ${formatPlanSize(plan, pxPerMetre, formatter)}.`}
       </Text>
       {otherPlanCount > 0 && (
-        <SwitchRow
-          label={`Use for ${formatCount(otherPlanCount, 'other PDF plan')} with no scale`}
-          value={isForOtherPlans}
-          onChange={(value) => onChange({ isForOtherPlans: value })}
-        />
+        <ListCard>
+          <SwitchRow
+            label={`Also use for ${formatCount(otherPlanCount, 'other PDF plan')}`}
+            description="Only those with no scale yet"
+            value={isForOtherPlans}
+            onChange={(value) => onChange({ isForOtherPlans: value })}
+          />
+        </ListCard>
       )}
     </CanvasScreen>
   );

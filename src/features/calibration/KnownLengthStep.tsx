@@ -102,12 +102,7 @@ export function KnownLengthStep({
       canvas={
         <PointPairCanvas plan={plan} pair={pair} accessibilityLabel="Plan with two length handles">
           {firstLength && (
-            <DimensionLine
-              line={firstLength}
-              caption={formatter.formatLength(firstLength.lengthM)}
-              color={lightColors.textMuted}
-              endGapDp={0}
-            />
+            <DimensionLine line={firstLength} color={lightColors.textMuted} endGapDp={0} />
           )}
           <DimensionLine
             line={pair}
@@ -137,7 +132,11 @@ export function KnownLengthStep({
         form={form}
         name="lengthM"
         label="Real length"
-        placeholder={formatter.units === 'metric' ? 'Such as 12.5' : `Such as 12' 6"`}
+        placeholder={
+          formatter.units === 'metric'
+            ? `Such as ${formatter.formatNumber(12.5, 1)}`
+            : `Such as 12' 6"`
+        }
       />
       {usableLength && describeResult(usableLength)}
     </CanvasScreen>
