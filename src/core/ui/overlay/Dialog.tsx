@@ -74,6 +74,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: spacing.lg,
     overflow: 'hidden',
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.lg, padding: 20 },
