@@ -1,9 +1,15 @@
 import { convertToDegrees, normalizeBearing, offsetByBearing } from '../../core/geometry/angle';
-import { findIntersection } from '../../core/geometry/intersection';
-import { computeDistance, interpolatePoint, type Point } from '../../core/geometry/point';
+import { computeBounds, expandBounds } from '../../core/geometry/bounds';
+import { computeDistance, type Point } from '../../core/geometry/point';
 import { findClosestPointOnSegment, type Segment } from '../../core/geometry/polyline';
-import { computeHeadingRad, getWallGraph, type WallNode } from '../coverage/rooms/wallGraph';
+import {
+  computeHeadingRad,
+  createWallNode,
+  listContactPoints,
+  type WallNode,
+} from '../coverage/rooms/wallGraph';
 import type { CoverageScene } from '../coverage/scene';
+import { listSegmentsNear } from '../coverage/visibility/wallGrid';
 
 export const WALL_OFFSET_M = 0.1;
 /** Two walls within this of a straight line are one wall, not a corner. */
@@ -58,56 +64,47 @@ export function createCornerMount(
 /** The mount within `snapRadiusPx` of `point`, on its side of the wall. Corners come first. */
 export function findWallMount(
   point: Point,
-  scene: CoverageScene,
+  { wallGrid, pxPerMetre }: CoverageScene,
   snapRadiusPx: number,
 ): WallMount | undefined {
   // A finger that aims at the mount itself must snap at any zoom.
-  const radiusPx = snapRadiusPx + WALL_OFFSET_M * scene.pxPerMetre;
-  return (
-    findCornerMount(point, scene, radiusPx * Math.SQRT2) ?? findFlatMount(point, scene, radiusPx)
-  );
-}
+  const radiusPx = snapRadiusPx + WALL_OFFSET_M * pxPerMetre;
+  const nearbyWalls = listSegmentsNear(wallGrid, expandBounds(computeBounds([point]), radiusPx));
+  const wall = findNearestWall(point, nearbyWalls, radiusPx);
+  if (!wall) return undefined;
 
-function findCornerMount(point: Point, scene: CoverageScene, radiusPx: number) {
-  let nearest: WallMount | undefined;
-  let nearestDistancePx = radiusPx;
-  for (const node of getWallGraph(scene)) {
-    const distancePx = computeDistance(point, node);
-    if (distancePx > nearestDistancePx) continue;
-    const headingRad = computeHeadingRad(node, point);
-    const { neighbours } = node;
-    const passedWalls = neighbours.filter((other) => computeHeadingRad(node, other) <= headingRad);
-    const index = (passedWalls.length + neighbours.length - 1) % neighbours.length;
-    const mount = createCornerMount(node, index, scene.pxPerMetre);
-    if (mount && !isWallBetween(point, mount, scene)) {
-      nearest = mount;
-      nearestDistancePx = distancePx;
-    }
+  const foot = findClosestPointOnSegment(point, wall);
+  const junctions = nearbyWalls
+    .flatMap((other) => (other === wall ? [] : listContactPoints(wall, other)))
+    .filter((junction) => computeDistance(foot, junction) <= radiusPx)
+    .sort((first, second) => computeDistance(foot, first) - computeDistance(foot, second));
+  for (const junction of junctions) {
+    const node = createWallNode(junction, nearbyWalls);
+    const mount = createCornerMount(node, findWedgeIndex(node, point), pxPerMetre);
+    if (mount) return mount;
   }
-  return nearest;
+
+  const { start, end } = wall;
+  const cross = (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+  return createWallMount(foot, cross >= 0 ? wall : { start: end, end: start }, pxPerMetre);
 }
 
-/** A wall that `point` itself lies on does not count. */
-function isWallBetween(point: Point, mount: Point, { segments }: CoverageScene): boolean {
-  const path = { start: interpolatePoint(point, mount, 0.001), end: mount };
-  return segments.some((wall) => findIntersection(path, wall));
-}
-
-function findFlatMount(point: Point, { segments, pxPerMetre }: CoverageScene, radiusPx: number) {
-  let nearest: WallMount | undefined;
+function findNearestWall(point: Point, walls: readonly Segment[], radiusPx: number) {
+  let nearest: Segment | undefined;
   let nearestDistancePx = radiusPx;
-  for (const segment of segments) {
-    const closest = findClosestPointOnSegment(point, segment);
-    const distancePx = computeDistance(point, closest);
+  for (const wall of walls) {
+    const distancePx = computeDistance(point, findClosestPointOnSegment(point, wall));
     if (distancePx > nearestDistancePx) continue;
-    const { start, end } = segment;
-    const cross = (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
-    nearest = createWallMount(
-      closest,
-      cross >= 0 ? segment : { start: end, end: start },
-      pxPerMetre,
-    );
+    nearest = wall;
     nearestDistancePx = distancePx;
   }
   return nearest;
+}
+
+/** The index of the last wall of `node` before the direction to `point`, clockwise. */
+function findWedgeIndex(node: WallNode, point: Point): number {
+  const { neighbours } = node;
+  const headingRad = computeHeadingRad(node, point);
+  const passedWalls = neighbours.filter((other) => computeHeadingRad(node, other) <= headingRad);
+  return (passedWalls.length + neighbours.length - 1) % neighbours.length;
 }

@@ -55,12 +55,26 @@ export function createWallGraph(segments: readonly Segment[]): WallNode[] {
   }
 
   const nodes = [...nodesByKey.values()];
-  for (const node of nodes) {
-    node.neighbours.sort(
-      (first, second) => computeHeadingRad(node, first) - computeHeadingRad(node, second),
-    );
-  }
+  nodes.forEach(sortNeighbours);
   return nodes;
+}
+
+function sortNeighbours(node: WallNode): void {
+  node.neighbours.sort(
+    (first, second) => computeHeadingRad(node, first) - computeHeadingRad(node, second),
+  );
+}
+
+/** The node that a graph of `segments` would have at `point`, without building that graph. */
+export function createWallNode(point: Point, segments: readonly Segment[]): WallNode {
+  const neighbours = segments
+    .filter((segment) => isOnSegment(point, segment))
+    .flatMap(({ start, end }) => [start, end])
+    .filter((end) => computeDistance(point, end) > NODE_TOLERANCE_PX)
+    .map(({ x, y }) => ({ x, y, neighbours: [] }));
+  const node = { x: point.x, y: point.y, neighbours };
+  sortNeighbours(node);
+  return node;
 }
 
 /** Each segment as a polyline through every point at which another segment meets it. */
@@ -87,7 +101,8 @@ function splitSegments(segments: readonly Segment[]): Point[][] {
   );
 }
 
-function listContactPoints(first: Segment, second: Segment): Point[] {
+export function listContactPoints(first: Segment, second: Segment): Point[] {
+  if (!isNearBounds(first, second)) return [];
   const points: Point[] = [];
   if (isOnSegment(first.start, second)) points.push(first.start);
   if (isOnSegment(first.end, second)) points.push(first.end);
@@ -99,5 +114,27 @@ function listContactPoints(first: Segment, second: Segment): Point[] {
 }
 
 function isOnSegment(point: Point, segment: Segment): boolean {
-  return computeDistance(point, findClosestPointOnSegment(point, segment)) <= NODE_TOLERANCE_PX;
+  return (
+    isNearBounds({ start: point, end: point }, segment) &&
+    computeDistance(point, findClosestPointOnSegment(point, segment)) <= NODE_TOLERANCE_PX
+  );
+}
+
+/** A quick test that most pairs fail: whether the two bounding boxes touch. */
+function isNearBounds(first: Segment, second: Segment): boolean {
+  return (
+    hasRangeOverlap(first.start.x, first.end.x, second.start.x, second.end.x) &&
+    hasRangeOverlap(first.start.y, first.end.y, second.start.y, second.end.y)
+  );
+}
+
+function hasRangeOverlap(
+  firstStart: number,
+  firstEnd: number,
+  secondStart: number,
+  secondEnd: number,
+) {
+  const min = (firstStart < firstEnd ? firstStart : firstEnd) - NODE_TOLERANCE_PX;
+  const max = (firstStart < firstEnd ? firstEnd : firstStart) + NODE_TOLERANCE_PX;
+  return (secondStart >= min || secondEnd >= min) && (secondStart <= max || secondEnd <= max);
 }

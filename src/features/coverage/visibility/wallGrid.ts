@@ -1,3 +1,4 @@
+import type { Bounds } from '../../../core/geometry/bounds';
 import { computeSegmentBounds } from '../../../core/geometry/segmentBounds';
 import type { Point } from '../../../core/geometry/point';
 import type { Segment } from '../../../core/geometry/polyline';
@@ -23,6 +24,8 @@ export interface GridFrame {
 export interface WallGrid {
   readonly origin: Point;
   readonly cellSizePx: number;
+  readonly columnCount: number;
+  readonly rowCount: number;
   readonly cells: readonly (readonly Segment[] | undefined)[];
   /** One per entry of `QUADRANT_AXES`. */
   readonly frames: readonly GridFrame[];
@@ -57,7 +60,23 @@ export function createWallGrid(segments: readonly Segment[]): WallGrid {
   }
 
   const frames = QUADRANT_AXES.map((axis) => createFrame(axis, columnCount, rowCount));
-  return { origin, cellSizePx, cells, frames };
+  return { origin, cellSizePx, columnCount, rowCount, cells, frames };
+}
+
+/** Every segment that enters `bounds`, and some that pass close by. */
+export function listSegmentsNear(grid: WallGrid, { minX, minY, maxX, maxY }: Bounds): Segment[] {
+  const { origin, cellSizePx, columnCount, rowCount, cells } = grid;
+  const minColumn = Math.max(0, Math.floor((minX - origin.x) / cellSizePx));
+  const maxColumn = Math.min(columnCount - 1, (maxX - origin.x) / cellSizePx);
+  const minRow = Math.max(0, Math.floor((minY - origin.y) / cellSizePx));
+  const maxRow = Math.min(rowCount - 1, (maxY - origin.y) / cellSizePx);
+  const segments = new Set<Segment>();
+  for (let row = minRow; row <= maxRow; row += 1) {
+    for (let column = minColumn; column <= maxColumn; column += 1) {
+      cells[row * columnCount + column]?.forEach((segment) => segments.add(segment));
+    }
+  }
+  return Array.from(segments);
 }
 
 /** The cell count is proportional to the segment count, and half a cell pads every side. */
