@@ -125,3 +125,17 @@ export const LAYOUT_CASES = {
   chinese: () => createLongTextCase('仓库北门的摄像机覆盖装卸区，夜间需要补光。'),
   arabic: () => createLongTextCase('تغطي الكاميرا المدخل الرئيسي ومنطقة الشحن '),
 };
+
+/** The text of each page of a report's HTML, with one space between elements. */
+export function listPageTexts(html: string): string[] {
+  return html
+    .split('<section class="page">')
+    .slice(1)
+    .map((page) =>
+      page
+        .replace(/<[^>]*>/g, ' ')
+        .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)))
+        .replace(/\s+/g, ' ')
+        .trim(),
+    );
+}

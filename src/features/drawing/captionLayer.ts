@@ -71,7 +71,7 @@ function placeLabel(label: Label, placer: CaptionPlacer, context: DrawingContext
     placer.addCaption(label.id, size, placer.moveOnScreen(position, size), colors);
     return true;
   }
-  const shifts = context.canShiftLabels ? LABEL_SHIFTS : [0];
+  const shifts = context.isPrinted ? LABEL_SHIFTS : [0];
   const candidateCentres = shifts.map((shift) =>
     placer.moveOnScreen(
       { x: position.x, y: position.y + shift * (size.height / 2 + CAMERA_RADIUS) },
@@ -129,12 +129,12 @@ export function drawCaptions(
   const isOverview = context.detail === 'overview' || dotCount > MAX_CAPTIONED_DOT_COUNT;
   const captioned = markers.filter(({ entity }) => isPointInBounds(entity, context.visibleBounds));
 
-  // A label that cannot shift is placed before the markers, so that no marker makes it disappear.
-  let omittedCount = context.canShiftLabels ? 0 : placeLabels(placer, context);
+  // On screen a label cannot shift, so it comes before the markers, so that no marker makes it disappear.
+  let omittedCount = context.isPrinted ? 0 : placeLabels(placer, context);
   for (const box of context.reservedBoxes ?? []) placer.reserveBox(box);
   for (const { centre, radius } of isOverview ? [] : markers)
     placer.reserveBox(createCentredBox(centre, 2 * radius));
-  if (context.canShiftLabels) omittedCount += placeLabels(placer, context);
+  if (context.isPrinted) omittedCount += placeLabels(placer, context);
 
   for (const marker of captioned) {
     if (marker.isSelected && !placeMarkerCaption(marker, placer, context)) omittedCount += 1;

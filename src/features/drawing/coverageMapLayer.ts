@@ -1,11 +1,41 @@
 import type { Bounds } from '../../core/geometry/bounds';
+import type { DoriLevel } from '../../core/model/fields';
+import type { Plan } from '../../core/model/plan';
 import { DORI_LEVELS_FAR_TO_NEAR } from '../optics/doriLevels';
 import type { DrawingContext } from './drawingContext';
+import type { DrawingPalette } from './palette';
 import { getRingsPath } from './pathCache';
 import { formatPolyline } from './pathData';
 import { mergePaths, type PathShape } from './shapes';
 
 const HATCH_SPACING = 9;
+
+/** Over an image the map is translucent, so that the drawing under it stays readable. */
+function getMapOpacity({ imageUri }: Pick<Plan, 'imageUri'>): number {
+  return imageUri === undefined ? 0.9 : 0.5;
+}
+
+function parseHexColor(color: string): number[] {
+  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
+}
+
+/** The colour that each level has on the map, after the translucent fills have stacked. For legends. */
+export function computeMapColors(
+  plan: Pick<Plan, 'imageUri'>,
+  palette: DrawingPalette,
+): Record<DoriLevel, string> {
+  const opacity = getMapOpacity(plan);
+  const colors = { ...palette.level };
+  let channels = parseHexColor(palette.paper);
+  for (const level of DORI_LEVELS_FAR_TO_NEAR) {
+    const below = channels;
+    channels = parseHexColor(palette.level[level]).map((channel, index) =>
+      Math.round(channel * opacity + (below[index] ?? 0) * (1 - opacity)),
+    );
+    colors[level] = `rgb(${channels.join(', ')})`;
+  }
+  return colors;
+}
 
 /** Lines x + y = constant, anchored to the plan's origin so that panning does not shift them. */
 function listHatchLines({ minX, minY, maxX, maxY }: Bounds, spacingPx: number): string[] {
@@ -30,7 +60,7 @@ export function drawCoverageMap(context: DrawingContext): PathShape[] {
   const bands = DORI_LEVELS_FAR_TO_NEAR.flatMap((level) =>
     mergePaths(`map-${level}`, [getRingsPath(coverageMap.levelOutlines[level], cullBounds)], {
       fill: palette.level[level],
-      fillOpacity: plan.imageUri === undefined ? 0.9 : 0.5,
+      fillOpacity: getMapOpacity(plan),
     }),
   );
 

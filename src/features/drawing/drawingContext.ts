@@ -43,8 +43,8 @@ export interface DrawingOptions {
   readonly areaCaptions?: ReadonlyMap<string, string>;
   /** Screen boxes that captions keep clear of, such as a scale bar. */
   readonly reservedBoxes?: readonly Bounds[];
-  /** Lets a label move off a marker. The editor cannot, because it hit-tests the stored position. */
-  readonly canShiftLabels?: boolean;
+  /** Paper is neither tapped nor panned: labels may move off markers, and no marker is cut by the edge. */
+  readonly isPrinted?: boolean;
   /** The renderer turns the plan 90° anticlockwise; markers and captions stay upright. */
   readonly isTurned?: boolean;
 }

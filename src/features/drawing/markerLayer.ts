@@ -1,4 +1,4 @@
-import { isPointInBounds } from '../../core/geometry/bounds';
+import { expandBounds, isPointInBounds } from '../../core/geometry/bounds';
 import type { Point } from '../../core/geometry/point';
 import type { Camera } from '../../core/model/camera';
 import type { HeadEnd } from '../../core/model/headEnd';
@@ -38,8 +38,11 @@ function listVisibleMarkers<Entity extends Point & { id: string }>(
   context: DrawingContext,
 ): Marker<Entity>[] {
   const { selected, unselected } = splitBySelection(entities, context);
+  const bounds = context.isPrinted
+    ? expandBounds(context.visibleBounds, -radius / context.scale)
+    : context.cullBounds;
   return [...selected, ...unselected]
-    .filter((entity) => isPointInBounds(entity, context.cullBounds))
+    .filter((entity) => isPointInBounds(entity, bounds))
     .map((entity) => ({
       entity,
       centre: projectPoint(entity, context),

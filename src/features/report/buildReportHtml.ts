@@ -47,18 +47,18 @@ function listBuildSteps(context: ReportContext): BuildStep[] {
       sections.coverage && (() => addCoveragePage(context, planDocument)),
     ]),
     sections.cameras && !sections.plan && (() => addTable(flow, createProjectCameraTable(context))),
-    hasCameras && showsLevels && (() => addLevelGuide(context)),
     sections.cables && (() => addTable(flow, createCableTable(context))),
     sections.pullList && (() => addTable(flow, createPullList(context))),
     sections.bom && (() => addMaterials(context)),
+    sections.notes && (() => addNotes(context)),
+    () => addWarnings(context, warnings),
+    () => addObstacleNotice(context),
+    hasCameras && showsLevels && (() => addLevelGuide(context)),
     ...(sections.cameraSheets ? document.plans : []).flatMap((planDocument) =>
       sortCameras(planDocument).map(
         (camera) => () => addCameraSheet(context, planDocument, camera),
       ),
     ),
-    sections.notes && (() => addNotes(context)),
-    () => addWarnings(context, warnings),
-    () => addObstacleNotice(context),
   ];
   return steps.filter((step) => step !== false);
 }

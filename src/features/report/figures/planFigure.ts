@@ -1,23 +1,17 @@
 import { createGridPaths } from '../../../core/canvas/gridLines';
-import { chooseScaleBarLength } from '../../../core/canvas/scaleBarLength';
-import type { Bounds } from '../../../core/geometry/bounds';
 import type { Plan } from '../../../core/model/plan';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { lightColors } from '../../../core/ui/tokens';
 import type { Formatter } from '../../../core/units/formatter';
 import { projectBounds, type DrawingOptions } from '../../drawing/drawingContext';
 import { drawPlan } from '../../drawing/drawPlan';
-import { CAPTION_FONT_SIZE } from '../../drawing/markerSizes';
 import { LIGHT_PALETTE } from '../../drawing/palette';
-import { formatRoundedBox } from '../../drawing/pathData';
 import { mergePaths, type Shape } from '../../drawing/shapes';
 import { renderShapes } from '../../drawing/svgMarkup';
 import type { Block } from '../html/blocks';
 import type { ReportContext } from '../reportContext';
+import { listAnnotations } from './annotations';
 import { computeFrameBounds, type FigureFrame } from './figureFrame';
-
-const MAX_SCALE_BAR_WIDTH = 110;
-const SCALE_BAR_INSET = 12;
 
 export interface FigureOptions extends Pick<
   DrawingOptions,
@@ -27,42 +21,6 @@ export interface FigureOptions extends Pick<
   readonly overlayShapes?: readonly Shape[];
   /** Omits the grid and the scale bar, and tints the frame. */
   readonly isIllustration?: boolean;
-}
-
-function computeScaleBarBox({ minX, maxY }: Bounds, barWidth: number): Bounds {
-  return {
-    minX: minX + SCALE_BAR_INSET - 6,
-    minY: maxY - SCALE_BAR_INSET - 18,
-    maxX: minX + SCALE_BAR_INSET + barWidth + 6,
-    maxY: maxY - SCALE_BAR_INSET + 6,
-  };
-}
-
-function layOutScaleBar(plan: Plan, frame: FigureFrame, screen: Bounds, formatter: Formatter) {
-  if (plan.pxPerMetre === undefined) return undefined;
-  const unitsPerMetre = plan.pxPerMetre * frame.scale;
-  const length = chooseScaleBarLength(MAX_SCALE_BAR_WIDTH / unitsPerMetre, formatter.units);
-  const width = length.lengthM * unitsPerMetre;
-  const box = computeScaleBarBox(screen, width);
-  const left = screen.minX + SCALE_BAR_INSET;
-  const bottom = screen.maxY - SCALE_BAR_INSET;
-  const shapes: Shape[] = [
-    ...mergePaths('scale-box', [formatRoundedBox(box, 5)], { fill: LIGHT_PALETTE.paper }),
-    ...mergePaths('scale-bar', [`M${left} ${bottom - 6}v6h${width}v-6`], {
-      stroke: LIGHT_PALETTE.ink,
-      strokeWidth: 1.25,
-    }),
-    {
-      kind: 'text',
-      key: 'scale-text',
-      text: `${formatter.formatCompactNumber(length.value, 3)} ${length.unit}`,
-      x: left + width / 2,
-      y: bottom - 5,
-      fontSize: CAPTION_FONT_SIZE,
-      fill: LIGHT_PALETTE.ink,
-    },
-  ];
-  return { box, shapes };
 }
 
 /** The grid in screen units, before the plan is turned. */
@@ -85,7 +43,7 @@ export function createDrawingOptions(frame: FigureFrame, targetHeightM: number):
     visibleBounds: computeFrameBounds(frame),
     targetHeightM,
     palette: LIGHT_PALETTE,
-    canShiftLabels: true,
+    isPrinted: true,
   };
 }
 
@@ -99,11 +57,11 @@ export function createPlanFigure(
   const { formatter, imageRegistry } = context;
   const { plan } = planDocument;
   const screen = projectBounds(computeFrameBounds(frame), frame);
-  const scaleBar = isIllustration ? undefined : layOutScaleBar(plan, frame, screen, formatter);
+  const annotations = isIllustration ? [] : listAnnotations(plan, frame, screen, formatter);
   const drawing = drawPlan(planDocument, {
     ...createDrawingOptions(frame, context.document.project.targetHeightM),
     ...drawingOptions,
-    reservedBoxes: scaleBar ? [scaleBar.box] : [],
+    reservedBoxes: annotations.map(({ box }) => box),
   });
 
   const id = context.createFigureId();
@@ -120,7 +78,10 @@ export function createPlanFigure(
     image ? image + fade : '',
     renderShapes(drawing.planShapes, id),
     '</g></g>',
-    renderShapes([...(scaleBar?.shapes ?? []), ...drawing.screenShapes, ...overlayShapes], id),
+    renderShapes(
+      [...annotations.flatMap(({ shapes }) => shapes), ...drawing.screenShapes, ...overlayShapes],
+      id,
+    ),
     '</svg></div>',
   ].join('');
   return { html, heightPt: frame.heightPt };

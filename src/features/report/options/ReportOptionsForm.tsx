@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../core/model/limits';
 import type { Settings } from '../../../core/model/settings';
 import { Card, ListCard } from '../../../core/ui/Card';
@@ -9,6 +10,7 @@ import { SegmentedControl } from '../../../core/ui/SegmentedControl';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import { Text } from '../../../core/ui/Text';
 import { TextField } from '../../../core/ui/TextField';
+import { spacing } from '../../../core/ui/tokens';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { formatCount } from '../../../core/units/formatCount';
 import { useSaveSettings, useSettings } from '../../settings/useSettings';
@@ -131,11 +133,7 @@ export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings:
         <ListRow
           icon={BuildingIcon}
           title={settings.companyName || 'Add your company'}
-          subtitle={
-            settings.logoUri
-              ? 'Name, logo and contact details'
-              : 'Put your name and logo on the cover'
-          }
+          subtitle={'Name, logo and contact details on the cover'}
           onPress={onOpenSettings}
         />
         <ListRow
@@ -144,6 +142,7 @@ export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings:
           trailing={
             <SegmentedControl
               label="Paper size"
+              style={styles.paperControl}
               options={PAPER_OPTIONS}
               value={settings.paperSize}
               onChange={(paperSize) => void changePaperSize(paperSize)}
@@ -156,3 +155,5 @@ export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings:
     </>
   );
 }
+
+const styles = StyleSheet.create({ paperControl: { margin: spacing.sm } });

@@ -14,10 +14,10 @@ export const SECTION_TEXTS: Readonly<Record<SectionName, { label: string; descri
     pullList: { label: 'Pull list', description: 'Which runs to cut from which box' },
     bom: {
       label: 'Bill of materials',
-      description: 'Cameras, equipment, cable boxes and PoE load',
+      description: 'Equipment, cable boxes and PoE load',
     },
-    cameraSheets: { label: 'Camera sheets', description: 'Position, side view, aiming and photos' },
     notes: { label: 'Notes', description: 'Your report notes, never the project notes' },
+    cameraSheets: { label: 'Camera sheets', description: 'Position, side view, aiming and photos' },
   };
 
 export const SECTION_NAMES = Object.keys(SECTION_TEXTS) as SectionName[];

@@ -24,7 +24,7 @@ export function addWarnings({ flow }: ReportContext, warnings: readonly string[]
   addUnderHeading(flow, 'Points to check', blocks, 4.5);
 }
 
-/** Plan and coverage pages say this under each figure; without them it is said once, at the end. */
+/** Plan and coverage pages say this under each figure; without them it is said once. */
 export function addObstacleNotice({ flow, document }: ReportContext): void {
   const { sections } = document.reportOptions;
   const planNames = document.plans.filter(ignoresObstacles).map(({ plan }) => plan.name);

@@ -100,7 +100,7 @@ function layOutWarnings(warnings: readonly string[], widthPt: number) {
   const remainingWarnings = warnings.slice(blocks.length);
   if (remainingWarnings.length > 0) {
     const countText = formatCount(remainingWarnings.length, 'further point');
-    const text = `See the end of this report for ${countText} to check.`;
+    const text = `See “Points to check” for ${countText}.`;
     blocks.push(createSpace(4.5), createText(text, 'warning', widthPt));
   }
   return {

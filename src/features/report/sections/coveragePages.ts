@@ -1,15 +1,20 @@
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { lightColors as colors } from '../../../core/ui/tokens';
-import { METRES_PER_FOOT } from '../../../core/units/length';
 import type { Formatter } from '../../../core/units/formatter';
 import {
   convertToCoveredPct,
   DEFAULT_MIN_COVERAGE_FRACTION,
   isAreaMet,
 } from '../../coverage/areaCoverage';
-import { computeFractionAtLevel, type CoverageMap } from '../../coverage/coverageMap';
+import {
+  computeFractionAtLevel,
+  computeMapPercentages,
+  type CoverageMap,
+} from '../../coverage/coverageMap';
 import { getAreaResults, getCoverageMap, type AreaResult } from '../../coverage/planCoverage';
 import { sortNaturally } from '../../../core/units/naturalOrder';
+import { computeMapColors } from '../../drawing/coverageMapLayer';
+import { LIGHT_PALETTE } from '../../drawing/palette';
 import { computeDrawnExtent } from '../../drawing/planExtent';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { fitSnugFrame } from '../figures/figureFrame';
@@ -30,11 +35,6 @@ const BASIS_NAMES = {
   plan: 'the plan',
 };
 
-function formatSurface(areaM2: number, formatter: Formatter): string {
-  const value = formatter.units === 'metric' ? areaM2 : areaM2 / METRES_PER_FOOT ** 2;
-  return `${formatter.formatCompactNumber(value, value < 10 ? 1 : 0)} ${formatter.lengthUnit}²`;
-}
-
 function createAreaTable(results: readonly AreaResult[], formatter: Formatter): Table {
   return {
     title: 'Areas',
@@ -52,7 +52,7 @@ function createAreaTable(results: readonly AreaResult[], formatter: Formatter): 
       cells: [
         { text: result.area.name, styleName: 'cellStrong' },
         DORI_LEVELS[result.area.requiredLevel].name,
-        formatSurface(result.areaM2, formatter),
+        formatter.formatArea(result.areaM2),
         `${convertToCoveredPct(result.coveredFraction)}%`,
         isAreaMet(result) ? 'Met' : { text: 'Below level', styleName: 'warning' },
       ],
@@ -63,26 +63,28 @@ function createAreaTable(results: readonly AreaResult[], formatter: Formatter): 
 /** The headline share, a bar of all shares, and the legend that names them. */
 function createShares(planDocument: PlanDocument, map: CoverageMap, widthPt: number): Block {
   const { coneLevel } = planDocument.plan;
+  const mapColors = computeMapColors(planDocument.plan, LIGHT_PALETTE);
+  const percentages = computeMapPercentages(map);
   const shares = [
     ...DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
       name: DORI_LEVELS[level].name,
-      fraction: map.levelFractions[level],
-      color: colors.level[level],
+      pct: percentages[level],
+      color: mapColors[level],
     })),
-    { name: 'Blind (hatched)', fraction: map.blindFraction, color: colors.danger },
+    { name: 'Blind (hatched)', pct: percentages.blind, color: colors.danger },
   ];
   const bar = createRow(
-    shares.map(({ fraction, color }) => ({
+    shares.map(({ pct, color }) => ({
       block: {
         html: `<div style="height:${BAR_HEIGHT_PT}pt;background:${color}"></div>`,
         heightPt: BAR_HEIGHT_PT,
       },
-      widthPt: Math.floor(widthPt * fraction * 100) / 100,
+      widthPt: (widthPt * pct) / 100,
     })),
     'bar',
   );
-  const legendEntries = shares.map(({ name, fraction, color }) => ({
-    text: `${name} ${formatSharePct(fraction)}`,
+  const legendEntries = shares.map(({ name, pct, color }) => ({
+    text: `${name} ${pct}%`,
     swatchStyle: `background:${color}`,
   }));
   const coveredPct = convertToCoveredPct(computeFractionAtLevel(map, coneLevel));
@@ -96,11 +98,6 @@ function createShares(planDocument: PlanDocument, map: CoverageMap, widthPt: num
     createLegend(legendEntries, widthPt),
     ...(ignoresObstacles(planDocument) ? [createText(NO_WALLS_NOTICE, 'note', widthPt)] : []),
   ]);
-}
-
-/** A share that exists never reads 0%. */
-function formatSharePct(fraction: number): string {
-  return fraction > 0 && fraction < 0.005 ? '<1%' : `${Math.round(fraction * 100)}%`;
 }
 
 /** Adds nothing for an uncalibrated plan, which a warning reports. */
