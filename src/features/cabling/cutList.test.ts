@@ -32,6 +32,10 @@ describe('computeCutList', () => {
     expect(cutTenths([BOX_TENTHS]).boxes).toHaveLength(1);
   });
 
+  it('saves a box where first-fit decreasing needs three', () => {
+    expect(cutTenths([1220, 1220, 915, 915, 915, 915]).boxes).toHaveLength(2);
+  });
+
   it('lists every run exactly once', () => {
     fc.assert(
       fc.property(tenthsArbitrary, (lengths) => {

@@ -1,5 +1,6 @@
 import { convertToMicrometres } from './exactLength';
-import { packFirstFit } from './firstFit';
+import { packFirstFit, type SizedItem } from './firstFit';
+import { packMinimumSlack } from './minimumSlack';
 
 export interface CutLength {
   readonly routeId: string;
@@ -13,7 +14,21 @@ export interface CutList<Length extends CutLength> {
   readonly oversizeRouteLengths: Length[];
 }
 
-/** Assigns whole runs to boxes by first-fit decreasing, in O(n log n). */
+/** `packMinimumSlack` removes items from an array, which stays negligible up to this length. */
+const MAX_SEARCHED_ITEM_COUNT = 10_000;
+
+/** First-fit decreasing, unless a search finds a packing with fewer bins. `items` are descending. */
+function packBins<Item extends SizedItem>(items: readonly Item[], capacity: number): Item[][] {
+  const firstFitBins = packFirstFit(items, capacity);
+  const minBinCount = Math.ceil(items.reduce((sum, { size }) => sum + size, 0) / capacity);
+  if (firstFitBins.length <= minBinCount || items.length > MAX_SEARCHED_ITEM_COUNT) {
+    return firstFitBins;
+  }
+  const searchedBins = packMinimumSlack(items, capacity);
+  return searchedBins.length < firstFitBins.length ? searchedBins : firstFitBins;
+}
+
+/** Assigns whole runs to boxes in O(n log n), with never more boxes than first-fit decreasing. */
 export function computeCutList<Length extends CutLength>(
   routeLengths: readonly Length[],
   boxLengthM: number,
@@ -23,7 +38,7 @@ export function computeCutList<Length extends CutLength>(
     .map((routeLength) => ({ routeLength, size: convertToMicrometres(routeLength.lengthM) }))
     .sort((first, second) => second.size - first.size);
 
-  const bins = packFirstFit(
+  const bins = packBins(
     items.filter(({ size }) => size <= capacity),
     capacity,
   );

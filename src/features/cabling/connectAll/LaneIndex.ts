@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { findFirstMatchIndex } from '../../../core/collections/binarySearch';
 import type { Segment } from '../../../core/geometry/polyline';
 import { computeOverlap, createInterval, mergeIntervals, type Interval } from './intervals';
 
@@ -16,7 +17,8 @@ const WALL_OFFSET_M = 0.25;
 const MAX_WALL_DISTANCE_M = 0.6;
 const MAX_PARALLEL_SLOPE = 0.1;
 const MAX_WALL_LINE_COUNT = 80;
-const LANE_KEYS_PER_METRE = 1000;
+/** Lines closer than this are one lane. */
+const LANE_TOLERANCE_M = 0.001;
 
 /** The cost of one metre in the open is 1. */
 const WALL_DISCOUNT = 0.4;
@@ -52,24 +54,20 @@ function computeDiscount(lane: Lane, xRange: Interval): number {
 
 /** The cost of following `lane` from each of `stops` to the next. */
 export function computeStepCosts(lane: Lane, stops: readonly number[]): number[] {
-  const { crossings } = lane;
-  const costs: number[] = [];
-  for (let stopIndex = 1; stopIndex < stops.length; stopIndex++) {
-    const range = createInterval(stops[stopIndex - 1]!, stops[stopIndex]!);
-    let cost = range.max - range.min - computeDiscount(lane, range);
-    for (let index = 0; index < crossings.length && crossings[index]! < range.max; index++) {
-      if (crossings[index]! >= range.min) cost += CROSSING_COST;
-    }
-    costs.push(cost);
-  }
-  return costs;
+  const crossingIndices = stops.map((stop) => findFirstMatchIndex(lane.crossings, (x) => x >= stop));
+  return stops.slice(1).map((stop, index) => {
+    const range = createInterval(stops[index]!, stop);
+    const crossingCount = Math.abs(crossingIndices[index + 1]! - crossingIndices[index]!);
+    return range.max - range.min - computeDiscount(lane, range) + CROSSING_COST * crossingCount;
+  });
 }
 
 /** The horizontal lanes of a plan. Its vertical lanes are a second index with x and y swapped. */
 export class LaneIndex {
   private readonly walls: readonly Segment[];
   private readonly wallTree: Flatbush | undefined;
-  private readonly lanesByKey = new Map<number, Lane>();
+  /** Sorted by `y`. */
+  private readonly lanes: Lane[] = [];
 
   constructor(walls: readonly Segment[]) {
     this.walls = walls;
@@ -87,9 +85,11 @@ export class LaneIndex {
   }
 
   getLane(y: number): Lane {
-    const key = Math.round(y * LANE_KEYS_PER_METRE);
-    const lane = this.lanesByKey.get(key) ?? this.createLane(y);
-    this.lanesByKey.set(key, lane);
+    const index = this.findLaneIndex(y - LANE_TOLERANCE_M);
+    const nextLane = this.lanes[index];
+    if (nextLane && nextLane.y <= y + LANE_TOLERANCE_M) return nextLane;
+    const lane = this.createLane(y);
+    this.lanes.splice(index, 0, lane);
     return lane;
   }
 
@@ -100,14 +100,17 @@ export class LaneIndex {
 
   /** The y coordinates strictly inside `yRange` whose lanes are cheapest over `xRange`. */
   listBestLaneYs(xRange: Interval, yRange: Interval, maxCount: number): number[] {
-    const candidates: { y: number; discount: number }[] = [];
-    this.lanesByKey.forEach((lane) => {
-      if (lane.y <= yRange.min || lane.y >= yRange.max) return;
-      const discount = computeDiscount(lane, xRange);
-      if (discount > 0) candidates.push({ y: lane.y, discount });
-    });
-    candidates.sort((first, second) => second.discount - first.discount);
-    return candidates.slice(0, maxCount).map(({ y }) => y);
+    return this.lanes
+      .slice(this.findLaneIndex(yRange.min + LANE_TOLERANCE_M), this.findLaneIndex(yRange.max - LANE_TOLERANCE_M))
+      .map((lane) => ({ y: lane.y, discount: computeDiscount(lane, xRange) }))
+      .filter(({ discount }) => discount > 0)
+      .sort((first, second) => second.discount - first.discount)
+      .slice(0, maxCount)
+      .map(({ y }) => y);
+  }
+
+  private findLaneIndex(minY: number): number {
+    return findFirstMatchIndex(this.lanes, ({ y }) => y >= minY);
   }
 
   private createLane(y: number): Lane {

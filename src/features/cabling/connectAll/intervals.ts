@@ -1,3 +1,5 @@
+import { findFirstMatchIndex } from '../../../core/collections/binarySearch';
+
 export interface Interval {
   readonly min: number;
   readonly max: number;
@@ -20,11 +22,13 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
 
 /** The length of `range` that the sorted, disjoint `intervals` cover. */
 export function computeOverlap(intervals: readonly Interval[], range: Interval): number {
+  if (intervals.length === 0) return 0;
   let overlap = 0;
-  for (let index = 0; index < intervals.length; index++) {
+  const firstIndex = findFirstMatchIndex(intervals, ({ max }) => max > range.min);
+  for (let index = firstIndex; index < intervals.length; index++) {
     const { min, max } = intervals[index]!;
     if (min >= range.max) break;
-    if (max > range.min) overlap += Math.min(max, range.max) - Math.max(min, range.min);
+    overlap += Math.min(max, range.max) - Math.max(min, range.min);
   }
   return overlap;
 }

@@ -43,7 +43,7 @@ export function PreviewSection({ plan, rowCount }: { plan: ImportPlan; rowCount:
         <>
           <SectionHeader
             title="Preview"
-            description="Values that the list does not state are estimated and marked"
+            description="Missing values are estimated and marked"
           />
           <ListCard>
             {drafts.slice(0, PREVIEW_LENGTH).map(renderDraft)}

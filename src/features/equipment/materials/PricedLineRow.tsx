@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { ListRowContent } from '../../../core/ui/ListRow';
+import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
-import { MIN_TOUCH_SIZE } from '../../../core/ui/tokens';
+import { spacing } from '../../../core/ui/tokens';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatQuantity, type MaterialLine } from '../materialLine';
 import { formatMoney } from '../money';
@@ -14,42 +14,49 @@ interface PricedLineRowProps {
   onPriceChange: (cents: number | undefined) => void;
 }
 
-/** Quantity × an editable unit price, and the line's total. */
+/** A line's quantity and total, beside its editable unit price. */
 export function PricedLineRow({ line, currencyCode, onPriceChange }: PricedLineRowProps) {
   const formatter = useFormatter();
+  const isStacked = useIsLargeText();
+  const { description, totalCents } = line;
+  // Only the lens tells two lines of one camera model apart.
   const detail = line.category === 'cameras' ? line.detail : undefined;
+
   return (
-    <Stack gap="sm" style={styles.row}>
-      <Stack direction="row">
-        <ListRowContent title={line.description} subtitle={detail} />
-      </Stack>
-      <Stack direction="row" align="flex-start" gap="sm">
-        <Text color="textMuted" numberOfLines={1} style={[styles.besideField, styles.quantity]}>
-          {`${formatQuantity(line, formatter)} ×`}
+    <Stack direction={isStacked ? 'column' : 'row'} style={styles.row}>
+      <View style={!isStacked && styles.texts}>
+        <Text weight="semibold" numberOfLines={2}>
+          {description}
         </Text>
-        <PriceField
-          label={`Unit price of ${[line.description, detail].filter(Boolean).join(', ')}`}
-          isLabelHidden
-          placeholder="Price"
-          currencyCode={currencyCode}
-          value={line.unitPriceCents}
-          onChange={onPriceChange}
-          style={styles.field}
-        />
-        <Text weight="semibold" align="right" style={[styles.besideField, styles.total]}>
-          {line.totalCents === undefined
-            ? '—'
-            : formatMoney(line.totalCents, currencyCode, formatter)}
+        {!!detail && (
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        )}
+        <Text variant="caption" color="textMuted">
+          {`× ${formatQuantity(line, formatter)}`}
+          {totalCents !== undefined && (
+            <Text variant="caption" weight="semibold">
+              {` = ${formatMoney(totalCents, currencyCode, formatter)}`}
+            </Text>
+          )}
         </Text>
-      </Stack>
+      </View>
+      <PriceField
+        label={`Unit price of ${[description, detail].filter(Boolean).join(', ')}`}
+        isLabelHidden
+        placeholder="Each"
+        currencyCode={currencyCode}
+        value={line.unitPriceCents}
+        onChange={onPriceChange}
+        style={!isStacked && styles.field}
+      />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { padding: 14 },
-  besideField: { minHeight: MIN_TOUCH_SIZE, paddingTop: 13 },
-  quantity: { flex: 3 },
-  field: { flex: 4 },
-  total: { flex: 4 },
+  row: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  field: { width: 128 },
 });

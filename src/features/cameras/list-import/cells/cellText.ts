@@ -2,7 +2,7 @@
 export const NUMBER = String.raw`\d+(?:\.\d+)?`;
 
 /** No datasheet value is longer. The limit bounds the time that the cell patterns can take. */
-export const MAX_CELL_LENGTH = 500;
+const MAX_CELL_LENGTH = 500;
 
 /** Lower case, with ASCII signs, decimal points, single spaces, and `-` between the ends of a range. */
 export function normalizeCell(cell: string): string {
@@ -15,6 +15,8 @@ export function normalizeCell(cell: string): string {
     .replace(/[–—−~～…]|\.{3}|\bto\b|\bbis\b/g, '-')
     .replace(/ {2,}/g, ' ')
     .trim();
+  // A spreadsheet may write any number with an exponent.
+  if (/^\d(?:[.,]\d+)?e[+-]?\d+$/.test(text)) return String(Number(text.replace(',', '.')));
   // Beside a decimal point, a comma separates values.
   return /\d\.\d/.test(text) ? text : text.replace(/(\d),(\d{1,2})(?!\d|,\d)/g, '$1.$2');
 }
