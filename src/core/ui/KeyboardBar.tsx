@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   KeyboardController,
   KeyboardStickyView,
@@ -10,8 +10,16 @@ import { MIN_TOUCH_SIZE, spacing } from './tokens';
 
 export const KEYBOARD_BAR_HEIGHT = MIN_TOUCH_SIZE;
 
+const MIN_HEIGHT_FOR_FIXED_BARS = 500;
+
 export function useIsKeyboardVisible(): boolean {
   return useKeyboardState((state) => state.isVisible);
+}
+
+/** True when the keyboard leaves room for little but the edited field, as on a phone in landscape. */
+export function useIsTypingInShortWindow(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsKeyboardVisible() && height < MIN_HEIGHT_FOR_FIXED_BARS;
 }
 
 /** Previous, Next and Done above the keyboard: the iOS number pads have no return key. */

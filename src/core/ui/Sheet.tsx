@@ -3,7 +3,7 @@ import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
-import { useIsKeyboardVisible } from './KeyboardBar';
+import { useIsKeyboardVisible, useIsTypingInShortWindow } from './KeyboardBar';
 import { BottomPanel, type BottomPanelProps } from './overlay/BottomPanel';
 import { OverlayHost } from './overlay/OverlayHost';
 import { dismissTopDialog, registerSheet, useOverlayStore } from './overlay/overlayStore';
@@ -48,6 +48,7 @@ export function Sheet({
   const sheetId = useId();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const isFooterHidden = useIsTypingInShortWindow();
   const contentInset = footer ? 0 : bottomInset;
 
   useEffect(() => registerSheet(store, sheetId), [store, sheetId]);
@@ -78,7 +79,7 @@ export function Sheet({
             ) : (
               <View style={[styles.body, { paddingBottom: contentInset }]}>{children}</View>
             )}
-            {!!footer && (
+            {!!footer && !isFooterHidden && (
               <ActionBar sideMargin={spacing.lg} bottomInset={bottomInset}>
                 {footer}
               </ActionBar>

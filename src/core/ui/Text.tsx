@@ -10,6 +10,9 @@ import {
   type TextVariant,
 } from './tokens';
 
+/** The system scales large titles less than body text; at 200% a long word would not fit. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 /** Inter's tabular forms widen the hyphen too, which pulls "DS-2CD" and "head-end" apart. */
 function hasHyphen(content: NativeTextProps['children']): boolean {
   return Children.toArray(content).some(
@@ -35,7 +38,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -9,6 +9,7 @@ import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
 import { radii, spacing } from '../../../core/ui/tokens';
 import { Touchable } from '../../../core/ui/Touchable';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatRelativeDate } from '../relativeDate';
@@ -42,6 +43,7 @@ export const ProjectCard = memo(function ProjectCard({
 }: ProjectCardProps) {
   const styles = useStyles();
   const { locale } = useFormatter();
+  const isLargeText = useIsLargeText();
   const summary = useProjectSummary(project.id);
   const subtitle = project.client || project.site;
   const facts = [
@@ -59,13 +61,15 @@ export const ProjectCard = memo(function ProjectCard({
         onLongPress={() => onOpenMenu(project)}
         style={styles.card}
       >
-        <ThumbnailFrame
-          Thumbnail={Thumbnail}
-          planDocument={summary?.firstPlan}
-          targetHeightM={project.targetHeightM}
-          size={THUMBNAIL_SIZE}
-          isLoading={!summary}
-        />
+        {!isLargeText && (
+          <ThumbnailFrame
+            Thumbnail={Thumbnail}
+            planDocument={summary?.firstPlan}
+            targetHeightM={project.targetHeightM}
+            size={THUMBNAIL_SIZE}
+            isLoading={!summary}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2} style={styles.besideMenu}>
             {project.name}

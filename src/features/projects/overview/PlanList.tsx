@@ -10,6 +10,7 @@ import { ListRow } from '../../../core/ui/ListRow';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { formatCount } from '../../../core/units/formatCount';
 import { PlanIllustration } from '../PlanIllustration';
 import { ThumbnailFrame, type ThumbnailComponent } from '../ThumbnailFrame';
@@ -28,10 +29,11 @@ interface PlanListProps extends PlanMenuHandlers {
 }
 
 function FirstPlanCard({ onAdd }: Pick<PlanListProps, 'onAdd'>) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Stack direction="row" gap="lg">
-        <PlanIllustration size={96} />
+        {!isLargeText && <PlanIllustration size={96} />}
         <Stack gap="xs" style={styles.texts}>
           <Text variant="heading">Start with a floor plan</Text>
           <Text color="textMuted">
