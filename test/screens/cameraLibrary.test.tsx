@@ -113,6 +113,14 @@ describe('My cameras', () => {
     await waitFor(() => expect(screen.queryByText('2 MP dome, 2.8 mm')).toBeNull());
   });
 
+  it('lists imported templates only when asked', async () => {
+    await renderWithImport();
+
+    await screen.findByRole('button', { name: 'Show 1 imported' });
+
+    expect(screen.queryByText('XC-2140')).toBeNull();
+  });
+
   it('finds an imported template by its model number', async () => {
     await renderWithImport();
 

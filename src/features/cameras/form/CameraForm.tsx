@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { ListCard } from '../../../core/ui/Card';
 import { Text } from '../../../core/ui/Text';
@@ -11,14 +11,8 @@ import { ResultsTable } from '../results/ResultsTable';
 import { PersonPanel } from '../sideView/PersonPanel';
 import { SideViewCard } from '../sideView/SideViewCard';
 import { useSideViewState } from '../sideView/useSideViewState';
-import { CameraChoices } from './CameraChoices';
-import { DatasheetSection } from './DatasheetSection';
-import { EquipmentCard } from './EquipmentCard';
+import { CameraInputs } from './CameraInputs';
 import { FormScrollView } from './FormScrollView';
-import { LensCard } from './LensCard';
-import { MountingCard } from './MountingCard';
-import { ResolutionCard } from './ResolutionCard';
-import { SensorCard } from './SensorCard';
 import type { CameraFormState } from './useCameraForm';
 
 /** Below this height a pinned side view would leave too little room above the keyboard. */
@@ -52,6 +46,10 @@ export function CameraForm({
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [tableY, setTableY] = useState(0);
   const [isTableHidden, setIsTableHidden] = useState(false);
+  const columns = useMemo(
+    () => createResultColumns(camera, hasValidOptics),
+    [camera, hasValidOptics],
+  );
   const isViewPinned = (frame?.height ?? 0) >= MIN_HEIGHT_FOR_PINNED_VIEW;
   const sideViewCard = <SideViewCard camera={camera} isValid={hasValidOptics} state={sideView} />;
 
@@ -77,19 +75,14 @@ export function CameraForm({
           {header}
           <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
             <ListCard>
-              <ResultsTable
-                rows={RESULT_ROWS}
-                columns={createResultColumns(camera, hasValidOptics)}
-              />
+              <ResultsTable rows={RESULT_ROWS} columns={columns} />
             </ListCard>
           </View>
-          <CameraChoices form={form} targetHeightM={sideView.targetHeightM} />
-          <LensCard form={form} />
-          <ResolutionCard form={form} />
-          <SensorCard form={form} onEditPresets={onEditPresets} />
-          <MountingCard form={form} targetHeightM={sideView.targetHeightM} />
-          <EquipmentCard form={form} />
-          <DatasheetSection form={form} />
+          <CameraInputs
+            form={form}
+            targetHeightM={sideView.targetHeightM}
+            onEditPresets={onEditPresets}
+          />
           {children}
           <Text variant="caption" color="textMuted" style={styles.notice}>
             {`${ESTIMATE_NOTICE} Distances in the table are line of sight, to the levels of ${DORI_STANDARD_NAME}.`}

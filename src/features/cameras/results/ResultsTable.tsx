@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { Text } from '../../../core/ui/Text';
@@ -17,7 +18,7 @@ interface ResultsTableProps {
 
 const isCurrent = ({ name }: ResultColumn) => name === undefined || name === 'Current';
 
-export function ResultsTable({ rows, columns }: ResultsTableProps) {
+export const ResultsTable = memo(function ResultsTable({ rows, columns }: ResultsTableProps) {
   const styles = useStyles();
   const formatter = useFormatter();
   const nameStyle = [styles.name, useIsLargeText() && styles.fullWidthName];
@@ -94,7 +95,7 @@ export function ResultsTable({ rows, columns }: ResultsTableProps) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

@@ -17,6 +17,8 @@ import { BAND_THICKNESS_PX, type SideView, type Span } from './sideViewGeometry'
 import { describeTargetPlane } from './targetPlane';
 
 const LABEL_SIZE = 11;
+/** A shorter pole leaves no room for its label under the camera marker. */
+const LOW_MOUNT_PX = 28;
 const BLIND_LABEL_WIDTH = 30;
 const HALF_TICK_WIDTH = 18;
 
@@ -42,6 +44,7 @@ export const SideViewDrawing = memo(function SideViewDrawing({
   const { colors } = useTheme();
   const formatter = useFormatter();
   const { cameraPoint, groundY, targetY, axisEnd, blindZone, ticks } = view;
+  const isMountLow = groundY - cameraPoint.y < LOW_MOUNT_PX;
   const rightX = widthPx - spacing.sm;
   const tickY = groundY + BAND_THICKNESS_PX + 16;
   const shownTicks = ticks.filter(({ x }) => x > cameraPoint.x + BLIND_LABEL_WIDTH || !blindZone);
@@ -123,7 +126,7 @@ export const SideViewDrawing = memo(function SideViewDrawing({
         </Label>
       ))}
       <Label
-        x={cameraPoint.x - 7}
+        x={cameraPoint.x - (isMountLow ? 17 : 7)}
         y={Math.min(groundY - 4, (cameraPoint.y + groundY) / 2 + 12)}
         textAnchor="end"
       >
