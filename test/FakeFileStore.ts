@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import type { ByteRange, FileStore } from '../src/core/services/fileStore';
 
 type Operation = Exclude<keyof FileStore, 'getUri'>;

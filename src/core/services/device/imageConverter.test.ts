@@ -11,11 +11,11 @@ jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() 
 async function convertImage(format: 'png' | 'jpeg', longestSidePx: number) {
   const fileStore = new DeviceFileStore();
   const bytes = await createBlankImage({ widthPx: 80, heightPx: 60, format });
-  await writeBytes(fileStore, 'temporary/picked.data', bytes);
+  await writeBytes(fileStore, 'temporary/picked', bytes);
   disk.files.set('/app/cache/cropped', Buffer.from('image'));
   ImageEditor.cropImage.mockResolvedValue({ uri: 'file:///app/cache/cropped' });
   const path = await createImageConverter(fileStore).convertImage(
-    'temporary/picked.data',
+    'temporary/picked',
     longestSidePx,
   );
   return {

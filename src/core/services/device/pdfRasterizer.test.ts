@@ -17,7 +17,7 @@ const PAGE_IMAGE = {
   pageHeight: 1684,
 };
 const fileStore = new DeviceFileStore();
-const openPdf = () => createPdfRasterizer(fileStore).openPdf('temporary/picked.data');
+const openPdf = () => createPdfRasterizer(fileStore).openPdf('temporary/picked');
 
 beforeEach(() => {
   jest.clearAllMocks();

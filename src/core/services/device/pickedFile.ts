@@ -3,15 +3,12 @@ import { createTemporaryPath } from '../fileStore';
 import type { PickedFile } from '../services';
 import type { DeviceFileStore } from './DeviceFileStore';
 
-/** The image loader of iOS appends ".png" to a path that has no extension. */
-const PICKED_FILE_NAME = 'picked.data';
-
 async function storePickedFile(
   fileStore: DeviceFileStore,
   name: string,
   transfer: (path: string) => Promise<void>,
 ): Promise<PickedFile> {
-  const path = createTemporaryPath(PICKED_FILE_NAME);
+  const path = createTemporaryPath('picked');
   await transfer(path);
   return { path, name, sizeBytes: (await fileStore.getSizeBytes(path)) ?? 0 };
 }
