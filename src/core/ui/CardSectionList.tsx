@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from './theme';
-import { radii, spacing } from './tokens';
+import { StyleSheet, View } from 'react-native';
+import { ListCardRow } from './ListCardRow';
+import { spacing } from './tokens';
 import { useContentStyle } from './useContentStyle';
 
 export interface CardSection {
@@ -34,7 +34,6 @@ function listCells({ key, header, rows = [] }: CardSection): Cell[] {
 
 /** A virtualized page of `ListCard`-like sections, for a `Screen` that is not scrollable. */
 export function CardSectionList({ sections }: { sections: readonly CardSection[] }) {
-  const styles = useStyles();
   return (
     <FlashList
       data={sections.flatMap(listCells)}
@@ -42,38 +41,19 @@ export function CardSectionList({ sections }: { sections: readonly CardSection[]
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={useContentStyle()}
-      renderItem={({ item: { type, content, isFirstRow, isLastRow } }) => (
-        <View
-          style={
-            type === 'header'
-              ? styles.header
-              : [styles.row, isFirstRow && styles.firstRow, isLastRow && styles.lastRow]
-          }
-        >
-          {content}
+      renderItem={({ item: { type, content, isFirstRow = false, isLastRow = false } }) => (
+        <View style={(type === 'header' || isLastRow) && styles.spaced}>
+          {type === 'header' ? (
+            content
+          ) : (
+            <ListCardRow isFirst={isFirstRow} isLast={isLastRow}>
+              {content}
+            </ListCardRow>
+          )}
         </View>
       )}
     />
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  header: { paddingBottom: spacing.md },
-  row: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    marginBottom: spacing.md,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+const styles = StyleSheet.create({ spaced: { paddingBottom: spacing.md } });

@@ -70,9 +70,9 @@ export function ChipGroup<Value>({
       aria-label={frameProps.label}
       style={[styles.group, !isScrollable && styles.wrapped]}
     >
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           role="radio"
           label={option.label}
           icon={option.icon}

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
-import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
 import { useContentStyle, usePageMargin } from './useContentStyle';
 
-/** Space kept between the caret and the keyboard: the keyboard bar and the field's error line. */
-const CARET_CLEARANCE = KEYBOARD_BAR_HEIGHT + 56;
 /** The scroll offset at which a large title has left the screen. */
 const SCROLLED_OFFSET = 32;
 
@@ -51,18 +48,15 @@ export function Screen({
       {!!pinned && <View style={[styles.pinned, { paddingHorizontal: pageMargin }]}>{pinned}</View>}
       {isScrolled && <View style={styles.scrollEdge} />}
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={CARET_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={32}
+        <FormScrollView
+          sideMargin={pageMargin}
           onScroll={({ nativeEvent }) =>
             setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
           }
-          style={styles.body}
           contentContainerStyle={[contentStyle, styles.content]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
@@ -80,5 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pinned: { gap: spacing.sm, paddingBottom: spacing.sm },
   scrollEdge: { height: 1, marginBottom: -1, zIndex: 1, backgroundColor: colors.border },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md },
+  content: { flexGrow: 1 },
 }));

@@ -24,11 +24,11 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={String(option.value)}
+            key={index}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}

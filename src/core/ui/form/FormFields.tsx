@@ -2,7 +2,6 @@ import type { FieldValues } from 'react-hook-form';
 import { ChipGroup, type ChipGroupProps } from '../Chip';
 import { NumberField, type NumberFieldProps } from '../NumberField';
 import { SegmentedControl, type SegmentedControlProps } from '../SegmentedControl';
-import { SliderField, type SliderFieldProps } from '../SliderField';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
 import { isOptionalSchema } from './fieldSchema';
@@ -64,24 +63,6 @@ export function FormLengthField<Input extends FieldValues, Output>(
   props: BoundProps<Omit<OptionalNumberFieldProps, 'unit' | 'isLength'>, Input, Output>,
 ) {
   return <FormNumberField<Input, Output> {...props} isLength />;
-}
-
-export function FormSliderField<Input extends FieldValues, Output>({
-  form,
-  name,
-  ...props
-}: BoundProps<SliderFieldProps, Input, Output>) {
-  const { value, setValue, schema, error } = useFormField<number, Input, Output>({ form, name });
-  return (
-    <SliderField
-      {...props}
-      value={value}
-      schema={schema}
-      error={error ?? props.error}
-      onChange={setValue}
-      onInvalid={setValue}
-    />
-  );
 }
 
 export function FormChipGroup<Value, Input extends FieldValues, Output>({

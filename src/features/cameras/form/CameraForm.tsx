@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { ListCard } from '../../../core/ui/Card';
+import { FormScrollView } from '../../../core/ui/FormScrollView';
 import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { DORI_STANDARD_NAME } from '../../optics/doriLevels';
@@ -12,7 +13,6 @@ import { PersonPanel } from '../sideView/PersonPanel';
 import { SideViewCard } from '../sideView/SideViewCard';
 import { useSideViewState } from '../sideView/useSideViewState';
 import { CameraInputs } from './CameraInputs';
-import { FormScrollView } from './FormScrollView';
 import type { CameraFormState } from './useCameraForm';
 
 /** Below this height a pinned side view would leave too little room above the keyboard. */

@@ -3,6 +3,7 @@ import type { Camera } from '../../../core/model/camera';
 import { EmptyState } from '../../../core/ui/EmptyState';
 import { IconButton } from '../../../core/ui/IconButton';
 import { PencilIcon, SearchIcon } from '../../../core/ui/icons';
+import { ListCardRow } from '../../../core/ui/ListCardRow';
 import { ListRow } from '../../../core/ui/ListRow';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { spacing } from '../../../core/ui/tokens';
@@ -10,7 +11,6 @@ import { useContentStyle } from '../../../core/ui/useContentStyle';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatCameraSummary } from '../../optics/cameraSummary';
 import { CameraGlyph } from '../CameraGlyph';
-import { ListCardRow } from '../ListCardRow';
 import type { ListedCamera } from './cameraIndex';
 import { StyleSheet } from 'react-native';
 

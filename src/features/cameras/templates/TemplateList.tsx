@@ -6,13 +6,13 @@ import { Button } from '../../../core/ui/Button';
 import { EmptyState } from '../../../core/ui/EmptyState';
 import { ErrorState } from '../../../core/ui/ErrorState';
 import { CctvIcon, SearchIcon } from '../../../core/ui/icons';
+import { ListCardRow } from '../../../core/ui/ListCardRow';
 import { LoadingState } from '../../../core/ui/LoadingState';
 import { SearchField } from '../../../core/ui/SearchField';
 import { Stack } from '../../../core/ui/Stack';
 import { spacing } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { searchEntries } from '../cameraSearch';
-import { ListCardRow } from '../ListCardRow';
 import { TemplateRow } from './TemplateRow';
 import { useImportedTemplates, useSavedTemplates } from './useTemplates';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../core/ui/theme';
-import { radii } from '../../core/ui/tokens';
+import { createThemedStyles } from './theme';
+import { radii } from './tokens';
 
 interface ListCardRowProps {
   isFirst: boolean;
@@ -19,6 +19,7 @@ export function ListCardRow({ isFirst, isLast, children }: ListCardRowProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
+    overflow: 'hidden',
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,
