@@ -3,6 +3,8 @@ import type { Point } from '../../src/core/geometry/point';
 
 const STEP_COUNT = 10;
 const LONG_PRESS_MS = 700;
+/** A finger that lifts sooner than this after moving flings, and Chromium then ignores the next tap. */
+const FLING_TIMEOUT_MS = 120;
 
 /** A position in the window, in dp, or an element, which is touched at its centre. */
 export type TouchTarget = Point | Locator;
@@ -51,6 +53,7 @@ export class TouchScreen {
       await this.moveFingers([position], [waypoint]);
       position = waypoint;
     }
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await this.release();
   }
 

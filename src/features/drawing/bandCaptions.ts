@@ -38,8 +38,10 @@ function placeCameraBands(
 ) {
   const { palette } = context;
   const projectPoints = (points: Point[]) => points.map((point) => projectPoint(point, context));
-  const handle = offsetByBearing(camera, camera.bearingDeg, HANDLE_DISTANCE / context.scale);
-  placer.reserveBox(createCentredBox(projectPoint(handle, context), 26));
+  for (const distance of [HANDLE_DISTANCE / 2, HANDLE_DISTANCE]) {
+    const handlePoint = offsetByBearing(camera, camera.bearingDeg, distance / context.scale);
+    placer.reserveBox(createCentredBox(projectPoint(handlePoint, context), 26));
+  }
 
   let innerRadiusPx = 0;
   for (const level of DORI_LEVELS_NEAR_TO_FAR) {
@@ -68,6 +70,7 @@ function placeCameraBands(
 
 /** Names the bands and the night range of the selected camera. */
 export function placeBandCaptions(placer: CaptionPlacer, context: DrawingContext): void {
+  if (context.hasBandCaptions === false) return;
   const camera = findBandedCamera(context);
   if (camera && context.scene) placeCameraBands(camera, context.scene, placer, context);
 }

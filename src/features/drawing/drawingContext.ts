@@ -33,6 +33,8 @@ export interface DrawingOptions {
   readonly excludedIds?: ReadonlySet<string>;
   /** When present, only these entities are drawn. All walls still clip the cones. */
   readonly includedIds?: ReadonlySet<string>;
+  /** False leaves the selected camera's bands unnamed, which saves time during a drag. */
+  readonly hasBandCaptions?: boolean;
   readonly detail?: Detail;
   /** Replaces the cones of unselected cameras. */
   readonly coverageMap?: {

@@ -21,5 +21,10 @@ export function drawStaticLayer(
 /** Draws only the entities that a drag is changing. It runs once per pointer move. */
 export function drawDraftLayer(draft: Draft, options: LayerOptions): Drawing {
   const { document, selection, changedIds } = draft;
-  return drawPlan(document, { ...options, selectedIds: selection, includedIds: changedIds });
+  return drawPlan(document, {
+    ...options,
+    selectedIds: selection,
+    includedIds: changedIds,
+    hasBandCaptions: false,
+  });
 }

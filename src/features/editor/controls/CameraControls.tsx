@@ -21,7 +21,9 @@ export function CameraControls() {
     () => getSourceSpecification(source, { project, document }),
     [source, project, document],
   );
-  const label = specification.model || formatOpticsSummary(specification, formatter);
+  const label = [specification.model, formatOpticsSummary(specification, formatter)]
+    .filter(Boolean)
+    .join(' · ');
 
   function selectTemplate(template: CameraTemplate) {
     const chosen = applyRecordingDefaults(template.specification, project.project);

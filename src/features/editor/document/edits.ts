@@ -5,7 +5,13 @@ import type {
   PlanContent,
   PlanDocument,
 } from '../../../core/model/planDocument';
-import { mapCollections, type IdSet, type PlanEntity } from './entities';
+import {
+  listEntities,
+  mapCollections,
+  pickEntities,
+  type IdSet,
+  type PlanEntity,
+} from './entities';
 import { getSourceId } from './routeEnds';
 
 export function addEntities(document: PlanDocument, additions: Partial<PlanContent>): PlanDocument {
@@ -64,16 +70,33 @@ function moveRoute(route: CableRoute, ids: IdSet, offset: Point): CableRoute {
   return { ...route, points };
 }
 
-export function moveEntities(document: PlanDocument, ids: IdSet, offset: Point): PlanDocument {
-  if (isSamePoint(offset, { x: 0, y: 0 })) return document;
-  return mapCollections(document, (entities, collectionName) =>
-    entities.map((entity) => {
-      if (collectionName === 'routes') {
-        return moveRoute(entity as CableRoute, ids, offset) as typeof entity;
-      }
-      return ids.has(entity.id) ? translateEntity(entity, offset) : entity;
-    }),
+/** The entities in `ids`, and the routes that have an end on one of them. */
+export function pickMovedEntities(content: PlanContent, ids: IdSet): PlanContent {
+  const routes = content.routes.filter(
+    (route) =>
+      ids.has(route.id) || ids.has(getSourceId(route) ?? '') || ids.has(route.headEndId ?? ''),
   );
+  return { ...pickEntities(content, ids), routes };
+}
+
+/** `movedContent` lets a drag pick its entities once instead of once per pointer move. */
+export function moveEntities(
+  document: PlanDocument,
+  ids: IdSet,
+  offset: Point,
+  movedContent: PlanContent = pickMovedEntities(document, ids),
+): PlanDocument {
+  if (isSamePoint(offset, { x: 0, y: 0 })) return document;
+  return mapCollections(document, (entities, collectionName) => {
+    const movedEntities = new Set(listEntities(movedContent, collectionName));
+    if (movedEntities.size === 0) return entities;
+    return entities.map((entity) => {
+      if (!movedEntities.has(entity)) return entity;
+      return collectionName === 'routes'
+        ? (moveRoute(entity as CableRoute, ids, offset) as typeof entity)
+        : translateEntity(entity, offset);
+    });
+  });
 }
 
 function detachRoute(route: CableRoute, deletedIds: IdSet): CableRoute {

@@ -58,7 +58,11 @@ export function listEntries(
 }
 
 export function findEntity(content: PlanContent, id: string): PlanEntry | undefined {
-  return listEntries(content, (entity) => entity.id === id)[0];
+  for (const collectionName of PLAN_COLLECTION_NAMES) {
+    const entity = listEntities(content, collectionName).find((candidate) => candidate.id === id);
+    if (entity) return { collectionName, entity } as PlanEntry;
+  }
+  return undefined;
 }
 
 /** Returns the selected entity when `selection` holds exactly one. */
@@ -101,12 +105,13 @@ export function collectEntryIds(entries: readonly PlanEntry[]): IdSet {
   return collectIds(entries.map(({ entity }) => entity));
 }
 
-/** The ids of the entities that `next` adds to `previous` or holds in another version. */
+/** The ids of the entities that `next` appends to `previous` or holds in another version. */
 export function collectChangedIds(previous: PlanContent, next: PlanContent): IdSet {
   const changedEntities = PLAN_COLLECTION_NAMES.flatMap((collectionName) => {
     if (previous[collectionName] === next[collectionName]) return [];
-    const previousEntities = new Set(listEntities(previous, collectionName));
-    return listEntities(next, collectionName).filter((entity) => !previousEntities.has(entity));
+    const previousEntities = listEntities(previous, collectionName);
+    const nextEntities = listEntities(next, collectionName);
+    return nextEntities.filter((entity, index) => entity !== previousEntities[index]);
   });
   return collectIds(changedEntities);
 }

@@ -1,31 +1,43 @@
-import {
-  computeBounds,
-  hasBoundsOverlap,
-  expandBounds,
-  type Bounds,
-} from '../../../core/geometry/bounds';
+import Flatbush from 'flatbush';
+import { computeBounds } from '../../../core/geometry/bounds';
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import { findClosestPointOnSegment, type Segment } from '../../../core/geometry/polyline';
 
-const boundsCache = new WeakMap<readonly Point[], Bounds>();
-
-function getBounds(points: readonly Point[]): Bounds {
-  let bounds = boundsCache.get(points);
-  if (!bounds) {
-    bounds = computeBounds(points);
-    boundsCache.set(points, bounds);
-  }
-  return bounds;
+interface Shape {
+  readonly points: readonly Point[];
 }
 
-/** Keeps the shapes whose bounding box comes within `radiusPx` of `point`. */
-export function filterNearbyShapes<Shape extends { readonly points: readonly Point[] }>(
-  shapes: readonly Shape[],
-  point: Point,
+/** A collection keeps its reference until it is edited, so its index is built once per edit. */
+const indexCache = new WeakMap<readonly Shape[], Flatbush>();
+
+function getIndex(shapes: readonly Shape[]): Flatbush {
+  let index = indexCache.get(shapes);
+  if (!index) {
+    index = new Flatbush(shapes.length);
+    for (const { points } of shapes) {
+      const { minX, minY, maxX, maxY } = computeBounds(points);
+      index.add(minX, minY, maxX, maxY);
+    }
+    index.finish();
+    indexCache.set(shapes, index);
+  }
+  return index;
+}
+
+/**
+ * Keeps, in order, the shapes whose bounding box comes within `radiusPx` of `point`.
+ * `shapes` should be a collection of the document itself, not a filtered copy.
+ */
+export function filterNearbyShapes<Item extends Shape>(
+  shapes: readonly Item[],
+  { x, y }: Point,
   radiusPx: number,
-): Shape[] {
-  const searchBounds = expandBounds(computeBounds([point]), radiusPx);
-  return shapes.filter(({ points }) => hasBoundsOverlap(getBounds(points), searchBounds));
+): Item[] {
+  if (shapes.length === 0) return [];
+  return getIndex(shapes)
+    .search(x - radiusPx, y - radiusPx, x + radiusPx, y + radiusPx)
+    .sort((first, second) => first - second)
+    .flatMap((index) => shapes[index] ?? []);
 }
 
 export function findClosestPoint<Candidate extends Point>(

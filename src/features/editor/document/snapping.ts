@@ -1,6 +1,6 @@
 import type { Point } from '../../../core/geometry/point';
 import { listSegments } from '../../../core/geometry/polyline';
-import type { PlanCollectionName, PlanDocument } from '../../../core/model/planDocument';
+import type { PlanDocument } from '../../../core/model/planDocument';
 import type { UnitSystem } from '../../../core/model/settings';
 import { METRES_PER_FOOT } from '../../../core/units/length';
 import { getPosition, isVisible, type IdSet, type PlanEntity } from './entities';
@@ -46,30 +46,42 @@ export function findSnapTarget(
   return undefined;
 }
 
-function listCandidates<Name extends PlanCollectionName>(
-  { document, ignoredIds }: SnapContext,
-  collectionNames: readonly Name[],
-): PlanEntity<Name>[] {
+type ShapeCollectionName = 'routes' | 'walls' | 'areas';
+
+function listNearbyShapes(
+  collectionNames: readonly ShapeCollectionName[],
+  point: Point,
+  { document, scale, ignoredIds }: SnapContext,
+) {
   return collectionNames
-    .filter((collectionName) => isVisible(document.plan, collectionName))
-    .flatMap((collectionName): readonly PlanEntity<Name>[] => document[collectionName])
+    .filter((name) => isVisible(document.plan, name))
+    .flatMap((name) =>
+      filterNearbyShapes<PlanEntity<ShapeCollectionName>>(
+        document[name],
+        point,
+        getSnapRadiusPx(scale),
+      ),
+    )
     .filter(({ id }) => !ignoredIds.has(id));
 }
 
-export const snapToDevice: SnapSource = (point, context) => {
-  const devices = listCandidates(context, ['cameras', 'headEnds']);
-  const device = findClosestPoint(devices, point, getSnapRadiusPx(context.scale));
+export const snapToDevice: SnapSource = (point, { document, scale, ignoredIds }) => {
+  const devices = (['cameras', 'headEnds'] as const)
+    .filter((name) => isVisible(document.plan, name))
+    .flatMap((name): readonly PlanEntity<typeof name>[] => document[name])
+    .filter(({ id }) => !ignoredIds.has(id));
+  const device = findClosestPoint(devices, point, getSnapRadiusPx(scale));
   return device && { point: getPosition(device), key: device.id };
 };
 
 export function createVertexSnapSource(
-  collectionNames: readonly ('routes' | 'walls' | 'areas')[],
+  collectionNames: readonly ShapeCollectionName[],
 ): SnapSource {
   return (point, context) => {
-    const radiusPx = getSnapRadiusPx(context.scale);
-    const shapes = filterNearbyShapes(listCandidates(context, collectionNames), point, radiusPx);
-    const vertices = shapes.flatMap(({ points }) => points);
-    const vertex = findClosestPoint(vertices, point, radiusPx);
+    const vertices = listNearbyShapes(collectionNames, point, context).flatMap(
+      ({ points }) => points,
+    );
+    const vertex = findClosestPoint(vertices, point, getSnapRadiusPx(context.scale));
     return vertex && { point: vertex, key: `vertex ${vertex.x} ${vertex.y}` };
   };
 }
@@ -77,10 +89,10 @@ export function createVertexSnapSource(
 export const snapToVertex = createVertexSnapSource(['routes', 'walls', 'areas']);
 
 export const snapToWall: SnapSource = (point, context) => {
-  const radiusPx = getSnapRadiusPx(context.scale);
-  const walls = filterNearbyShapes(listCandidates(context, ['walls']), point, radiusPx);
-  const segments = walls.flatMap(({ points }) => listSegments(points));
-  const wallPoint = findClosestPointOnSegments(segments, point, radiusPx);
+  const segments = listNearbyShapes(['walls'], point, context).flatMap(({ points }) =>
+    listSegments(points),
+  );
+  const wallPoint = findClosestPointOnSegments(segments, point, getSnapRadiusPx(context.scale));
   return wallPoint && { point: wallPoint, key: 'wall' };
 };
 

@@ -1,7 +1,9 @@
+import { View } from 'react-native';
 import type { Camera } from '../../../core/model/camera';
 import type { Label } from '../../../core/model/label';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
+import { Text } from '../../../core/ui/Text';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { RouteSummary } from '../../cabling/RouteSummary';
@@ -20,11 +22,15 @@ function CameraPanel({ camera }: { camera: Camera }) {
   const formatter = useFormatter();
   return (
     <Stack gap="sm">
-      <PanelHeader
-        title={formatCameraTitle(camera)}
-        subtitle={formatCameraSummary(camera, formatter)}
-        actions={<SelectionActions primaryLabel="Details" hasCameras />}
-      />
+      <View>
+        <PanelHeader
+          title={formatCameraTitle(camera)}
+          actions={<SelectionActions primaryLabel="Details" hasCameras />}
+        />
+        <Text variant="caption" color="textMuted">
+          {formatCameraSummary(camera, formatter)}
+        </Text>
+      </View>
       <CameraSummary camera={camera} />
     </Stack>
   );

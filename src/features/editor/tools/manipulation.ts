@@ -1,8 +1,12 @@
 import { computeBearingDeg } from '../../../core/geometry/angle';
 import type { Point } from '../../../core/geometry/point';
 import type { CableRoute } from '../../../core/model/cableRoute';
-import type { PlanCollectionName, PlanDocument } from '../../../core/model/planDocument';
-import { moveEntities, replaceEntities, updateEntity } from '../document/edits';
+import type {
+  PlanCollectionName,
+  PlanContent,
+  PlanDocument,
+} from '../../../core/model/planDocument';
+import { moveEntities, pickMovedEntities, replaceEntities, updateEntity } from '../document/edits';
 import {
   collectIds,
   getPosition,
@@ -12,7 +16,7 @@ import {
 } from '../document/entities';
 import { findDevices, findEnclosingAreas, findHits } from '../document/hitTest';
 import { findClosestPoint } from '../document/proximity';
-import { getEndIndex, getSourceId } from '../document/routeEnds';
+import { getEndIndex } from '../document/routeEnds';
 import type { SnapSource } from '../document/snapping';
 import {
   findShapeError,
@@ -35,6 +39,7 @@ export type Manipulation =
       /** The point of the grabbed entity that snaps. */
       readonly anchor: Point;
       readonly ignoredIds: IdSet;
+      readonly movedContent: PlanContent;
     }
   | Handle;
 
@@ -46,15 +51,14 @@ function getSnapSources({ collectionName }: PlanEntry): readonly SnapSource[] {
 function createMove(entry: PlanEntry, origin: Point, context: ToolContext): Manipulation {
   const { document, selection } = context;
   const ids = selection.has(entry.entity.id) ? selection : collectIds([entry.entity]);
-  const followingRoutes = document.routes.filter(
-    (route) => ids.has(getSourceId(route) ?? '') || ids.has(route.headEndId ?? ''),
-  );
+  const movedContent = pickMovedEntities(document, ids);
   return {
     kind: 'move',
     entry,
     ids,
     anchor: getPosition(findClosestPoint(listEntityPoints(entry.entity), origin) ?? origin),
-    ignoredIds: new Set([...ids, ...collectIds(followingRoutes)]),
+    ignoredIds: new Set([...ids, ...collectIds(movedContent.routes)]),
+    movedContent,
   };
 }
 
@@ -138,11 +142,15 @@ function previewManipulation(
   });
   switch (manipulation.kind) {
     case 'move': {
-      const { entry, ids, anchor, ignoredIds } = manipulation;
+      const { entry, ids, anchor, ignoredIds, movedContent } = manipulation;
       const snap = context.snapPoint(followFinger(anchor), getSnapSources(entry), ignoredIds);
       const target = snap?.point ?? followFinger(anchor);
       const offset = { x: target.x - anchor.x, y: target.y - anchor.y };
-      return { draft: moveEntities(context.document, ids, offset), snap, selection: ids };
+      return {
+        draft: moveEntities(context.document, ids, offset, movedContent),
+        snap,
+        selection: ids,
+      };
     }
     case 'rotation': {
       const camera = manipulation.entry.entity;
