@@ -30,9 +30,9 @@ function isHorizontal({ start, end }: Segment): boolean {
 }
 
 /** The y coordinates that carry the most wall. Nearly collinear walls count as one line. */
-function listWallLines(walls: readonly Segment[]): number[] {
+function listWallLines(horizontalWalls: readonly Segment[]): number[] {
   const linesByBucket = new Map<number, { y: number; length: number }>();
-  for (const { start, end } of walls.filter(isHorizontal)) {
+  for (const { start, end } of horizontalWalls) {
     const y = (start.y + end.y) / 2;
     const bucket = Math.round(y / WALL_OFFSET_M);
     const line = linesByBucket.get(bucket) ?? { y, length: 0 };
@@ -45,6 +45,17 @@ function listWallLines(walls: readonly Segment[]): number[] {
     .map(({ y }) => y);
 }
 
+/** Returns a lookup of the `walls` that come within `margin` of a horizontal line. */
+function indexWalls(walls: readonly Segment[], margin: number): (y: number) => Segment[] {
+  if (walls.length === 0) return () => [];
+  const tree = new Flatbush(walls.length);
+  for (const { start, end } of walls) {
+    tree.add(0, Math.min(start.y, end.y) - margin, 0, Math.max(start.y, end.y) + margin);
+  }
+  tree.finish();
+  return (y) => tree.search(0, y, 0, y).map((index) => walls[index]!);
+}
+
 function computeDiscount(lane: Lane, xRange: Interval): number {
   return (
     WALL_DISCOUNT * computeOverlap(lane.wallIntervals, xRange) +
@@ -54,7 +65,9 @@ function computeDiscount(lane: Lane, xRange: Interval): number {
 
 /** The cost of following `lane` from each of `stops` to the next. */
 export function computeStepCosts(lane: Lane, stops: readonly number[]): number[] {
-  const crossingIndices = stops.map((stop) => findFirstMatchIndex(lane.crossings, (x) => x >= stop));
+  const crossingIndices = stops.map((stop) =>
+    findFirstMatchIndex(lane.crossings, (x) => x >= stop),
+  );
   return stops.slice(1).map((stop, index) => {
     const range = createInterval(stops[index]!, stop);
     const crossingCount = Math.abs(crossingIndices[index + 1]! - crossingIndices[index]!);
@@ -64,21 +77,19 @@ export function computeStepCosts(lane: Lane, stops: readonly number[]): number[]
 
 /** The horizontal lanes of a plan. Its vertical lanes are a second index with x and y swapped. */
 export class LaneIndex {
-  private readonly walls: readonly Segment[];
-  private readonly wallTree: Flatbush | undefined;
+  private readonly listParallelWalls: (y: number) => Segment[];
+  private readonly listCrossedWalls: (y: number) => Segment[];
   /** Sorted by `y`. */
   private readonly lanes: Lane[] = [];
 
   constructor(walls: readonly Segment[]) {
-    this.walls = walls;
-    if (walls.length === 0) return;
-
-    this.wallTree = new Flatbush(walls.length);
-    for (const { start, end } of walls) {
-      this.wallTree.add(0, Math.min(start.y, end.y), 0, Math.max(start.y, end.y));
-    }
-    this.wallTree.finish();
-    for (const y of listWallLines(walls)) {
+    const horizontalWalls = walls.filter(isHorizontal);
+    this.listParallelWalls = indexWalls(horizontalWalls, MAX_WALL_DISTANCE_M);
+    this.listCrossedWalls = indexWalls(
+      walls.filter(({ start, end }) => start.y !== end.y),
+      0,
+    );
+    for (const y of listWallLines(horizontalWalls)) {
       this.getLane(y - WALL_OFFSET_M);
       this.getLane(y + WALL_OFFSET_M);
     }
@@ -101,7 +112,10 @@ export class LaneIndex {
   /** The y coordinates strictly inside `yRange` whose lanes are cheapest over `xRange`. */
   listBestLaneYs(xRange: Interval, yRange: Interval, maxCount: number): number[] {
     return this.lanes
-      .slice(this.findLaneIndex(yRange.min + LANE_TOLERANCE_M), this.findLaneIndex(yRange.max - LANE_TOLERANCE_M))
+      .slice(
+        this.findLaneIndex(yRange.min + LANE_TOLERANCE_M),
+        this.findLaneIndex(yRange.max - LANE_TOLERANCE_M),
+      )
       .map((lane) => ({ y: lane.y, discount: computeDiscount(lane, xRange) }))
       .filter(({ discount }) => discount > 0)
       .sort((first, second) => second.discount - first.discount)
@@ -114,22 +128,12 @@ export class LaneIndex {
   }
 
   private createLane(y: number): Lane {
-    const wallIntervals: Interval[] = [];
-    const crossings: number[] = [];
-    const wallIndices = this.wallTree?.search(
-      0,
-      y - MAX_WALL_DISTANCE_M,
-      0,
-      y + MAX_WALL_DISTANCE_M,
+    const wallIntervals = this.listParallelWalls(y).map(({ start, end }) =>
+      createInterval(start.x, end.x),
     );
-    for (const index of wallIndices ?? []) {
-      const wall = this.walls[index]!;
-      const { start, end } = wall;
-      if (isHorizontal(wall)) wallIntervals.push(createInterval(start.x, end.x));
-      if (start.y > y !== end.y > y) {
-        crossings.push(start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x));
-      }
-    }
+    const crossings = this.listCrossedWalls(y).map(
+      ({ start, end }) => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x),
+    );
     return {
       y,
       wallIntervals: mergeIntervals(wallIntervals),

@@ -30,14 +30,16 @@ const TOTAL = '(?:total|coverage|combined|overall)\\b';
 /** Numbers that are not angles of view. Each is replaced by an unknown word. */
 const IRRELEVANT_NUMBERS = new RegExp(
   [
-    `${SIGNED_RANGE}(?:${AXIS_NOTE})? ?\\(?(?:(?:fixed|manual|endless|continuous) )?${MOTION}(?!/|:)`,
+    // Ranges of movement: `355 pan`, `355 (pan/tilt)`, `pan 355`.
+    `${SIGNED_RANGE}(?:${AXIS_NOTE})? ?(?:(?:fixed|manual|endless) )?${MOTION}(?!:| \\d{3})`,
+    `${SIGNED_RANGE}(?:${AXIS_NOTE})? ?\\(${MOTION}[a-z/ -]*\\)`,
     `\\b${MOTION}(?: range)?:? ?${SIGNED_RANGE}(?:${AXIS_NOTE})?`,
     `${NUMBER}(?:${AXIS_NOTE})? ?\\(?${TOTAL}`,
     `(?:±|\\+/?-) ?${NUMBER}`,
     // Zoom factors and sensor counts.
     `${NUMBER}x(?! ?[\\dhv])|${NUMBER} x (?:optical|digital|zoom)|(?:^|[^\\d.])[2-8]x(?= ?\\d)`,
     // Part numbers. A letter that names an axis or a zoom end may touch its angle.
-    `\\b(?!(?:[hvdwtx]|[hvd]?fov|[a-z]+al)\\d)[a-z]+\\d+\\b|\\b[a-z]{3,}-\\d{4,}|\\b\\d+f\\d\\b`,
+    `\\b(?!(?:[hvdwtx]|[hvd]?fov|[a-z]+al)\\d)[a-z]+\\d+\\b|\\b[a-z]{3,}-\\d{4,}|\\b\\d+f\\d?\\b|\\(-\\d+\\)`,
     `${NUMBER} ?(?:px?|mp|k|hz|um|µm|m|ft|%)(?![a-z])|\\b\\d{3,4} ?x ?\\d{4}\\b|\\b\\d{4} ?x ?\\d{3,4}\\b`,
     `\\d+- lens|\\b${PART} ?\\d ?(?=[:(,)])|[( ]\\d[ -](?:[a-z]{5,} )?${PART}`,
   ].join('|'),
