@@ -9,6 +9,7 @@ let browser;
 beforeAll(async () => {
   browser = await launchChromium();
 });
+afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
 afterAll(() => browser.close());
 
 async function openReport({ document, settings }) {
@@ -19,7 +20,7 @@ async function openReport({ document, settings }) {
   return { html, page };
 }
 
-/** Runs in the page. Describes each page that overflows or is blank, and each line that wraps again. */
+/** Runs in the page. Describes each page that overflows or is blank, and each line that is too wide. */
 function findLayoutFaults() {
   const tolerancePx = 1;
   return [...document.querySelectorAll('main')].flatMap((main, pageIndex) => {
@@ -28,16 +29,15 @@ function findLayoutFaults() {
       const box = element.getBoundingClientRect();
       return box.bottom > limit.bottom + tolerancePx || box.right > limit.right + tolerancePx;
     };
-    const isWrapped = (line) =>
-      line.clientHeight > 1.5 * parseFloat(getComputedStyle(line).lineHeight);
+    const isTooWide = (line) => line.scrollWidth > line.clientWidth + tolerancePx;
     return [
       ...(main.textContent.trim() === '' ? ['is blank'] : []),
       ...[...main.querySelectorAll('div, p, svg')]
         .filter(isOutside)
         .map(({ textContent }) => `overflows at "${textContent}"`),
       ...[...main.querySelectorAll('p')]
-        .filter(isWrapped)
-        .map(({ textContent }) => `wraps "${textContent}"`),
+        .filter(isTooWide)
+        .map(({ textContent }) => `is too narrow for "${textContent}"`),
     ].map((fault) => `Page ${pageIndex + 1} ${fault.slice(0, 80)}`);
   });
 }

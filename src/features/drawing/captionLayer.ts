@@ -109,7 +109,7 @@ function placeAreaCaption(area: CoverageArea, placer: CaptionPlacer, context: Dr
     candidates
       .filter((point) => isPointInRing(point, area.points))
       .map((point) => projectPoint(point, context)),
-    { background: context.palette.paper, text: context.palette.area },
+    { background: context.palette.paper, text: context.palette.ink },
   );
 }
 

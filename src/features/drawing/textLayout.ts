@@ -11,6 +11,8 @@ const FALLBACK_WIDTHS: readonly { first: number; last: number; widthEm: number }
   { first: 0xff00, last: 0xffef, widthEm: 1.05 }, // Full-width forms
 ];
 const UNKNOWN_WIDTH_EM = 1.4;
+/** Kerning widens some pairs, such as WW. */
+const KERNING_ALLOWANCE = 1.03;
 /** A word with its trailing spaces. Each Chinese or Japanese character, with its punctuation, is one. */
 const WORD_PATTERN = /[\u2e80-\u9fff][、。，！？：；）」]* *|[^ \u2e80-\u9fff]+ *| +/g;
 
@@ -35,7 +37,7 @@ function measureCharacterEm(character: string): number {
 export function measureText(text: string, fontSize: number): number {
   let widthEm = 0;
   for (const character of text) widthEm += measureCharacterEm(character);
-  return widthEm * fontSize;
+  return widthEm * KERNING_ALLOWANCE * fontSize;
 }
 
 /**

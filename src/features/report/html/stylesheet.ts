@@ -22,7 +22,7 @@ ${createFontFace(600, interSubset.semibold)}
 *{box-sizing:border-box;margin:0}
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:none}
 body{font-family:ReportInter,sans-serif;background:#fff;text-rendering:geometricPrecision}
-p{white-space:pre-wrap;overflow-wrap:break-word;unicode-bidi:plaintext;text-align:left}
+p{white-space:pre;unicode-bidi:plaintext;text-align:left}
 p[dir]{unicode-bidi:isolate;text-align:start}
 svg,img{display:block}
 ${TEXT_RULES.join('\n')}
@@ -34,7 +34,6 @@ ${TEXT_RULES.join('\n')}
 .page+.page{page-break-before:always}
 main{width:${content.widthPt}pt;height:${content.heightPt}pt}
 footer{position:absolute;left:${PAGE_MARGIN_PT}pt;bottom:18pt;width:${content.widthPt}pt;padding-top:6pt;border-top:.75pt solid ${colors.border}}
-footer p{white-space:nowrap}
 footer .detail{font-size:7pt}
 footer .footerTitle{flex:1;overflow:hidden;text-overflow:ellipsis;margin-right:24pt}
 .row{display:flex}

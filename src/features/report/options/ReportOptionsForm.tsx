@@ -24,7 +24,7 @@ import {
 } from './reportSections';
 import { useReportOptions } from './useReportOptions';
 
-const PRESET_OPTIONS = PRESETS.map((preset) => ({ value: preset, label: preset.label }));
+const PRESET_OPTIONS = PRESETS.map(({ label }) => ({ value: label, label }));
 const PAPER_OPTIONS = [
   { value: 'a4', label: 'A4' },
   { value: 'letter', label: 'Letter' },
@@ -39,8 +39,8 @@ function PresetCard() {
       <SegmentedControl
         label="Preset"
         options={PRESET_OPTIONS}
-        value={preset}
-        onChange={(chosenPreset) => updateOptions({ sections: createSections(chosenPreset) })}
+        value={preset?.label}
+        onChange={(label) => updateOptions({ sections: createSections(label) })}
       />
       <Text variant="caption" color="textMuted">
         {preset?.description ?? `Your own choice of ${formatCount(sectionCount, 'section')}.`}

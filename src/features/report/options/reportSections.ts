@@ -46,7 +46,8 @@ export const PRESETS: readonly Preset[] = [
   },
 ];
 
-export function createSections({ sectionNames }: Preset): Sections {
+export function createSections(presetLabel: string): Sections {
+  const sectionNames = PRESETS.find(({ label }) => label === presetLabel)?.sectionNames ?? [];
   return Object.fromEntries(
     SECTION_NAMES.map((name) => [name, sectionNames.includes(name)]),
   ) as Sections;
