@@ -44,7 +44,7 @@ describe('totals', () => {
     await openOverview();
 
     expect(
-      await findButton('Cable, at least, 5.0 m · 1 box, 1 cable not measured'),
+      await findButton('Cable, at least, 5.0 m, 1 box · 1 cable not measured'),
     ).toBeOnTheScreen();
   });
 

@@ -25,7 +25,7 @@ function CamerasTile({ document: { plans }, onPress }: TileProps) {
       icon={CctvIcon}
       label="Cameras"
       value={useFormatter().formatNumber(cameraCount, 0)}
-      unit={`on ${formatCount(plans.length, 'plan')}`}
+      caption={`on ${formatCount(plans.length, 'plan')}`}
       onPress={onPress}
     />
   );
@@ -37,8 +37,12 @@ function CableTile({ document, onPress }: TileProps) {
   const { total } = selectCabling(document, settings);
   const boxCount = countBoxes(selectCableOrders(document, settings));
   const hasLength = total.routeCount > total.unmeasuredCount;
-  const unit =
-    boxCount > 0 ? `${formatter.lengthUnit} · ${formatBoxCount(boxCount)}` : formatter.lengthUnit;
+  const caption = [
+    boxCount > 0 && formatBoxCount(boxCount),
+    total.unmeasuredCount > 0 && formatUnmeasuredCount(total),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <StatTile
@@ -49,8 +53,8 @@ function CableTile({ document, onPress }: TileProps) {
           ? formatter.formatLengthValue(total.lengthM)
           : formatShortCableTotal(total, formatter)
       }
-      unit={hasLength ? unit : undefined}
-      caption={total.unmeasuredCount > 0 ? formatUnmeasuredCount(total) : undefined}
+      unit={hasLength ? formatter.lengthUnit : undefined}
+      caption={caption}
       onPress={onPress}
     />
   );

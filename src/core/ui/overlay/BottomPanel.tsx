@@ -79,7 +79,7 @@ export function BottomPanel({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <View style={styles.fill}>
+                <View style={styles.titles}>
                   {!!title && (
                     <Text variant="heading" role="heading" numberOfLines={2}>
                       {title}
@@ -110,6 +110,7 @@ export function BottomPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.sm },
   layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
