@@ -1,4 +1,5 @@
 import ImageEditor from '@react-native-community/image-editor';
+import { Image } from 'react-native';
 import { disk } from '../../../../test/device/nativeFileSystem';
 import { createBlankImage } from '../../../../test/skia';
 import { writeBytes } from '../fileBytes';
@@ -8,35 +9,46 @@ import { createImageConverter } from './imageConverter';
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../../../test/device/nativeFileSystem'));
 jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));
 
-async function convertImage(format: 'png' | 'jpeg', longestSidePx: number) {
-  const fileStore = new DeviceFileStore();
+const fileStore = new DeviceFileStore();
+
+/** Converts an image that is stored as 80 × 60 px and shown as 60 × 80 px to a side of 40 px. */
+async function convertPortraitImage(format: 'png' | 'jpeg' = 'jpeg') {
   const bytes = await createBlankImage({ widthPx: 80, heightPx: 60, format });
   await writeBytes(fileStore, 'temporary/picked', bytes);
-  disk.files.set('/app/cache/cropped', Buffer.from('image'));
-  ImageEditor.cropImage.mockResolvedValue({ uri: 'file:///app/cache/cropped' });
-  const path = await createImageConverter(fileStore).convertImage(
-    'temporary/picked',
-    longestSidePx,
-  );
-  return {
-    sizeBytes: await fileStore.getSizeBytes(path),
-    options: ImageEditor.cropImage.mock.lastCall[1],
-  };
+  return createImageConverter(fileStore).convertImage('temporary/picked', 40);
 }
 
-it('scales the whole image to the longest side', async () => {
-  const { options } = await convertImage('jpeg', 40);
+beforeEach(() => {
+  jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 60, height: 80 });
+  ImageEditor.cropImage.mockImplementation(async () => {
+    disk.files.set('/app/cache/cropped', Buffer.from('image'));
+    return { uri: 'file:///app/cache/cropped' };
+  });
+});
 
-  expect(options).toMatchObject({
-    size: { width: 80, height: 60 },
-    displaySize: { width: 40, height: 30 },
+it('scales the whole upright image to the longest side', async () => {
+  await convertPortraitImage();
+
+  expect(ImageEditor.cropImage.mock.lastCall[1]).toMatchObject({
+    size: { width: 60, height: 80 },
+    displaySize: { width: 30, height: 40 },
   });
 });
 
 it('keeps a PNG as a PNG, because it can be transparent', async () => {
-  expect((await convertImage('png', 40)).options.format).toBe('png');
+  await convertPortraitImage('png');
+
+  expect(ImageEditor.cropImage.mock.lastCall[1].format).toBe('png');
 });
 
 it("resolves to the library's output", async () => {
-  expect((await convertImage('jpeg', 40)).sizeBytes).toBe(5);
+  expect(atob(await fileStore.readBase64(await convertPortraitImage()))).toBe('image');
+});
+
+it('leaves only the original when decoding fails', async () => {
+  ImageEditor.cropImage.mockRejectedValue(new Error('Could not create bitmap decoder'));
+
+  await expect(convertPortraitImage()).rejects.toThrow('bitmap decoder');
+
+  expect([...disk.files.keys()]).toEqual(['/app/cache/temporary/picked']);
 });

@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { choosePlanFile, enterKnownLength, openAddPlan } from '../planScreens';
+import { pressButton } from '../renderApp';
+import { findCanvas } from '../canvasDriver';
+import { createBlankImage } from '../skia';
+
+const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
+
+/** Replaces every network API with one that fails, as in flight mode. */
+function disconnectNetwork() {
+  const networkCall = jest.fn(() => {
+    throw new Error('Network request failed');
+  });
+  for (const name of NETWORK_APIS) globalThis[name] = networkCall;
+  return networkCall;
+}
+
+it('acceptance check 12: a survey goes from plan to PDF and backup with no network', async () => {
+  const networkCall = disconnectNetwork();
+  const app = await openAddPlan();
+  const { sharedFiles } = app.services.sharer;
+
+  await choosePlanFile(app, { name: 'Ground floor.png', bytes: await createBlankImage() });
+  await pressButton('Continue');
+  await screen.findByRole('heading', { name: 'Calibrate scale' });
+  await enterKnownLength({ x: 100, y: 100 }, { x: 500, y: 100 }, '10');
+  await pressButton('Set scale');
+  await pressButton('Camera');
+  await (await findCanvas()).tap({ x: 300, y: 300 });
+  await pressButton('Back');
+
+  await pressButton('Report');
+  await pressButton('Generate PDF');
+  await pressButton('Share');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressButton('Export');
+  await waitFor(() => expect(sharedFiles).toHaveLength(2));
+  await pressButton('Back');
+  app.services.documentPicker.enqueue(sharedFiles[1]);
+  await pressButton('Import');
+
+  expect(await screen.findByText('Depot (copy)')).toBeOnTheScreen();
+  expect(app.services.pdfPrinter.jobs[0].html).toContain('C01');
+  expect(networkCall).not.toHaveBeenCalled();
+});
