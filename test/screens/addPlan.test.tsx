@@ -162,6 +162,12 @@ describe('a file that cannot be used', () => {
   });
 });
 
+it('says that a project with 200 plans is full', async () => {
+  await openAddPlan({ plans: createPlans(LIMITS.planCount) });
+
+  expect(await screen.findByText('This project is full')).toBeOnTheScreen();
+});
+
 it('says nothing when the picker is cancelled', async () => {
   await openAddPlan();
 
