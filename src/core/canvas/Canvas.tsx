@@ -51,7 +51,7 @@ interface CanvasProps {
 
 /** A surface that pans and zooms. Its children are drawn in order and receive no touches. */
 export function Canvas(props: CanvasProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const [size, setSize] = useState<Size>();
 
   const measureCanvas = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -63,7 +63,7 @@ export function Canvas(props: CanvasProps) {
   return (
     <View
       testID="canvas"
-      style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.frame, { backgroundColor: isDark ? colors.background : colors.surfaceMuted }]}
       onLayout={measureCanvas}
     >
       {size && (

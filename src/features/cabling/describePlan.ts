@@ -9,9 +9,10 @@ export function describePlan(
   { plan, cameras }: Pick<PlanDocument, 'plan' | 'cameras'>,
   total: CableTotal | undefined,
   formatter: Formatter,
+  { isCompact = false } = {},
 ): string {
   const camerasText = formatCount(cameras.length, 'camera');
   if (plan.pxPerMetre === undefined) return `${camerasText} · Not calibrated`;
   if (!total || total.routeCount === 0) return camerasText;
-  return `${camerasText} · ${formatShortCableTotal(total, formatter)} cable`;
+  return `${camerasText} · ${formatShortCableTotal(total, formatter)}${isCompact ? '' : ' cable'}`;
 }

@@ -4,6 +4,7 @@ import type { IconComponent } from '../icons';
 import { ListRow } from '../ListRow';
 import { spacing } from '../tokens';
 import { BottomPanel } from './BottomPanel';
+import { MenuTiles, type MenuTile } from './MenuTiles';
 
 export interface MenuItem {
   readonly label: string;
@@ -17,11 +18,13 @@ export interface MenuItem {
 
 export interface MenuOptions {
   readonly title?: string;
+  /** Shown above `items`, as a row of icons with short labels. */
+  readonly tiles?: readonly MenuTile[];
   /** Falsy entries are skipped, so an item can be written as `condition && item`. */
   readonly items: readonly (MenuItem | false | undefined)[];
 }
 
-export function Menu({ title, items, onClose }: MenuOptions & { onClose: () => void }) {
+export function Menu({ title, tiles, items, onClose }: MenuOptions & { onClose: () => void }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <BottomPanel title={title} onDismiss={onClose}>
@@ -29,6 +32,7 @@ export function Menu({ title, items, onClose }: MenuOptions & { onClose: () => v
         role="menu"
         contentContainerStyle={{ paddingHorizontal: 2, paddingBottom: spacing.md + bottom }}
       >
+        {tiles && <MenuTiles tiles={tiles} onClose={onClose} />}
         {items.map(
           (item, index) =>
             item && (

@@ -5,6 +5,7 @@ import { offsetByBearing } from '../../../core/geometry/angle';
 import { isPointInBounds } from '../../../core/geometry/bounds';
 import type { Point } from '../../../core/geometry/point';
 import type { Camera } from '../../../core/model/camera';
+import { lightColors } from '../../../core/ui/tokens';
 import { CAMERA_RADIUS } from '../../drawing/markerSizes';
 import { formatCircle } from '../../drawing/pathData';
 import { useEditorState } from '../store/useEditor';
@@ -32,7 +33,7 @@ function RotationHandle({ camera, centre }: { camera: Camera; centre: Point }) {
         cx={centre.x}
         cy={centre.y}
         r={ROTATION_RADIUS_DP}
-        fill={surface}
+        fill={lightColors.surface}
         stroke={accent}
         strokeWidth={3}
       />

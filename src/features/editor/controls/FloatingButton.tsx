@@ -37,7 +37,7 @@ export function FloatingButton({
   const color = isPrimary ? 'onAccent' : isSelected ? 'accent' : 'text';
   return (
     // The opaque frame keeps the plan from showing through a pressed or disabled button.
-    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+    <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <Touchable
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-label={accessibilityLabel}
@@ -63,7 +63,12 @@ export function FloatingButton({
 }
 
 const styles = StyleSheet.create({
-  frame: { maxWidth: '100%', borderRadius: radii.button, boxShadow: floatingShadow },
+  frame: {
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: radii.button + 1,
+    boxShadow: floatingShadow,
+  },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,8 +12,6 @@ import { ToolControls } from './ToolControls';
 import { ToolHint } from './ToolHint';
 import { usePanel } from './usePanel';
 
-/** The plan is fitted clear of this height: a camera's summary, the toolbar and part of the controls. */
-export const BOTTOM_DOCK_HEIGHT = 216;
 const SWIPE_DISTANCE = 24;
 
 /** Swiping up opens the selection's details, and swiping down deselects. */

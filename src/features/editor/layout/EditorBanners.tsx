@@ -20,7 +20,8 @@ export function EditorBanners({ isImageMissing, onCalibrate, onReplaceImage }: E
       {isImageMissing && (
         <Banner
           icon={ImageOffIcon}
-          message="The plan image is missing. Everything you drew is safe."
+          title="Image missing"
+          message="Your drawing is safe."
           actionLabel="Replace"
           onPress={onReplaceImage}
         />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../core/ui/IconButton';
 import { LayersIcon, Redo2Icon, Undo2Icon } from '../../../core/ui/icons';
 import { ScreenHeader } from '../../../core/ui/ScreenHeader';
@@ -9,11 +10,16 @@ import { useSettings } from '../../settings/useSettings';
 import { LayersSheet } from '../panels/LayersSheet';
 import { useEditor, useEditorState } from '../store/useEditor';
 
+const MIN_FULL_TOTALS_WIDTH = 380;
+
 function useTotalsText(): string {
   const project = useEditorState((state) => state.project);
   const document = useEditorState((state) => state.document);
   const { totalsByPlanId } = selectCabling(project, useSettings());
-  return describePlan(document, totalsByPlanId.get(document.plan.id), useFormatter());
+  const isCompact = useWindowDimensions().width < MIN_FULL_TOTALS_WIDTH;
+  return describePlan(document, totalsByPlanId.get(document.plan.id), useFormatter(), {
+    isCompact,
+  });
 }
 
 export function EditorHeader({ onBack }: { onBack: () => void }) {

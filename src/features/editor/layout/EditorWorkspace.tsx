@@ -1,8 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CanvasHandle } from '../../../core/canvas/Canvas';
-import type { Insets } from '../../../core/canvas/viewport';
 import type { Camera } from '../../../core/model/camera';
 import { yieldToEventLoop } from '../../../core/services/timeSlicing';
 import { IconButton } from '../../../core/ui/IconButton';
@@ -13,29 +11,15 @@ import { EditorCanvas } from '../canvas/EditorCanvas';
 import { CameraListSheet } from '../panels/CameraListSheet';
 import { focusCamera } from '../store/commands';
 import { useEditor, useEditorState } from '../store/useEditor';
-import { BOTTOM_DOCK_HEIGHT, BottomDock } from './BottomDock';
+import { BottomDock } from './BottomDock';
 import { EditorBanners } from './EditorBanners';
-import { SIDE_PANEL_WIDTH, SideDock, ToolRail } from './SideDock';
+import { SideDock, ToolRail } from './SideDock';
 import { useBackButton } from './useBackButton';
+import { useCanvasInsets } from './useCanvasInsets';
 import { useMoreMenu } from './useMoreMenu';
 import { useViewSharing } from './useViewSharing';
 
 const MIN_SIDE_LAYOUT_WIDTH = 640;
-/** The scale bar and the hint, which float over the canvas. */
-const OVERLAY_INSET = 32;
-
-function useCanvasInsets(isSideLayout: boolean): Insets {
-  const { right, bottom } = useSafeAreaInsets();
-  const hasSidePane = useEditorState(({ isDetailsOpen }) => isDetailsOpen && isSideLayout);
-  return isSideLayout
-    ? {
-        top: 0,
-        right: right + (hasSidePane ? SIDE_PANEL_WIDTH : 0),
-        bottom: bottom + OVERLAY_INSET,
-        left: 0,
-      }
-    : { top: OVERLAY_INSET, right: 0, bottom: bottom + BOTTOM_DOCK_HEIGHT, left: 0 };
-}
 
 export interface PlanActions {
   readonly onCalibrate: () => void;
@@ -46,7 +30,7 @@ export interface PlanActions {
 export function EditorWorkspace(planActions: PlanActions) {
   const editor = useEditor();
   const isSideLayout = useWindowDimensions().width >= MIN_SIDE_LAYOUT_WIDTH;
-  const insets = useCanvasInsets(isSideLayout);
+  const { insets, controlsRight } = useCanvasInsets(isSideLayout);
   const canvasRef = useRef<CanvasHandle>(null);
   const pictureRef = useRef<View>(null);
   const imageUri = useEditorState(({ document }) => document.plan.imageUri);
@@ -84,7 +68,7 @@ export function EditorWorkspace(planActions: PlanActions) {
             onImageError={() => setMissingImageUri(imageUri)}
           />
         </View>
-        <View style={[styles.topRow, { right: insets.right + spacing.sm }]}>
+        <View style={[styles.topRow, { right: controlsRight + spacing.sm }]}>
           <EditorBanners
             isImageMissing={imageUri !== undefined && imageUri === missingImageUri}
             {...planActions}

@@ -60,24 +60,25 @@ export function SideDock() {
   const { right, bottom } = useSafeAreaInsets();
   const Panel = usePanel();
   const isDetailsOpen = useEditorState((state) => state.isDetailsOpen);
-  const margins = { marginRight: right + spacing.md, marginBottom: Math.max(bottom, spacing.md) };
   return (
     <View style={styles.dock}>
-      <View style={[styles.tools, { marginBottom: margins.marginBottom }]}>
+      <View
+        style={[
+          styles.column,
+          { marginRight: isDetailsOpen ? 0 : right, marginBottom: Math.max(bottom, spacing.md) },
+        ]}
+      >
         <ToolControls />
+        {Panel && !isDetailsOpen && (
+          <View style={styles.card}>
+            <Panel />
+          </View>
+        )}
         <View style={styles.hint}>
           <ToolHint />
         </View>
       </View>
-      {isDetailsOpen ? (
-        <DetailsPane />
-      ) : (
-        Panel && (
-          <View style={[styles.card, margins]}>
-            <Panel />
-          </View>
-        )
-      )}
+      {isDetailsOpen && <DetailsPane />}
     </View>
   );
 }
@@ -95,9 +96,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     inset: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  tools: { flex: 1, paddingHorizontal: spacing.xs, pointerEvents: 'box-none' },
+  column: { flexShrink: 1, width: SIDE_PANEL_WIDTH, pointerEvents: 'box-none' },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
@@ -107,7 +109,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   card: {
-    width: SIDE_PANEL_WIDTH - spacing.md,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,

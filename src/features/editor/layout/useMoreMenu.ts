@@ -32,12 +32,12 @@ export function useMoreMenu(actions: MoreMenuActions): () => void {
       isEditable(document.plan, 'routes') && listUncabledCameras(document).length > 0;
     dialogs.showMenu({
       title: 'More',
+      tiles: MORE_ENTRIES.map(({ tool, label, icon }) => ({
+        label,
+        icon,
+        onPress: () => editor.activateTool(tool),
+      })),
       items: [
-        ...MORE_ENTRIES.map(({ tool, label, icon }) => ({
-          label,
-          icon,
-          onPress: () => editor.activateTool(tool),
-        })),
         {
           label: 'Connect all',
           icon: WaypointsIcon,

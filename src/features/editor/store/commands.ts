@@ -105,7 +105,7 @@ export function connectAllCameras(editor: Editor): void {
   if (!isEditable(document.plan, 'routes')) return;
   if (document.headEnds.length === 0) {
     editor.activateTool(headEndTool);
-    editor.environment.showNotice('Place a recorder first, then tap Connect all');
+    editor.environment.showNotice('Place a recorder first.');
     return;
   }
   const result = connectAll(project, document.plan.id, getRouteDefaults(project.project, settings));
