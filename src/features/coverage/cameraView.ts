@@ -83,3 +83,11 @@ export function computeCameraView(
     entryEdges: new Set(entryEdges),
   };
 }
+
+/** True when every ray of `view` ends within `radiusPx`. */
+export function isWithinRadius({ farEdges }: CameraView, radiusPx: number): boolean {
+  const radiusPx2 = radiusPx * radiusPx;
+  return farEdges.every(
+    (edge) => edge.startDistancePx2 <= radiusPx2 && edge.endDistancePx2 <= radiusPx2,
+  );
+}

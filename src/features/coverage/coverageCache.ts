@@ -8,7 +8,7 @@ import { computeSignedArea } from '../../core/geometry/polygon';
 import type { DoriLevel } from '../../core/model/fields';
 import type { Plan } from '../../core/model/plan';
 import { DORI_LEVELS } from '../optics/doriLevels';
-import { computeCameraView, type CameraView } from './cameraView';
+import { computeCameraView, isWithinRadius, type CameraView } from './cameraView';
 import { traceBlindZone, traceCone } from './cone';
 import type { CoverageCamera } from './coverageCamera';
 import { computeFootprint } from './footprint';
@@ -69,7 +69,7 @@ export function getCone(camera: CoverageCamera, scene: CoverageScene, level: Dor
   return getConeAtDensity(camera, scene, DORI_LEVELS[level].densityPxPerM);
 }
 
-/** `densityPxPerM` is at least that of Detection. */
+/** `densityPxPerM` is at least that of Detection. Cones that walls make equal are one array. */
 export function getConeAtDensity(
   camera: CoverageCamera,
   scene: CoverageScene,
@@ -79,7 +79,13 @@ export function getConeAtDensity(
   let cone = conesByDensity.get(densityPxPerM);
   if (!cone) {
     const footprint = computeFootprint(camera, scene.targetHeightM, densityPxPerM);
-    cone = view && footprint ? traceCone(view, footprint, scene.pxPerMetre) : [];
+    if (!view || !footprint) cone = [];
+    else if (
+      densityPxPerM > DETECTION_PX_PER_M &&
+      isWithinRadius(view, footprint.radiusM * scene.pxPerMetre)
+    ) {
+      cone = getCone(camera, scene, 'D');
+    } else cone = traceCone(view, footprint, scene.pxPerMetre);
     conesByDensity.set(densityPxPerM, cone);
   }
   return cone;

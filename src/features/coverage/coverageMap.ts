@@ -13,10 +13,12 @@ import type { CoverageScene } from './scene';
 const MIN_CELL_SIZE_M = 0.04;
 /** A floor of 100 m by 60 m gets cells of 0.25 m. */
 const MAX_CELL_COUNT = 96_000;
+/** Marks the cells outside the region. */
+const OUTSIDE_RANK = 5;
 
 type Ring = readonly Point[];
 
-/** The part of a plan that percentages and blind spots refer to. */
+/** The part of a plan that percentages refer to. */
 export interface MapRegion {
   readonly basis: 'areas' | 'walls' | 'plan';
   /** At least one. */
@@ -35,37 +37,55 @@ export interface CoverageMap {
   readonly blindOutlines: Point[][];
 }
 
+/** `rooms` adds the blind spots outside the region, which count in no percentage. */
 export function computeCoverageMap(
   cameras: readonly CoverageCamera[],
   scene: CoverageScene,
-  { basis, rings, holes }: MapRegion,
+  region: MapRegion,
+  rooms?: Omit<MapRegion, 'basis'>,
 ): CoverageMap {
+  const raster = rasterizeRegion(cameras, scene, region);
+  const cellCounts = countCellsByRank(raster.ranks);
+  const regionCellCount = raster.ranks.length - cellCounts[OUTSIDE_RANK]!;
+  const computeFraction = (rank: number) => cellCounts[rank]! / Math.max(1, regionCellCount);
+  const { grid, ranks } = rooms
+    ? rasterizeRegion(cameras, scene, { ...rooms, rings: [...region.rings, ...rooms.rings] })
+    : raster;
+
+  return {
+    basis: region.basis,
+    areaM2: regionCellCount * (raster.grid.cellSizePx / scene.pxPerMetre) ** 2,
+    levelFractions: mapLevels((level) => computeFraction(LEVEL_RANKS[level])),
+    blindFraction: computeFraction(BLIND_RANK),
+    levelOutlines: mapLevels((level) => cameras.flatMap((camera) => getCone(camera, scene, level))),
+    blindOutlines: traceCellOutlines(grid, ranks, BLIND_RANK),
+  };
+}
+
+function rasterizeRegion(
+  cameras: readonly CoverageCamera[],
+  scene: CoverageScene,
+  { rings, holes }: Omit<MapRegion, 'basis'>,
+) {
   const bounds = computeBounds(rings.flat());
   const grid = createCellGrid(bounds, MIN_CELL_SIZE_M * scene.pxPerMetre, MAX_CELL_COUNT);
-  const ranks = computeCoverageGrid(grid, cameras, scene);
   const mask = createCells(grid);
   for (const ring of rings) fillRing(grid, mask, ring, 1);
   for (const hole of holes) fillRing(grid, mask, hole, 0);
 
-  // Counts the region's cells by rank, and leaves only the blind ones in the mask.
-  const cellCounts = [0, 0, 0, 0, 0];
-  for (let index = 0, cellCount = mask.length; index < cellCount; index += 1) {
-    if (mask[index] === 0) continue;
-    const rank = ranks[index]!;
-    cellCounts[rank]! += 1;
-    if (rank !== BLIND_RANK) mask[index] = 0;
+  const ranks = computeCoverageGrid(grid, cameras, scene);
+  for (let runStart = 0; runStart >= 0;) {
+    const runEnd = mask.indexOf(1, runStart);
+    ranks.fill(OUTSIDE_RANK, runStart, runEnd < 0 ? mask.length : runEnd);
+    runStart = runEnd < 0 ? -1 : mask.indexOf(0, runEnd);
   }
-  const regionCellCount = cellCounts.reduce((sum, count) => sum + count);
-  const computeFraction = (rank: number) => cellCounts[rank]! / Math.max(1, regionCellCount);
+  return { grid, ranks };
+}
 
-  return {
-    basis,
-    areaM2: regionCellCount * (grid.cellSizePx / scene.pxPerMetre) ** 2,
-    levelFractions: mapLevels((level) => computeFraction(LEVEL_RANKS[level])),
-    blindFraction: computeFraction(BLIND_RANK),
-    levelOutlines: mapLevels((level) => cameras.flatMap((camera) => getCone(camera, scene, level))),
-    blindOutlines: traceCellOutlines(grid, mask),
-  };
+function countCellsByRank(ranks: Uint8Array): number[] {
+  const cellCounts = new Array<number>(OUTSIDE_RANK + 1).fill(0);
+  for (let index = ranks.length - 1; index >= 0; index -= 1) cellCounts[ranks[index]!]! += 1;
+  return cellCounts;
 }
 
 function mapLevels<Value>(getValue: (level: DoriLevel) => Value): Record<DoriLevel, Value> {

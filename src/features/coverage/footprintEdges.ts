@@ -8,7 +8,7 @@ import {
   type TrapezoidFootprint,
 } from './footprint';
 
-const MAX_ARC_STEP_RAD = Math.PI / 90;
+const MAX_ARC_STEP_RAD = Math.PI / 60;
 const MIN_ARC_STEP_RAD = Math.PI / 1800;
 /** The gap between an arc and its chords, as a fraction of the footprint's depth. */
 const MAX_CHORD_ERROR = 0.001;

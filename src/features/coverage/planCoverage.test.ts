@@ -106,6 +106,12 @@ describe('getCoverageMap', () => {
     expect([map.basis, map.areaM2 / areaM2]).toEqual([basis, expect.closeTo(1, 2)]);
   });
 
+  it('outlines a blind room that is not an area', () => {
+    const areas = [createArea({ points: createRectangle({ x: 600 }) })];
+
+    expect(getMap({ walls: [roomWall], areas }).blindOutlines).toHaveLength(2);
+  });
+
   it('uses coarser cells for a huge area', () => {
     const points = createRectangle({ x: -1e7, y: -1e7, widthPx: 2e7, heightPx: 2e7 });
 

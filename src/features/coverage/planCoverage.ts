@@ -4,9 +4,8 @@ import type { CoverageArea } from '../../core/model/coverageArea';
 import type { PlanDocument } from '../../core/model/planDocument';
 import { computeAreaCoverage, type AreaCoverage } from './areaCoverage';
 import { filterCamerasReaching, getCoverageScene } from './coverageCache';
-import { computeCoverageMap, type CoverageMap, type MapRegion } from './coverageMap';
+import { computeCoverageMap, type CoverageMap } from './coverageMap';
 import { getEnclosedSpaces } from './rooms/roomOutline';
-import type { CoverageScene } from './scene';
 
 type CoverageSource = Pick<PlanDocument, 'plan' | 'walls' | 'cameras' | 'areas'>;
 
@@ -53,7 +52,10 @@ export function getAreaResults(document: CoverageSource, targetHeightM: number):
   });
 }
 
-/** Undefined for an uncalibrated plan. */
+/**
+ * Percentages refer to the areas, else to the rooms, else to the whole plan. Undefined for an
+ * uncalibrated plan.
+ */
 export function getCoverageMap(
   document: CoverageSource,
   targetHeightM: number,
@@ -61,17 +63,22 @@ export function getCoverageMap(
   const { plan, cameras, areas } = document;
   const scene = getCoverageScene(document, targetHeightM);
   if (!scene) return undefined;
-  return getCachedResult(mapsByCameras, cameras, [scene, areas, plan.widthPx, plan.heightPx], () =>
-    computeCoverageMap(cameras, scene, findMapRegion(document, scene)),
+  return getCachedResult(
+    mapsByCameras,
+    cameras,
+    [scene, areas, plan.widthPx, plan.heightPx],
+    () => {
+      const { rooms, columns } = getEnclosedSpaces(scene);
+      const enclosed = rooms.length > 0 ? { rings: rooms, holes: columns } : undefined;
+      if (areas.length > 0) {
+        const rings = areas.map(({ points }) => points);
+        return computeCoverageMap(cameras, scene, { basis: 'areas', rings, holes: [] }, enclosed);
+      }
+      if (enclosed) return computeCoverageMap(cameras, scene, { basis: 'walls', ...enclosed });
+      const rings = [
+        listBoundsCorners({ minX: 0, minY: 0, maxX: plan.widthPx, maxY: plan.heightPx }),
+      ];
+      return computeCoverageMap(cameras, scene, { basis: 'plan', rings, holes: [] });
+    },
   );
-}
-
-function findMapRegion({ plan, areas }: CoverageSource, scene: CoverageScene): MapRegion {
-  if (areas.length > 0) {
-    return { basis: 'areas', rings: areas.map(({ points }) => points), holes: [] };
-  }
-  const { rooms, columns } = getEnclosedSpaces(scene);
-  if (rooms.length > 0) return { basis: 'walls', rings: rooms, holes: columns };
-  const outline = listBoundsCorners({ minX: 0, minY: 0, maxX: plan.widthPx, maxY: plan.heightPx });
-  return { basis: 'plan', rings: [outline], holes: [] };
 }

@@ -25,6 +25,7 @@ export interface Position {
   readonly blockIndices: readonly number[];
   /** The samples that at least one candidate covers, aligned with `blockIndices`. */
   readonly coverableMasks: Int32Array;
+  readonly visibleCount: number;
   readonly candidates: readonly Candidate[];
 }
 
@@ -42,7 +43,8 @@ export function createPosition(
   const candidates: Candidate[] = [];
   const coverableMasks = new Int32Array(visibleBlocks.length);
   const blockIndices = visibleBlocks.map(({ blockIndex }) => blockIndex);
-  const position = { mount, blockIndices, coverableMasks, candidates };
+  const visibleCount = visibleBlocks.reduce((count, { samples }) => count + samples.length, 0);
+  const position = { mount, blockIndices, coverableMasks, visibleCount, candidates };
   const fan = createBearingFan(mount, horizontalDeg);
 
   for (const tiltDeg of listTilts(visibleBlocks)) {

@@ -3,6 +3,8 @@ import type { Candidate, Position } from './candidates';
 
 /** Breaks ties between equal gains in favour of the candidate that covers more. */
 const SURPLUS_WEIGHT = 2 ** -20;
+/** And in favour of the position that sees more, so a room is not watched through its door. */
+const OVERVIEW_WEIGHT = SURPLUS_WEIGHT / 2;
 
 /** Adds neighbouring bits in pairs, then in fours, then sums the four bytes. */
 export function countBits(mask: number): number {
@@ -78,15 +80,16 @@ export class Selection {
   findBestChoice(position: Position, minGain: number): Choice | undefined {
     const slots = this.listUsefulSlots(position);
     if (slots.length === 0 || this.takenPositions.has(position)) return undefined;
-    const maxGain = this.computeGain(slots, position.coverableMasks);
+    const overviewGain = position.visibleCount * OVERVIEW_WEIGHT;
+    const maxGain = this.computeGain(slots, position.coverableMasks) + overviewGain;
     let best: Choice | undefined;
     let bestGain = minGain;
     for (let index = 0; index < position.candidates.length && bestGain < maxGain; index += 1) {
       const candidate = position.candidates[index]!;
       const gain = this.computeGain(slots, candidate.masks);
-      if (gain > bestGain) {
-        best = { candidate, gain };
-        bestGain = gain;
+      if (gain > 0 && gain + overviewGain > bestGain) {
+        bestGain = gain + overviewGain;
+        best = { candidate, gain: bestGain };
       }
     }
     return best;

@@ -58,28 +58,29 @@ export function fillRing(
   const { cellSizePx, columnCount, rowCount } = grid;
   const last = ring[ring.length - 1];
   if (!last) return;
-  // In these coordinates, cell centres are at whole numbers.
   const firstCentreX = grid.origin.x + cellSizePx / 2;
   const firstCentreY = grid.origin.y + cellSizePx / 2;
 
   const crossings: number[] = [];
   let crossingCount = 0;
-  let startX = (last.x - firstCentreX) / cellSizePx;
-  let startY = (last.y - firstCentreY) / cellSizePx;
+  let start = last;
+  let startRow = Math.ceil((last.y - firstCentreY) / cellSizePx);
   for (let index = 0; index < ring.length; index += 1) {
     const end = ring[index]!;
-    const endX = (end.x - firstCentreX) / cellSizePx;
-    const endY = (end.y - firstCentreY) / cellSizePx;
-    const topY = startY < endY ? startY : endY;
-    const bottomY = startY < endY ? endY : startY;
-    const slope = (endX - startX) / (endY - startY);
-    for (let row = topY < 0 ? 0 : Math.ceil(topY); row < bottomY && row < rowCount; row += 1) {
-      const x = startX + (row - startY) * slope;
-      const column = x < 0 ? 0 : x >= columnCount ? columnCount : (x | 0) + 1;
-      crossings[crossingCount++] = row * columnCount + column;
+    const endRow = Math.ceil((end.y - firstCentreY) / cellSizePx);
+    if (endRow !== startRow) {
+      const topRow = startRow < endRow ? startRow : endRow;
+      const bottomRow = startRow < endRow ? endRow : startRow;
+      const slope = (end.x - start.x) / (end.y - start.y);
+      const xAtRowZero = (start.x - firstCentreX + (firstCentreY - start.y) * slope) / cellSizePx;
+      for (let row = topRow < 0 ? 0 : topRow; row < bottomRow && row < rowCount; row += 1) {
+        const x = xAtRowZero + row * slope;
+        const column = x < 0 ? 0 : x >= columnCount ? columnCount : (x | 0) + 1;
+        crossings[crossingCount++] = row * columnCount + column;
+      }
     }
-    startX = endX;
-    startY = endY;
+    start = end;
+    startRow = endRow;
   }
 
   const sortedCrossings = new Int32Array(crossings).sort();

@@ -6,46 +6,59 @@ import type { CellGrid } from './cellGrid';
 const SIMPLIFICATION_TOLERANCE = 0.95;
 
 /**
- * The outlines of the cells where `mask` is 1, which must exclude the grid's border. Outer rings
+ * The outlines of the cells that hold `value`, which no cell of the grid's border may. Outer rings
  * run clockwise and holes anticlockwise.
  */
-export function traceCellOutlines(grid: CellGrid, mask: Uint8Array): Point[][] {
+export function traceCellOutlines(grid: CellGrid, cells: Uint8Array, value: number): Point[][] {
   const outlines: Point[][] = [];
-  const isLeftEdgeTraced = new Uint8Array(mask.length);
+  const isLeftEdgeTraced = new Uint8Array(cells.length);
   // Every ring, a hole too, passes the left edge of some run of cells.
-  for (let index = mask.indexOf(1); index >= 0; index = mask.indexOf(1, mask.indexOf(0, index))) {
-    if (isLeftEdgeTraced[index]) continue;
-    const corners = traceRing(grid, mask, index, isLeftEdgeTraced);
-    const simplified = simplify(corners, SIMPLIFICATION_TOLERANCE * grid.cellSizePx, true);
-    outlines.push(simplified.length >= 4 ? simplified : corners);
+  for (let index = cells.indexOf(value); index >= 0; index = cells.indexOf(value, index)) {
+    if (!isLeftEdgeTraced[index]) {
+      const corners = traceRing(grid, cells, index, isLeftEdgeTraced);
+      outlines.push(smoothRing(corners, grid));
+    }
+    while (cells[index] === value) index += 1;
   }
   return outlines;
 }
 
-/** Walks along cell edges with the masked cells on its right, and returns the corners. */
+/** Straightens staircases, and converts from cell coordinates to plan pixels. */
+function smoothRing(corners: Point[], { origin, cellSizePx }: CellGrid): Point[] {
+  const simplified =
+    corners.length > 4 ? simplify(corners, SIMPLIFICATION_TOLERANCE, true) : corners;
+  return (simplified.length >= 4 ? simplified : corners).map(({ x, y }) => ({
+    x: origin.x + x * cellSizePx,
+    y: origin.y + y * cellSizePx,
+  }));
+}
+
+/** Walks along cell edges with the start cell's value on its right, and returns the corners. */
 function traceRing(
-  { origin, cellSizePx, columnCount }: CellGrid,
-  mask: Uint8Array,
+  { columnCount }: CellGrid,
+  cells: Uint8Array,
   startIndex: number,
   isLeftEdgeTraced: Uint8Array,
 ): Point[] {
   // Indexed by heading: up, right, down, left.
   const steps = [-columnCount, 1, columnCount, -1];
   const corners: Point[] = [];
+  const value = cells[startIndex];
   let index = startIndex;
   let heading = 0;
   do {
     if (heading === 0) isLeftEdgeTraced[index] = 1;
     const aheadIndex = index + steps[heading]!;
+    const isAheadInside = cells[aheadIndex] === value;
     const aheadLeftIndex = aheadIndex + steps[(heading + 3) & 3]!;
-    if (mask[aheadIndex] && !mask[aheadLeftIndex]) {
+    if (isAheadInside && cells[aheadLeftIndex] !== value) {
       index = aheadIndex;
       continue;
     }
     const column = (index % columnCount) + (heading === 1 || heading === 2 ? 1 : 0);
     const row = Math.floor(index / columnCount) + (heading >= 2 ? 1 : 0);
-    corners.push({ x: origin.x + column * cellSizePx, y: origin.y + row * cellSizePx });
-    if (mask[aheadIndex]) {
+    corners.push({ x: column, y: row });
+    if (isAheadInside) {
       index = aheadLeftIndex;
       heading = (heading + 3) & 3;
     } else {

@@ -80,5 +80,5 @@ it('outlines a frame of cells as one clockwise ring and one anticlockwise hole',
     Number(isInFrame(computeCellCentre(smallGrid, index))),
   );
 
-  expect(traceCellOutlines(smallGrid, mask).map(computeSignedArea)).toEqual([100, -36]);
+  expect(traceCellOutlines(smallGrid, mask, 1).map(computeSignedArea)).toEqual([100, -36]);
 });

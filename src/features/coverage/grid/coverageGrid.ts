@@ -16,12 +16,13 @@ export function computeCoverageGrid(
 ): Uint8Array {
   const ranks = createCells(grid);
   // Better levels are painted later, so no cell needs a comparison.
-  for (const level of DORI_LEVELS_FAR_TO_NEAR) {
+  DORI_LEVELS_FAR_TO_NEAR.forEach((level, index) => {
+    const betterLevel = DORI_LEVELS_FAR_TO_NEAR[index + 1];
     for (const camera of cameras) {
-      for (const ring of getCone(camera, scene, level)) {
-        fillRing(grid, ranks, ring, LEVEL_RANKS[level]);
-      }
+      const cone = getCone(camera, scene, level);
+      if (betterLevel && cone === getCone(camera, scene, betterLevel)) continue;
+      for (const ring of cone) fillRing(grid, ranks, ring, LEVEL_RANKS[level]);
     }
-  }
+  });
   return ranks;
 }

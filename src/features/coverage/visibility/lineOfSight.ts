@@ -57,15 +57,18 @@ function isBoxVisible(
   minLateral: number,
   maxLateral: number,
 ): boolean {
-  if (maxDepth <= 0 || minLateral > maxDepth || maxLateral < -maxDepth) return false;
-  if (minDepth <= 0) return true;
-  const boxStart = 2 * quadrant + minLateral / (minLateral < 0 ? minDepth : maxDepth);
-  const boxEnd = 2 * quadrant + maxLateral / (maxLateral > 0 ? minDepth : maxDepth);
+  // Within the quadrant, no point is further to the side than it is deep.
+  const nearDepth = Math.max(minDepth, minLateral, -maxLateral);
+  if (nearDepth > maxDepth) return false;
+  if (nearDepth <= 0) return true;
+  const boxStart = 2 * quadrant + minLateral / (minLateral < 0 ? nearDepth : maxDepth);
+  const boxEnd = 2 * quadrant + maxLateral / (maxLateral > 0 ? nearDepth : maxDepth);
   for (let index = findSpanIndex(spans, boxStart); index < spans.length; index += 1) {
     const { start, end, occluder } = spans[index]!;
     if (start > boxEnd) break;
     const { intercept, gradient } = occluder;
-    if (minDepth * (intercept + gradient * (gradient > 0 ? start : end)) < 1) return true;
+    const deepestDirection = gradient > 0 ? Math.max(start, boxStart) : Math.min(end, boxEnd);
+    if (nearDepth * (intercept + gradient * deepestDirection) < 1) return true;
   }
   return false;
 }

@@ -1,6 +1,5 @@
 import type { CoverageArea } from '../../../core/model/coverageArea';
 import { Button } from '../../../core/ui/Button';
-import { ChipGroup } from '../../../core/ui/Chip';
 import { IconButton } from '../../../core/ui/IconButton';
 import { PencilIcon, TrashIcon } from '../../../core/ui/icons';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
@@ -9,18 +8,14 @@ import { Stack } from '../../../core/ui/Stack';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { isAreaMet } from '../../coverage/areaCoverage';
-import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
+import { DORI_LEVELS } from '../../optics/doriLevels';
 import { formatPct } from '../coverage/coverageText';
 import { useAreaResults } from '../coverage/useCoverage';
 import { updateEntity } from '../document/edits';
 import { collectIds } from '../document/entities';
 import { useEditor } from '../store/useEditor';
 import { openFillGaps } from './areaCommands';
-
-const LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
-  value: level,
-  label: DORI_LEVELS[level].name,
-}));
+import { LevelPicker } from './LevelPicker';
 
 export function AreaPanel({ area }: { area: CoverageArea }) {
   const editor = useEditor();
@@ -78,15 +73,9 @@ export function AreaPanel({ area }: { area: CoverageArea }) {
           color={isAreaMet(result) ? 'success' : 'warning'}
         />
       )}
-      <ChipGroup
-        label="Required level"
-        isLabelHidden
-        isScrollable
-        options={LEVEL_OPTIONS}
+      <LevelPicker
         value={area.requiredLevel}
-        onChange={(requiredLevel) =>
-          requiredLevel !== area.requiredLevel && updateArea({ requiredLevel })
-        }
+        onChange={(requiredLevel) => updateArea({ requiredLevel })}
       />
     </Stack>
   );

@@ -1,24 +1,28 @@
 import { View } from 'react-native';
 import { Text } from '../../../core/ui/Text';
-import { createThemedStyles } from '../../../core/ui/theme';
+import { createThemedStyles, useTheme } from '../../../core/ui/theme';
 import { spacing } from '../../../core/ui/tokens';
 import { computeMapPercentages, type CoverageMap } from '../../coverage/coverageMap';
+import { computeMapColors } from '../../drawing/coverageMapLayer';
+import { getDrawingPalette } from '../../drawing/palette';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
-import { useOverlayColors } from '../canvas/useOverlayColors';
+import { useEditorState } from '../store/useEditor';
 
 /** A bar of the map's shares, with their key. It takes the colours that the canvas uses. */
 export function CoverageLegend({ map }: { map: CoverageMap }) {
   const styles = useStyles();
-  const colors = useOverlayColors();
+  const plan = useEditorState(({ document }) => document.plan);
+  const palette = getDrawingPalette(plan, useTheme().isDark);
+  const levelColors = computeMapColors(plan, palette);
   const percentages = computeMapPercentages(map);
   const entries = [
     ...DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
       label: level as string,
       name: DORI_LEVELS[level].name,
       pct: percentages[level],
-      backgroundColor: colors.level[level],
+      backgroundColor: levelColors[level],
     })),
-    { label: 'Blind', name: 'Blind', pct: percentages.blind, backgroundColor: colors.danger },
+    { label: 'Blind', name: 'Blind', pct: percentages.blind, backgroundColor: palette.blindSpot },
   ];
 
   return (

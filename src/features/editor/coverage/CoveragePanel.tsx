@@ -24,7 +24,7 @@ function MapSummary({ map }: { map: CoverageMap }) {
   const { formatLength } = useFormatter();
   const level = useEditorState(({ document }) => document.plan.coneLevel);
   const targetHeightM = useTargetHeightM();
-  const height = targetHeightM === 0 ? 'on the floor' : `at ${formatLength(targetHeightM)} high`;
+  const height = targetHeightM === 0 ? 'floor level' : `${formatLength(targetHeightM)} high`;
   return (
     <Stack gap="sm">
       <View style={styles.header}>
@@ -35,7 +35,7 @@ function MapSummary({ map }: { map: CoverageMap }) {
           <Text variant="caption" weight="medium">
             {`${DORI_LEVELS[level].name}${level === 'I' ? '' : ' or better'}`}
           </Text>
-          <Text variant="micro" color="textMuted">{`${BASIS_NAMES[map.basis]}, ${height}`}</Text>
+          <Text variant="micro" color="textMuted">{`${BASIS_NAMES[map.basis]} · ${height}`}</Text>
         </View>
         <Button
           label="Fill gaps"

@@ -105,7 +105,6 @@ export function FillGapsSheet({
           icon={CctvIcon}
           title={template?.name ?? (specification.model || 'Camera')}
           subtitle={formatCameraSummary(specification, formatter)}
-          value="Change"
           onPress={() => setIsPickerOpen(true)}
         />
       </ListCard>

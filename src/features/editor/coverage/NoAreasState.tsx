@@ -32,7 +32,7 @@ export function NoAreasState() {
       {canAddAreas && rooms.length > 0 && (
         <Button
           label={
-            rooms.length === 1 ? 'Use the room' : `Use all ${formatCount(rooms.length, 'room')}`
+            rooms.length === 1 ? 'Use the room' : `Use the ${formatCount(rooms.length, 'room')}`
           }
           onPress={() =>
             editor.commitEdit((current) =>

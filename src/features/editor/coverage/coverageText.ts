@@ -10,8 +10,8 @@ export function formatPct(fraction: number): string {
 }
 
 export const BASIS_NAMES: Readonly<Record<CoverageMap['basis'], string>> = {
-  areas: 'Marked areas',
-  walls: 'Inside the walls',
+  areas: 'All areas',
+  walls: 'All rooms',
   plan: 'Whole plan',
 };
 
