@@ -26,6 +26,8 @@ const excludedPaths = isSamplesRun ? [] : ['/test/samples/'];
 
 module.exports = {
   testTimeout: 120_000,
+  // Each suite that loads CanvasKit or SQLite leaves memory behind, so workers are restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'app',
