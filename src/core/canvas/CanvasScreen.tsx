@@ -27,16 +27,22 @@ export function CanvasScreen({ canvas, footer, children, ...headerProps }: Canva
   const insets = useSafeAreaInsets();
   const pageMargin = usePageMargin();
   const isLandscape = window.width > window.height;
+  const sidePanelLayout = {
+    width: SIDE_PANEL_WIDTH_DP + insets.right,
+    paddingRight: spacing.lg + insets.right,
+  };
   const buttons = (
     <View style={[styles.buttons, { paddingBottom: spacing.md + insets.bottom }]}>{footer}</View>
   );
 
   return (
     <Screen {...headerProps} headerTone="surface" isScrollable={false}>
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+      <View
+        style={[styles.body, isLandscape && styles.landscapeBody, { paddingLeft: insets.left }]}
+      >
         {canvas}
         {isLandscape ? (
-          <View style={[styles.sidePanel, { paddingRight: spacing.lg + insets.right }]}>
+          <View style={[styles.sidePanel, sidePanelLayout]}>
             <KeyboardAwareScrollView
               bottomOffset={KEYBOARD_BAR_HEIGHT + spacing.xl}
               keyboardShouldPersistTaps="handled"
@@ -67,11 +73,10 @@ export function CanvasScreen({ canvas, footer, children, ...headerProps }: Canva
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  body: { flex: 1 },
+  body: { flex: 1, backgroundColor: colors.surfaceMuted },
   landscapeBody: { flexDirection: 'row' },
   bottomPanel: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   sidePanel: {
-    width: SIDE_PANEL_WIDTH_DP,
     paddingLeft: spacing.lg,
     borderLeftWidth: 1,
     borderColor: colors.border,
