@@ -15,7 +15,7 @@ import { getAreaResults, getCoverageMap, type AreaResult } from '../../coverage/
 import { sortNaturally } from '../../../core/units/naturalOrder';
 import { computeMapColors } from '../../drawing/coverageMapLayer';
 import { LIGHT_PALETTE } from '../../drawing/palette';
-import { computeDrawnExtent } from '../../drawing/planExtent';
+import { computeDrawnExtent, computeSheetExtent } from '../../drawing/planExtent';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { fitSnugFrame } from '../figures/figureFrame';
 import { createPlanFigure } from '../figures/planFigure';
@@ -117,7 +117,10 @@ export function addCoveragePage(context: ReportContext, planDocument: PlanDocume
   flow.startPage();
   const fullHeightPt = flow.remainingHeightPt - heading.heightPt - shares.heightPt;
   const sharedHeightPt = fullHeightPt - TABLE_SPACE_PT - measureTableHeight(table, widthPt);
-  const extent = computeDrawnExtent(planDocument, targetHeightM);
+  const extent =
+    coverageMap.basis === 'plan'
+      ? computeSheetExtent(planDocument)
+      : computeDrawnExtent(planDocument, targetHeightM);
   const frame = fitSnugFrame(extent, {
     widthPt,
     heightPt: sharedHeightPt >= MIN_FIGURE_HEIGHT_PT ? sharedHeightPt : fullHeightPt,
