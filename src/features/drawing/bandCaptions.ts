@@ -8,14 +8,12 @@ import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../optics/doriLevels';
 import type { CaptionPlacer } from './captionPlacer';
 import { computeNightRadiusPx, computeReachPx, findBandedCamera } from './coneLayer';
 import { projectPoint, type DrawingContext } from './drawingContext';
-import { createCentredBox, measureLabel } from './markerSizes';
+import { createCentredBox, measureLabel, ROTATION_HANDLE_DISTANCE_DP } from './markerSizes';
 import type { Rings } from './pathData';
 
 const BEARING_OFFSETS_DEG = [0, -14, 14, -28, 28, -42, 42];
 /** Positions across a band, from its inner edge (0) to its outer edge (1), best first. */
 const BAND_FRACTIONS = [0.5, 0.75, 0.25, 0.08];
-/** The editor draws the rotation handle within this screen distance ahead of the camera. */
-const HANDLE_DISTANCE = 56;
 
 function isPointInRings(point: Point, rings: Rings): boolean {
   return rings.filter((ring) => isPointInRing(point, ring)).length % 2 === 1;
@@ -38,7 +36,8 @@ function placeCameraBands(
 ) {
   const { palette } = context;
   const projectPoints = (points: Point[]) => points.map((point) => projectPoint(point, context));
-  for (const distance of [HANDLE_DISTANCE / 2, HANDLE_DISTANCE]) {
+  const handleDistances = context.isPrinted ? [] : [ROTATION_HANDLE_DISTANCE_DP / 2, ROTATION_HANDLE_DISTANCE_DP];
+for (const distance of handleDistances) {
     const handlePoint = offsetByBearing(camera, camera.bearingDeg, distance / context.scale);
     placer.reserveBox(createCentredBox(projectPoint(handlePoint, context), 26));
   }
@@ -49,12 +48,10 @@ function placeCameraBands(
     const distancesPx = BAND_FRACTIONS.map(
       (fraction) => innerRadiusPx + (outerRadiusPx - innerRadiusPx) * fraction,
     );
-    placer.placeCaption(
-      `band-${level}`,
-      measureLabel(DORI_LEVELS[level].name),
-      projectPoints(listPointsInCone(camera, getCone(camera, scene, level), distancesPx)),
-      { background: palette.level[level], text: palette.onLevel[level] },
-    );
+    const centres = projectPoints(listPointsInCone(camera, getCone(camera, scene, level), distancesPx));
+    const colors = { background: palette.level[level], text: palette.onLevel[level] };
+    const placeText = (text: string) => placer.placeCaption(`band-${level}`, measureLabel(text), centres, colors);
+    if (!placeText(DORI_LEVELS[level].name)) placeText(level);
     innerRadiusPx = outerRadiusPx;
   }
 
@@ -68,7 +65,7 @@ function placeCameraBands(
   );
 }
 
-/** Names the bands and the night range of the selected camera. */
+/** Names the night range and the bands of the selected camera; a narrow band gets only its letter. */
 export function placeBandCaptions(placer: CaptionPlacer, context: DrawingContext): void {
   if (context.hasBandCaptions === false) return;
   const camera = findBandedCamera(context);

@@ -13,13 +13,11 @@ import {
   splitBySelection,
   type DrawingContext,
 } from './drawingContext';
-import type { Marker, Markers } from './markerLayer';
+import { HALO_RADIUS, type Marker, type Markers } from './markerLayer';
 import { CAMERA_RADIUS, createCentredBox, measureLabel } from './markerSizes';
 import type { Shape } from './shapes';
 
 const MARKER_GAP = 3;
-/** Among more dots than this, a caption cannot be told from that of a neighbour. */
-const MAX_CAPTIONED_DOT_COUNT = 150;
 /** Unit steps from a marker to its caption, best first, for a caption that prefers to be above. */
 const CAPTION_DIRECTIONS = [
   [0, -1],
@@ -44,13 +42,14 @@ function isFacingUp(entity: Camera | HeadEnd, { isTurned }: DrawingContext): boo
 }
 
 function placeMarkerCaption(
-  { entity, centre, radius }: Marker<Camera | HeadEnd>,
+  { entity, centre, radius, isSelected }: Marker<Camera | HeadEnd>,
   placer: CaptionPlacer,
   context: DrawingContext,
 ): boolean {
   const size = measureLabel(entity.label);
-  const stepX = radius + MARKER_GAP + size.width / 2;
-  const stepY = (radius + MARKER_GAP + size.height / 2) * (isFacingUp(entity, context) ? -1 : 1);
+  const clearance = isSelected ? HALO_RADIUS : radius + MARKER_GAP;
+  const stepX = clearance + size.width / 2;
+  const stepY = (clearance + size.height / 2) * (isFacingUp(entity, context) ? -1 : 1);
   const candidateCentres = CAPTION_DIRECTIONS.map(([directionX, directionY]) => ({
     x: centre.x + directionX * stepX,
     y: centre.y + directionY * stepY,
@@ -115,7 +114,7 @@ function placeAreaCaption(area: CoverageArea, placer: CaptionPlacer, context: Dr
 
 /** Places captions in order of importance, and omits each one that finds no room. */
 export function drawCaptions(
-  { cameras, headEnds }: Markers,
+  { cameras, headEnds, isCrowded }: Markers,
   context: DrawingContext,
 ): { shapes: Shape[]; omittedCount: number } {
   if (context.detail === 'thumbnail') return { shapes: [], omittedCount: 0 };
@@ -124,16 +123,16 @@ export function drawCaptions(
     projectBounds(context.visibleBounds, context),
     context.palette.mutedInk,
   );
-  const markers = [...headEnds, ...cameras];
-  const dotCount = cameras.filter(({ radius }) => radius < CAMERA_RADIUS).length;
-  const isOverview = context.detail === 'overview' || dotCount > MAX_CAPTIONED_DOT_COUNT;
+  const markers = [...headEnds, ...cameras.filter(({ isSelected }) => isSelected || !isCrowded)];
   const captioned = markers.filter(({ entity }) => isPointInBounds(entity, context.visibleBounds));
+  const crowdedCameraCount = headEnds.length + cameras.length - markers.length;
 
   // On screen a label cannot shift, so it comes before the markers, so that no marker makes it disappear.
   let omittedCount = context.isPrinted ? 0 : placeLabels(placer, context);
   for (const box of context.reservedBoxes ?? []) placer.reserveBox(box);
-  for (const { centre, radius } of isOverview ? [] : markers)
+  for (const { centre, radius } of markers) {
     placer.reserveBox(createCentredBox(centre, 2 * radius));
+  }
   if (context.isPrinted) omittedCount += placeLabels(placer, context);
 
   for (const marker of captioned) {
@@ -142,9 +141,9 @@ export function drawCaptions(
   placeBandCaptions(placer, context);
   for (const marker of captioned) {
     if (marker.isSelected) continue;
-    if (isOverview || !placeMarkerCaption(marker, placer, context)) omittedCount += 1;
+    if (!placeMarkerCaption(marker, placer, context)) omittedCount += 1;
   }
   for (const area of context.content.areas) placeAreaCaption(area, placer, context);
 
-  return { shapes: placer.listShapes(), omittedCount };
+  return { shapes: placer.listShapes(), omittedCount: omittedCount + crowdedCameraCount };
 }

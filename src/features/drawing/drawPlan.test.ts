@@ -201,6 +201,12 @@ describe('markers and captions', () => {
     );
   });
 
+  it('captions no camera when most of them overlap', () => {
+    const cameras = Array.from({ length: 60 }, (_, index) => createEastCamera({ x: 100 + 8 * index }));
+
+    expect(listTexts(drawContent({ cameras }))).toEqual([]);
+  });
+
   it('counts the captions that it omits', () => {
     const cameras = Array.from({ length: 20 }, () => createEastCamera());
 

@@ -9,6 +9,7 @@ import { mergePaths, type PathShape } from './shapes';
 
 const WALL_THICKNESS_M = 0.15;
 const MAX_WALL_WIDTH = 4;
+const MAX_CABLE_WIDTH = 1.75;
 const SELECTION_HALO_WIDTH = 12;
 
 function listPaths(lines: readonly { points: readonly Point[] }[], context: DrawingContext) {
@@ -45,7 +46,7 @@ export function drawCables(context: DrawingContext): PathShape[] {
   return [
     ...mergePaths('cables', listPaths(unselected, context), {
       stroke: palette.cable,
-      strokeWidth: 1.75 / scale,
+      strokeWidth: Math.min(MAX_CABLE_WIDTH, 0.7 * computeWallWidth(context)) / scale,
     }),
     ...mergePaths('cable-halos', selectedPaths, {
       stroke: palette.cable,

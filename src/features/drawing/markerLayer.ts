@@ -9,14 +9,14 @@ import { OccupancyGrid } from './occupancyGrid';
 import { formatMove, formatRelativeCircle, formatRoundedBox } from './pathData';
 import { mergePaths, type PathShape } from './shapes';
 
-const DOT_RADIUS = 4.5;
-const REDUCED_DOT_RADII = { overview: 4, thumbnail: 2 };
-const HALO_RADIUS = 21;
+const DOT_RADIUS = 4;
+const REDUCED_DOT_RADII = { overview: 5, thumbnail: 2 };
+export const HALO_RADIUS = 21;
 /** Markers whose centres are closer than this hide each other's glyph. */
 const MIN_MARKER_SPACING = 19;
 /** When more cameras than this share overlap, all are dots; a mix of both sizes is hard to read. */
 const MAX_OVERLAPPING_FRACTION = 0.25;
-const MIN_CROWD_SIZE = 8;
+const MIN_CROWD_SIZE = 12;
 
 export interface Marker<Entity> {
   readonly entity: Entity;
@@ -30,6 +30,8 @@ export interface Markers {
   /** Selected cameras come first. */
   readonly cameras: readonly Marker<Camera>[];
   readonly headEnds: readonly Marker<HeadEnd>[];
+  /** Unselected cameras are dots, too close for a caption to be told from a neighbour's. */
+  readonly isCrowded: boolean;
 }
 
 function listVisibleMarkers<Entity extends Point & { id: string }>(
@@ -52,7 +54,16 @@ function listVisibleMarkers<Entity extends Point & { id: string }>(
 }
 
 /** A camera that would hide another camera's marker shrinks to a dot. */
-function shrinkOverlappingMarkers(markers: readonly Marker<Camera>[]): Marker<Camera>[] {
+function layOutCameras(context: DrawingContext): Pick<Markers, 'cameras' | 'isCrowded'> {
+  const { content, detail } = context;
+  if (detail !== 'full') {
+    return {
+      cameras: listVisibleMarkers(content.cameras, REDUCED_DOT_RADII[detail], context),
+      isCrowded: true,
+    };
+  }
+
+  const markers = listVisibleMarkers(content.cameras, CAMERA_RADIUS, context);
   const grid = new OccupancyGrid();
   const overlapping = new Set(
     markers.filter(({ centre }) => !grid.claimBox(createCentredBox(centre, MIN_MARKER_SPACING))),
@@ -60,22 +71,17 @@ function shrinkOverlappingMarkers(markers: readonly Marker<Camera>[]): Marker<Ca
   const isCrowded =
     overlapping.size >= MIN_CROWD_SIZE &&
     overlapping.size > markers.length * MAX_OVERLAPPING_FRACTION;
-  return markers.map((marker) =>
+  const cameras = markers.map((marker) =>
     overlapping.has(marker) || (isCrowded && !marker.isSelected)
       ? { ...marker, radius: DOT_RADIUS }
       : marker,
   );
+  return { cameras, isCrowded };
 }
 
 export function layOutMarkers(context: DrawingContext): Markers {
-  const { cameras, headEnds } = context.content;
-  return {
-    cameras:
-      context.detail !== 'full'
-        ? listVisibleMarkers(cameras, REDUCED_DOT_RADII[context.detail], context)
-        : shrinkOverlappingMarkers(listVisibleMarkers(cameras, CAMERA_RADIUS, context)),
-    headEnds: listVisibleMarkers(headEnds, HEAD_END_HALF_SIDE, context),
-  };
+  const headEnds = listVisibleMarkers(context.content.headEnds, HEAD_END_HALF_SIDE, context);
+  return { ...layOutCameras(context), headEnds };
 }
 
 function repeatAtCentres(markers: readonly Marker<unknown>[], relativePathData: string): string[] {
@@ -125,6 +131,11 @@ export function drawMarkers({ cameras, headEnds }: Markers, context: DrawingCont
       fill: palette.accent,
       fillOpacity: 0.25,
     }),
+    ...drawCameras('cameras', unselectedCameras, {
+      fill: palette.ink,
+      glyph: palette.paper,
+      rim: palette.paper,
+    }),
     ...mergePaths(
       'head-ends',
       headEnds.map(({ centre, radius }) =>
@@ -137,11 +148,6 @@ export function drawMarkers({ cameras, headEnds }: Markers, context: DrawingCont
       headEnds.map(({ centre, entity }) => formatMove(centre) + HEAD_END_GLYPHS[entity.kind]),
       { stroke: palette.onCable, strokeWidth: 1.4 },
     ),
-    ...drawCameras('cameras', unselectedCameras, {
-      fill: palette.ink,
-      glyph: palette.paper,
-      rim: palette.paper,
-    }),
     ...drawCameras('selected-cameras', selectedCameras, {
       fill: palette.accent,
       glyph: palette.onAccent,

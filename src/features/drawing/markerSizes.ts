@@ -5,6 +5,8 @@ import { measureText, wrapText } from './textLayout';
 /** All sizes are in screen units. */
 export const CAMERA_RADIUS = 13;
 export const HEAD_END_HALF_SIDE = 13;
+/** The editor draws the handle this far ahead of the selected camera; captions keep clear of it. */
+export const ROTATION_HANDLE_DISTANCE_DP = 56;
 export const CAPTION_FONT_SIZE = 11;
 export const CAPTION_LINE_HEIGHT = 14;
 export const CAPTION_PADDING_Y = 2;

@@ -16,6 +16,8 @@ import type { TextStyleName } from './textStyles';
 const CELL_PADDING_X_PT = 4.5;
 const CELL_PADDING_Y_PT = 4.5;
 const RULE_PT = 0.75;
+/** A table up to this share of a page moves to the next page whole. */
+const MAX_UNBROKEN_FRACTION = 0.5;
 const MIN_TEXT_COLUMN_WIDTH_PT = 56;
 /** A taller row is split into parts, so that no cell can outgrow a page. */
 const MAX_ROW_LINE_COUNT = 24;
@@ -222,7 +224,7 @@ export function measureTableHeight(table: Table, widthPt: number): number {
 export function addTable(flow: PageFlow, table: Table, spaceBeforePt = SECTION_SPACE_PT): void {
   const segments = getSegments(table, flow.widthPt);
   if (segments.length === 0) return;
-  const isShort = sumSegmentHeights(segments) <= flow.pageHeightPt / 3;
+  const isShort = sumSegmentHeights(segments) <= flow.pageHeightPt * MAX_UNBROKEN_FRACTION;
   flow.ensureSpace(spaceBeforePt + sumSegmentHeights(isShort ? segments : segments.slice(0, 3)));
   segments.forEach(({ block, continuation }, index) =>
     flow.addBlock(block, { continuation, spaceBeforePt: index === 0 ? spaceBeforePt : 0 }),
