@@ -163,6 +163,16 @@ it("opens a camera's details from the camera list", async () => {
   expect(await screen.findByDisplayValue('C01')).toBeOnTheScreen();
 });
 
+it("opens on the camera chosen in the project's camera list", async () => {
+  await openEditor(cabledCamera);
+  await pressButton('Back');
+  await pressButton(/^Cameras/);
+
+  await pressButton(/^C01.*show on plan$/);
+
+  expect(await screen.findByRole('heading', { name: 'C01' })).toBeOnTheScreen();
+});
+
 it('shares the current view as a picture named after the plan', async () => {
   const { app } = await openEditor(cabledCamera);
 

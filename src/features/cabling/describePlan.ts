@@ -12,7 +12,8 @@ export function describePlan(
   { isCompact = false } = {},
 ): string {
   const camerasText = formatCount(cameras.length, 'camera');
-  if (plan.pxPerMetre === undefined) return `${camerasText} · Not calibrated`;
+  if (plan.pxPerMetre === undefined)
+    return `${camerasText} · ${isCompact ? 'No scale' : 'Not calibrated'}`;
   if (!total || total.routeCount === 0) return camerasText;
   return `${camerasText} · ${formatShortCableTotal(total, formatter)}${isCompact ? '' : ' cable'}`;
 }

@@ -8,9 +8,9 @@ import { ScaleBar } from '../../../core/canvas/ScaleBar';
 import { computeBoundsCentre, convertToScreen, type Insets } from '../../../core/canvas/viewport';
 import { computeBounds } from '../../../core/geometry/bounds';
 import type { Point } from '../../../core/geometry/point';
+import type { PlanDocument } from '../../../core/model/planDocument';
 import { spacing } from '../../../core/ui/tokens';
-import { findSoleEntity, listEntityPoints } from '../document/entities';
-import type { EditorState } from '../store/editorState';
+import { findEntity, findSoleEntity, listEntityPoints } from '../document/entities';
 import { createPointerHandler } from '../store/pointerHandler';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { selectTool } from '../tools/selectTool';
@@ -19,8 +19,8 @@ import { StaticLayer } from './PlanLayers';
 
 type CanvasRef = RefObject<CanvasHandle | null>;
 
-function findSelectionCentre({ document, selection }: EditorState): Point | undefined {
-  const entry = findSoleEntity(document, selection);
+function findEntityCentre(document: PlanDocument, id: string | undefined): Point | undefined {
+  const entry = id === undefined ? undefined : findEntity(document, id);
   return entry && computeBoundsCentre(computeBounds(listEntityPoints(entry.entity)));
 }
 
@@ -67,14 +67,22 @@ function FingerMagnifier() {
 interface EditorCanvasProps {
   readonly canvasRef: CanvasRef;
   readonly insets: Insets;
+  readonly focusedEntityId?: string;
   readonly onImageError: () => void;
 }
 
-export function EditorCanvas({ canvasRef, insets, onImageError }: EditorCanvasProps) {
+export function EditorCanvas({
+  canvasRef,
+  insets,
+  focusedEntityId,
+  onImageError,
+}: EditorCanvasProps) {
   const editor = useEditor();
   const { name, widthPx, heightPx, pxPerMetre } = useEditorState(({ document }) => document.plan);
   const handlePointerEvent = useMemo(() => createPointerHandler(editor), [editor]);
-  const [initialFocus] = useState(() => findSelectionCentre(editor.getState()));
+  const [initialFocus] = useState(() =>
+    findEntityCentre(editor.getState().document, focusedEntityId),
+  );
 
   return (
     <Canvas

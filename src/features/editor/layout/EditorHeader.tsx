@@ -3,23 +3,27 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../core/ui/IconButton';
 import { LayersIcon, Redo2Icon, Undo2Icon } from '../../../core/ui/icons';
 import { ScreenHeader } from '../../../core/ui/ScreenHeader';
+import { typography } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { selectCabling } from '../../cabling/cableTotals';
 import { describePlan } from '../../cabling/describePlan';
+import { measureText } from '../../drawing/textLayout';
 import { useSettings } from '../../settings/useSettings';
 import { LayersSheet } from '../panels/LayersSheet';
 import { useEditor, useEditorState } from '../store/useEditor';
 
-const MIN_FULL_TOTALS_WIDTH = 380;
+/** The width that the back button, the actions and the margins take. */
+const HEADER_CONTROLS_WIDTH = 204;
 
 function useTotalsText(): string {
+  const formatter = useFormatter();
+  const availableWidth = useWindowDimensions().width - HEADER_CONTROLS_WIDTH;
   const project = useEditorState((state) => state.project);
   const document = useEditorState((state) => state.document);
-  const { totalsByPlanId } = selectCabling(project, useSettings());
-  const isCompact = useWindowDimensions().width < MIN_FULL_TOTALS_WIDTH;
-  return describePlan(document, totalsByPlanId.get(document.plan.id), useFormatter(), {
-    isCompact,
-  });
+  const total = selectCabling(project, useSettings()).totalsByPlanId.get(document.plan.id);
+  const fullText = describePlan(document, total, formatter);
+  const isCompact = measureText(fullText, typography.caption.fontSize) > availableWidth;
+  return isCompact ? describePlan(document, total, formatter, { isCompact }) : fullText;
 }
 
 export function EditorHeader({ onBack }: { onBack: () => void }) {

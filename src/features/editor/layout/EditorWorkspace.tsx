@@ -21,13 +21,15 @@ import { useViewSharing } from './useViewSharing';
 
 const MIN_SIDE_LAYOUT_WIDTH = 640;
 
-export interface PlanActions {
+export interface EditorWorkspaceProps {
+  /** Selected and centred when the editor opens. */
+  readonly focusedEntityId?: string;
   readonly onCalibrate: () => void;
   readonly onReplaceImage: () => void;
 }
 
 /** Everything under the header: the canvas, and the tools and panels around it. */
-export function EditorWorkspace(planActions: PlanActions) {
+export function EditorWorkspace({ focusedEntityId, ...planActions }: EditorWorkspaceProps) {
   const editor = useEditor();
   const isSideLayout = useWindowDimensions().width >= MIN_SIDE_LAYOUT_WIDTH;
   const { insets, controlsRight } = useCanvasInsets(isSideLayout);
@@ -65,6 +67,7 @@ export function EditorWorkspace(planActions: PlanActions) {
           <EditorCanvas
             canvasRef={canvasRef}
             insets={insets}
+            focusedEntityId={focusedEntityId}
             onImageError={() => setMissingImageUri(imageUri)}
           />
         </View>

@@ -11,6 +11,8 @@ const BANNER_INSET = 56;
 const BOTTOM_DOCK_INSET = 228;
 /** The summary card and the hint of the side layout. */
 const SUMMARY_CARD_INSET = 160;
+/** The floating controls of the side layout, which may overlap a corner of the plan. */
+const SIDE_CONTROLS_INSET = 200;
 /** A shorter window has no room for the summary card under the plan. */
 const MIN_TALL_WINDOW_HEIGHT = 600;
 
@@ -35,6 +37,11 @@ export function useCanvasInsets(isSideLayout: boolean): { insets: Insets; contro
   const controlsRight = right + (isDetailsOpen ? SIDE_PANEL_WIDTH : 0);
   const insets = isTall
     ? { top, right: controlsRight, bottom: bottom + SUMMARY_CARD_INSET, left: 0 }
-    : { top: 0, right: right + (hasPanel ? SIDE_PANEL_WIDTH : 0), bottom, left: 0 };
+    : {
+        top: 0,
+        right: right + (hasPanel ? SIDE_PANEL_WIDTH : SIDE_CONTROLS_INSET),
+        bottom,
+        left: 0,
+      };
   return { insets, controlsRight };
 }

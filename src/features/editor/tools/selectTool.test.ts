@@ -57,6 +57,15 @@ describe('tapping', () => {
     expect(driver.getSelectedIds()).toEqual([camera.id]);
   });
 
+  it('selects the closest camera of a cluster that holds the selected one', () => {
+    const cameras = [100, 118, 138].map((x) => createCamera({ x, y: 100 }));
+    const driver = createEditorDriver({ cameras });
+
+    driver.tap(cameras[0], cameras[1]);
+
+    expect(driver.getSelectedIds()).toEqual([cameras[1].id]);
+  });
+
   it('deselects on empty canvas', () => {
     const driver = createEditorDriver(cabledCamera);
 

@@ -1,4 +1,4 @@
-import type { Point } from '../../../core/geometry/point';
+import { computeDistance, type Point } from '../../../core/geometry/point';
 import { replaceEntities } from '../document/edits';
 import { collectIds, findSoleEntity, NO_IDS, type IdSet } from '../document/entities';
 import { findEnclosingAreas, findHits } from '../document/hitTest';
@@ -14,10 +14,12 @@ import { findManipulation } from './manipulation';
 import type { Tool, ToolContext, ToolStep } from './tool';
 
 export type SelectState =
-  | { readonly phase: 'idle' }
+  | { readonly phase: 'idle'; readonly lastTapPoint?: Point }
   | { readonly phase: 'vertexSelected'; readonly entityId: string; readonly vertexIndex: number };
 
 const IDLE: SelectState = { phase: 'idle' };
+/** A tap this close to the previous one is aimed at the same spot. */
+const REPEAT_TAP_RADIUS_DP = 12;
 
 /** The selected vertex, unless its shape was deselected or has lost it since. */
 export function findSelectedVertex(
@@ -52,19 +54,25 @@ function tapVertexHandle(handle: VertexHandle, context: ToolContext): ToolStep<S
 }
 
 /** Repeated taps step through entities that overlap, such as routes that share a path. */
-function selectAt(point: Point, { document, selection, scale }: ToolContext): IdSet {
+function selectAt(
+  point: Point,
+  isRepeated: boolean,
+  { document, selection, scale }: ToolContext,
+): IdSet {
   const hits = findHits(document, point, scale);
   if (hits.length === 0) {
     const [area] = selection.size === 0 ? findEnclosingAreas(document, point) : [];
     return area ? collectIds([area.entity]) : NO_IDS;
   }
   const selectedIndex =
-    selection.size === 1 ? hits.findIndex(({ entity }) => selection.has(entity.id)) : -1;
+    isRepeated && selection.size === 1
+      ? hits.findIndex(({ entity }) => selection.has(entity.id))
+      : -1;
   const nextHit = hits[(selectedIndex + 1) % hits.length];
   return nextHit ? collectIds([nextHit.entity]) : NO_IDS;
 }
 
-function handleTap(point: Point, context: ToolContext): ToolStep<SelectState> {
+function handleTap(state: SelectState, point: Point, context: ToolContext): ToolStep<SelectState> {
   const handle = findHandle(point, context);
   const hits = findHits(context.document, point, context.scale);
   const isOnMarker = hits.some((hit) => !isShapeEntry(hit));
@@ -74,7 +82,13 @@ function handleTap(point: Point, context: ToolContext): ToolStep<SelectState> {
     // On a shared path a tap means "next route"; dragging the handle still inserts a vertex.
     if (hits.length <= 1) return tapVertexHandle(handle, context);
   }
-  return { state: IDLE, selection: selectAt(point, context) };
+  const lastTapPoint = state.phase === 'idle' ? state.lastTapPoint : undefined;
+  const isRepeated =
+    !!lastTapPoint && computeDistance(lastTapPoint, point) * context.scale <= REPEAT_TAP_RADIUS_DP;
+  return {
+    state: { phase: 'idle', lastTapPoint: point },
+    selection: selectAt(point, isRepeated, context),
+  };
 }
 
 export const selectTool: Tool<SelectState> = {
@@ -85,7 +99,7 @@ export const selectTool: Tool<SelectState> = {
   shouldPan: () => true,
 
   handleEvent: (state, event, context) =>
-    event.type === 'tap' ? handleTap(event.point, context) : { state },
+    event.type === 'tap' ? handleTap(state, event.point, context) : { state },
 
   getHint(_state, { document, selection }) {
     const entry = findSoleEntity(document, selection);
