@@ -8,5 +8,5 @@ export async function countGreedyCameras(request) {
   const problem = await runInSlices(createPlacementProblem(request));
   const evaluator = createProposalEvaluator(request);
   const selection = await runInSlices(findGreedySelection(request, problem, evaluator));
-  return selection.candidates.length;
+  return selection.listCandidates().length;
 }

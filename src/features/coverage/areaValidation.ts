@@ -2,7 +2,7 @@ import { computeBounds } from '../../core/geometry/bounds';
 import { findIntersection } from '../../core/geometry/intersection';
 import { isSamePoint, type Point } from '../../core/geometry/point';
 import { computeSignedArea, listRingEdges } from '../../core/geometry/polygon';
-import { createSegmentSearch } from '../../core/geometry/segmentIndex';
+import { createSegmentSearch } from '../../core/geometry/spatialSearch';
 
 const MIN_AREA_PX2 = 4;
 

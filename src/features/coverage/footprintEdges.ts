@@ -11,7 +11,7 @@ import {
 const MAX_ARC_STEP_RAD = Math.PI / 60;
 const MIN_ARC_STEP_RAD = Math.PI / 1800;
 /** The gap between an arc and its chords, as a fraction of the footprint's depth. */
-const MAX_CHORD_ERROR = 0.001;
+const MAX_CHORD_ERROR = 0.0004;
 
 /** The straight edges of a footprint, in metres, with x to the right and y forward. */
 export interface FootprintEdges {

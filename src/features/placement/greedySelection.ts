@@ -15,24 +15,20 @@ export function* findGreedySelection(
   { blocks, openMasks, positions, tallies }: PlacementProblem,
   evaluator: Pick<ProposalEvaluator<unknown>, 'measureAreas'>,
 ): SearchTask<Selection> {
-  const selection = new Selection(
-    blocks,
-    openMasks,
-    tallies.map(() => 0),
-  );
+  const selection = new Selection(blocks, openMasks, tallies.length);
   for (let round = 0; round <= MAX_CORRECTION_COUNT; round += 1) {
-    const coverages = yield* evaluator.measureAreas(selection.candidates);
+    const coverages = yield* evaluator.measureAreas(selection.listCandidates());
     tallies.forEach((tally, index) => {
       const coverage = coverages[index]!;
       if (isAreaMet(coverage, minCoverageFraction)) return;
       if (round === 0) {
-        selection.shortfalls[index] = computeInitialShortfall(tally, minCoverageFraction);
+        selection.setShortfall(index, computeInitialShortfall(tally, minCoverageFraction));
       } else if (isReachable(tally, minCoverageFraction)) {
         const missingFraction = minCoverageFraction - coverage.coveredFraction;
-        selection.shortfalls[index] = Math.ceil(missingFraction * tally.sampleCount);
+        selection.setShortfall(index, Math.ceil(missingFraction * tally.sampleCount));
       }
     });
-    if (selection.computeTotalShortfall() === 0) break;
+    if (selection.getTotalShortfall() === 0) break;
     yield* addBestCandidates(selection, positions);
   }
   return selection;
@@ -55,7 +51,7 @@ function computeInitialShortfall(tally: AreaTally, minCoverageFraction: number):
  * are added, so a position is re-evaluated only when its last gain heads the queue.
  */
 function* addBestCandidates(selection: Selection, positions: readonly Position[]): SearchTask {
-  const initialShortfall = selection.computeTotalShortfall();
+  const initialShortfall = selection.getTotalShortfall();
   const queue = new FlatQueue<Position>();
   for (const position of positions) queue.push(position, -Infinity);
 
@@ -64,6 +60,6 @@ function* addBestCandidates(selection: Selection, positions: readonly Position[]
     if (!choice) continue;
     if (choice.gain >= -(queue.peekValue() ?? 0)) selection.add(choice.candidate);
     else queue.push(position, -choice.gain);
-    yield 1 - selection.computeTotalShortfall() / initialShortfall;
+    yield 1 - selection.getTotalShortfall() / initialShortfall;
   }
 }

@@ -1,13 +1,9 @@
-import {
-  computeBounds,
-  expandBounds,
-  hasBoundsOverlap,
-  isPointInBounds,
-} from '../../core/geometry/bounds';
+import { computeBounds, expandBounds } from '../../core/geometry/bounds';
 import { clampNumber } from '../../core/geometry/clamp';
 import { computeDistance } from '../../core/geometry/point';
 import { isPointInRing, listRingEdges } from '../../core/geometry/polygon';
 import { findClosestPointOnSegment } from '../../core/geometry/polyline';
+import { createSpatialSearch } from '../../core/geometry/spatialSearch';
 import type { AreaRequirement } from '../coverage/areaCoverage';
 import { getCone } from '../coverage/coverageCache';
 import type { CoverageCamera, FootprintCamera } from '../coverage/coverageCamera';
@@ -20,7 +16,7 @@ import { createLensProfile, type LensProfile } from './lensProfile';
 import { listOutlineMounts, listWallMounts } from './mountPositions';
 import type { SearchTask } from './searchTask';
 import { countBits } from './selection';
-import { listVisibleBlocks, type LensProfiles } from './visibleSamples';
+import { createSampleFinder, type LensProfiles } from './visibleSamples';
 import type { WallMount } from './wallMount';
 
 const MIN_MOUNT_SPACING_M = 1;
@@ -79,18 +75,16 @@ export function* createPlacementProblem(request: PlacementRequest): SearchTask<P
   const coverableMasks = new Int32Array(blocks.length);
   const visibleMasks = new Int32Array(blocks.length);
   const { horizontalDeg } = computeFieldOfView(template);
-  const reachBounds = areas
-    .filter((area) => getReachPx(area) > 0)
-    .map((area) => expandBounds(computeBounds(area.points), getReachPx(area)));
-  const isUsable = (mount: WallMount) =>
-    reachBounds.some((bounds) => isPointInBounds(mount, bounds)) &&
-    cameras.every((camera) => computeDistance(camera, mount) >= MIN_CAMERA_DISTANCE_M * pxPerMetre);
+  const listVisibleBlocks = createSampleFinder(blocks, openMasks, profiles, scene);
+  const searchCameras = createSpatialSearch(cameras, (camera) =>
+    expandBounds(computeBounds([camera]), MIN_CAMERA_DISTANCE_M * pxPerMetre),
+  );
 
   function* addPositions(mounts: readonly WallMount[]): SearchTask {
     for (const [index, mount] of mounts.entries()) {
       yield index / mounts.length;
-      if (!isUsable(mount)) continue;
-      const visibleBlocks = listVisibleBlocks(mount, blocks, openMasks, profiles, scene);
+      if (searchCameras(computeBounds([mount])).length > 0) continue;
+      const visibleBlocks = listVisibleBlocks(mount);
       if (visibleBlocks.length === 0) continue;
       const position = createPosition(mount, visibleBlocks, horizontalDeg);
       positions.push(position);
@@ -135,17 +129,17 @@ function* computeOpenMasks(
   { cameras, scene }: PlacementRequest,
 ): SearchTask<Int32Array> {
   const openMasks = Int32Array.from(blocks, ({ points }) => (1 << points.length) - 1);
+  const searchBlocks = createSpatialSearch([...blocks.entries()], ([, { bounds }]) => bounds);
   for (const level of new Set(blocks.map((block) => block.level))) {
     for (const camera of cameras) {
       for (const ring of getCone(camera, scene, level)) {
-        const ringBounds = computeBounds(ring);
-        blocks.forEach((block, blockIndex) => {
-          if (block.level !== level || !hasBoundsOverlap(block.bounds, ringBounds)) return;
+        for (const [blockIndex, block] of searchBlocks(computeBounds(ring))) {
+          if (block.level !== level) continue;
           block.points.forEach((point, index) => {
             const isOpen = (openMasks[blockIndex]! & (1 << index)) !== 0;
             if (isOpen && isPointInRing(point, ring)) openMasks[blockIndex]! ^= 1 << index;
           });
-        });
+        }
       }
       yield 0;
     }

@@ -13,8 +13,11 @@ export type ProposedCamera<Template> = Template &
 /** Measures candidates with exact cones, as the editor and the report will once they are placed. */
 export interface ProposalEvaluator<Template> {
   readonly getCamera: (candidate: Candidate) => ProposedCamera<Template>;
-  /** One result per area. An area is measured again only when its cameras have changed. */
-  readonly measureAreas: (candidates: readonly Candidate[]) => SearchTask<AreaCoverage[]>;
+  /** One result per area, or per entry of `areaIndices`. Unchanged areas are not measured again. */
+  readonly measureAreas: (
+    candidates: readonly Candidate[],
+    areaIndices?: readonly number[],
+  ) => SearchTask<AreaCoverage[]>;
 }
 
 export function createProposalEvaluator<Template extends FootprintCamera>({
@@ -38,10 +41,14 @@ export function createProposalEvaluator<Template extends FootprintCamera>({
     return camera;
   }
 
-  function* measureAreas(candidates: readonly Candidate[]): SearchTask<AreaCoverage[]> {
+  function* measureAreas(
+    candidates: readonly Candidate[],
+    areaIndices: readonly number[] = [...areas.keys()],
+  ): SearchTask<AreaCoverage[]> {
     const proposedCameras = candidates.map(getCamera);
     const coverages: AreaCoverage[] = [];
-    for (const [areaIndex, area] of areas.entries()) {
+    for (const areaIndex of areaIndices) {
+      const area = areas[areaIndex]!;
       const nearby = filterCamerasReaching(proposedCameras, scene, computeBounds(area.points));
       const key = `${areaIndex}:${nearby
         .map((camera) => cameraIds.get(camera))
@@ -50,9 +57,9 @@ export function createProposalEvaluator<Template extends FootprintCamera>({
       if (!coveragesByKey.has(key)) {
         const allCameras = [...cameras, ...nearby];
         coveragesByKey.set(key, computeAreaCoverage(area, allCameras, scene));
-        yield 0;
       }
       coverages.push(coveragesByKey.get(key)!);
+      yield 0;
     }
     return coverages;
   }

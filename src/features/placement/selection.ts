@@ -25,37 +25,58 @@ export interface Choice {
  * shortfall is the number of samples that it still lacks; covering more than that gains nothing.
  */
 export class Selection {
-  readonly candidates: Candidate[] = [];
   private readonly areaIndices: readonly number[];
+  /** Negative where an area has more than it needs. */
+  private readonly shortfalls: number[];
+  private totalShortfall = 0;
   private readonly uncoveredMasks: Int32Array;
   /** The chosen candidates' masks, per block. */
   private readonly masksByBlock: number[][];
-  private readonly takenPositions = new Set<Position>();
+  private readonly candidatesByPosition = new Map<Position, Candidate>();
 
-  /** `openMasks` are the samples that no existing camera covers. `shortfalls` is kept up to date. */
+  /** `openMasks` are the samples that no existing camera covers. */
   constructor(
     blocks: readonly SampleBlock[],
     private readonly openMasks: Int32Array,
-    readonly shortfalls: number[],
+    areaCount: number,
   ) {
+    this.shortfalls = new Array<number>(areaCount).fill(0);
     this.areaIndices = blocks.map(({ areaIndex }) => areaIndex);
     this.uncoveredMasks = openMasks.slice();
     this.masksByBlock = blocks.map(() => []);
   }
 
-  computeTotalShortfall(): number {
-    return this.shortfalls.reduce((sum, shortfall) => sum + Math.max(0, shortfall), 0);
+  /** In the order in which they were added. */
+  listCandidates(): Candidate[] {
+    return [...this.candidatesByPosition.values()];
+  }
+
+  findCandidateAt(position: Position): Candidate | undefined {
+    return this.candidatesByPosition.get(position);
+  }
+
+  /** The areas of which `candidates` could cover a sample. */
+  listAreaIndices(candidates: readonly Candidate[]): number[] {
+    const blockIndices = candidates.flatMap(({ position }) => position.blockIndices);
+    return [...new Set(blockIndices.map((blockIndex) => this.areaIndices[blockIndex]!))];
+  }
+
+  getTotalShortfall(): number {
+    return this.totalShortfall;
+  }
+
+  setShortfall(areaIndex: number, shortfall: number): void {
+    this.totalShortfall += Math.max(0, shortfall) - Math.max(0, this.shortfalls[areaIndex]!);
+    this.shortfalls[areaIndex] = shortfall;
   }
 
   add(candidate: Candidate): void {
-    this.candidates.push(candidate);
-    this.takenPositions.add(candidate.position);
+    this.candidatesByPosition.set(candidate.position, candidate);
     this.updateBlocks(candidate, (masks, mask) => masks.push(mask));
   }
 
   remove(candidate: Candidate): void {
-    this.candidates.splice(this.candidates.indexOf(candidate), 1);
-    this.takenPositions.delete(candidate.position);
+    this.candidatesByPosition.delete(candidate.position);
     this.updateBlocks(candidate, (masks, mask) => masks.splice(masks.indexOf(mask), 1));
   }
 
@@ -70,8 +91,9 @@ export class Selection {
       let uncoveredMask = this.openMasks[blockIndex]!;
       for (let index = 0; index < blockMasks.length; index += 1)
         uncoveredMask &= ~blockMasks[index]!;
-      this.shortfalls[this.areaIndices[blockIndex]!]! +=
-        countBits(uncoveredMask) - countBits(this.uncoveredMasks[blockIndex]!);
+      const areaIndex = this.areaIndices[blockIndex]!;
+      const change = countBits(uncoveredMask) - countBits(this.uncoveredMasks[blockIndex]!);
+      this.setShortfall(areaIndex, this.shortfalls[areaIndex]! + change);
       this.uncoveredMasks[blockIndex] = uncoveredMask;
     });
   }
@@ -79,7 +101,7 @@ export class Selection {
   /** The candidate of `position` that reduces the total shortfall most, if by more than `minGain`. */
   findBestChoice(position: Position, minGain: number): Choice | undefined {
     const slots = this.listUsefulSlots(position);
-    if (slots.length === 0 || this.takenPositions.has(position)) return undefined;
+    if (slots.length === 0 || this.candidatesByPosition.has(position)) return undefined;
     const overviewGain = position.visibleCount * OVERVIEW_WEIGHT;
     const maxGain = this.computeGain(slots, position.coverableMasks) + overviewGain;
     let best: Choice | undefined;

@@ -59,23 +59,31 @@ function* searchPlacement<Template extends FootprintCamera>(
     0.55,
     0.7,
   );
-  const coverages = yield* scaleProgress(evaluator.measureAreas(selection.candidates), 0.7, 0.7);
+  const coverages = yield* scaleProgress(
+    evaluator.measureAreas(selection.listCandidates()),
+    0.7,
+    0.7,
+  );
 
   const isMet = (coverage: AreaCoverage) => isAreaMet(coverage, request.minCoverageFraction);
-  function* keepsAreasMet(): SearchTask<boolean> {
-    const newCoverages = yield* evaluator.measureAreas(selection.candidates);
-    return newCoverages.every((coverage, index) => isMet(coverage) || !isMet(coverages[index]!));
+  function* confirmAreas(areaIndices: readonly number[]): SearchTask<boolean> {
+    const metIndices = areaIndices.filter((index) => isMet(coverages[index]!));
+    return (yield* evaluator.measureAreas(selection.listCandidates(), metIndices)).every(isMet);
   }
-  yield* scaleProgress(removeSpareCameras(selection, problem.positions, keepsAreasMet), 0.7, 1);
+  yield* scaleProgress(removeSpareCameras(selection, problem.positions, confirmAreas), 0.7, 1);
 
-  const finalCoverages = yield* scaleProgress(evaluator.measureAreas(selection.candidates), 1, 1);
+  const finalCoverages = yield* scaleProgress(
+    evaluator.measureAreas(selection.listCandidates()),
+    1,
+    1,
+  );
   const areaOutcomes = finalCoverages.map((coverage, index): AreaOutcome => {
     if (isMet(coverage)) return coverage;
     return { ...coverage, failureReason: explainFailure(request, problem, index) };
   });
   const failureReason = areaOutcomes.find((outcome) => outcome.failureReason)?.failureReason;
   return {
-    proposedCameras: sortInReadingOrder(selection.candidates.map(evaluator.getCamera)),
+    proposedCameras: sortInReadingOrder(selection.listCandidates().map(evaluator.getCamera)),
     coveredFraction: computeOverallFraction(areaOutcomes),
     ...(failureReason && { failureReason }),
     areaOutcomes,

@@ -1,7 +1,9 @@
 import { convertToRadians } from '../../core/geometry/angle';
+import { computeBounds, expandBounds } from '../../core/geometry/bounds';
+import { createSpatialSearch } from '../../core/geometry/spatialSearch';
 import type { DoriLevel } from '../../core/model/fields';
 import type { CoverageScene } from '../coverage/scene';
-import { createLineOfSight } from '../coverage/visibility/lineOfSight';
+import { createLineOfSight, type LineOfSight } from '../coverage/visibility/lineOfSight';
 import type { SampleBlock } from './areaSamples';
 import { findDistanceBin, type LensProfile } from './lensProfile';
 import type { WallMount } from './wallMount';
@@ -24,44 +26,65 @@ export interface VisibleBlock {
   readonly visibleMask: number;
 }
 
-/** The samples in `openMasks` that are within reach of `mount` and not behind a wall. */
-export function listVisibleBlocks(
-  mount: WallMount,
+/** Returns a function that lists the samples of `openMasks` in reach and sight of a mount. */
+export function createSampleFinder(
   blocks: readonly SampleBlock[],
   openMasks: Int32Array,
   profiles: LensProfiles,
   scene: CoverageScene,
-): VisibleBlock[] {
-  const { pxPerMetre } = scene;
-  const maxReachM = Math.max(...Object.values(profiles).map(({ reachM }) => reachM));
-  const lineOfSight = createLineOfSight(scene.wallGrid, mount, maxReachM * pxPerMetre);
-  const sinBearing = Math.sin(convertToRadians(mount.bearingDeg)) / pxPerMetre;
-  const cosBearing = Math.cos(convertToRadians(mount.bearingDeg)) / pxPerMetre;
-  const { x: mountX, y: mountY } = mount;
-
-  const visibleBlocks: VisibleBlock[] = [];
-  for (let blockIndex = 0; blockIndex < blocks.length; blockIndex += 1) {
-    const { level, points, bounds } = blocks[blockIndex]!;
-    const openMask = openMasks[blockIndex]!;
+): (mount: WallMount) => VisibleBlock[] {
+  const { pxPerMetre, wallGrid } = scene;
+  const maxReachPx =
+    Math.max(0, ...Object.values(profiles).map(({ reachM }) => reachM)) * pxPerMetre;
+  const openBlocks = blocks.flatMap(({ level, points, bounds }, blockIndex) => {
     const profile = profiles[level];
-    if (!profile || openMask === 0 || !lineOfSight.canSeeBounds(bounds)) continue;
+    const openMask = openMasks[blockIndex]!;
+    return profile && openMask !== 0 ? [{ blockIndex, points, bounds, profile, openMask }] : [];
+  });
+  const searchBlocks = createSpatialSearch(openBlocks, ({ bounds }) => bounds);
 
-    const { reachM } = profile;
-    const samples: VisibleSample[] = [];
-    let visibleMask = 0;
-    for (let index = 0; index < points.length; index += 1) {
-      const bit = 1 << index;
-      if ((openMask & bit) === 0) continue;
-      const point = points[index]!;
-      const forwardM = (point.x - mountX) * sinBearing - (point.y - mountY) * cosBearing;
-      const rightM = (point.x - mountX) * cosBearing + (point.y - mountY) * sinBearing;
-      const distanceM = Math.sqrt(forwardM * forwardM + rightM * rightM);
-      if (distanceM > reachM || !lineOfSight.canSeePoint(point)) continue;
-      const distanceBin = findDistanceBin(distanceM, reachM);
-      samples.push({ bit, angleRad: Math.atan2(rightM, forwardM), distanceM, distanceBin });
-      visibleMask |= bit;
-    }
-    if (samples.length > 0) visibleBlocks.push({ blockIndex, profile, samples, visibleMask });
+  return (mount) => {
+    const nearbyBlocks = searchBlocks(expandBounds(computeBounds([mount]), maxReachPx));
+    if (nearbyBlocks.length === 0) return [];
+    const lineOfSight = createLineOfSight(wallGrid, mount, maxReachPx);
+    return nearbyBlocks
+      .filter(({ bounds }) => lineOfSight.canSeeBounds(bounds))
+      .map((block) => findVisibleSamples(block, mount, lineOfSight, pxPerMetre))
+      .filter(({ visibleMask }) => visibleMask !== 0);
+  };
+}
+
+interface OpenBlock extends Pick<SampleBlock, 'points'> {
+  readonly blockIndex: number;
+  readonly profile: LensProfile;
+  readonly openMask: number;
+}
+
+function findVisibleSamples(
+  { blockIndex, points, profile, openMask }: OpenBlock,
+  { x: mountX, y: mountY, bearingDeg }: WallMount,
+  lineOfSight: LineOfSight,
+  pxPerMetre: number,
+): VisibleBlock {
+  const { reachM } = profile;
+  const sinBearing = Math.sin(convertToRadians(bearingDeg));
+  const cosBearing = Math.cos(convertToRadians(bearingDeg));
+  const samples: VisibleSample[] = [];
+  let visibleMask = 0;
+  for (let index = 0; index < points.length; index += 1) {
+    const bit = 1 << index;
+    const point = points[index]!;
+    if ((openMask & bit) === 0 || !lineOfSight.canSeePoint(point)) continue;
+    const deltaX = point.x - mountX;
+    const deltaY = point.y - mountY;
+    const distanceM = Math.sqrt(deltaX * deltaX + deltaY * deltaY) / pxPerMetre;
+    if (distanceM > reachM) continue;
+    const angleRad = Math.atan2(
+      deltaX * cosBearing + deltaY * sinBearing,
+      deltaX * sinBearing - deltaY * cosBearing,
+    );
+    samples.push({ bit, angleRad, distanceM, distanceBin: findDistanceBin(distanceM, reachM) });
+    visibleMask |= bit;
   }
-  return visibleBlocks;
+  return { blockIndex, profile, samples, visibleMask };
 }

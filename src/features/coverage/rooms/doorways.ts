@@ -2,7 +2,7 @@ import { computeBounds, expandBounds } from '../../../core/geometry/bounds';
 import { findIntersection } from '../../../core/geometry/intersection';
 import { computeDistance, interpolatePoint, type Point } from '../../../core/geometry/point';
 import { findClosestPointOnSegment, type Segment } from '../../../core/geometry/polyline';
-import { createSegmentSearch } from '../../../core/geometry/segmentIndex';
+import { createSegmentSearch, createSpatialSearch } from '../../../core/geometry/spatialSearch';
 import type { CoverageScene } from '../scene';
 import { getWallGraph, type WallNode } from './wallGraph';
 
@@ -19,13 +19,13 @@ export function listDoorways(scene: CoverageScene): Segment[] {
   const { pxPerMetre } = scene;
   const wallEnds = getWallGraph(scene).filter(({ neighbours }) => neighbours.length === 1);
   const searchWalls = createSegmentSearch(scene.segments);
-  const searchWallEnds = createSegmentSearch(wallEnds.map((node) => ({ start: node, end: node })));
+  const searchWallEnds = createSpatialSearch(wallEnds, (node) => computeBounds([node]));
 
   return wallEnds.flatMap((wallEnd) => {
     const bounds = expandBounds(computeBounds([wallEnd]), MAX_OPENING_M * pxPerMetre);
-    const facingEnds = searchWallEnds(bounds)
-      .map(({ start }) => start)
-      .filter((other) => isOpening(wallEnd, other, pxPerMetre));
+    const facingEnds = searchWallEnds(bounds).filter((other) =>
+      isOpening(wallEnd, other, pxPerMetre),
+    );
     const targets = [...facingEnds, ...listWallTargets(wallEnd, searchWalls(bounds), pxPerMetre)];
     const [nearest] = targets.sort(
       (first, second) => computeDistance(wallEnd, first) - computeDistance(wallEnd, second),

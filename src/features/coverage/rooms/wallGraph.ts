@@ -2,7 +2,7 @@ import { computeBounds, expandBounds } from '../../../core/geometry/bounds';
 import { findIntersection } from '../../../core/geometry/intersection';
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import { findClosestPointOnSegment, type Segment } from '../../../core/geometry/polyline';
-import { createSegmentSearch } from '../../../core/geometry/segmentIndex';
+import { createSegmentSearch } from '../../../core/geometry/spatialSearch';
 import type { CoverageScene } from '../scene';
 
 /** Points that round to the same multiple of this are one node. */

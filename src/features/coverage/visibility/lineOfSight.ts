@@ -33,7 +33,6 @@ export function createLineOfSight(grid: WallGrid, origin: Point, radiusPx: numbe
       const maxX = bounds.maxX - originX;
       const minY = bounds.minY - originY;
       const maxY = bounds.maxY - originY;
-      if (minX > radiusPx || maxX < -radiusPx || minY > radiusPx || maxY < -radiusPx) return false;
       return (
         isBoxVisible(up, -maxY, -minY, minX, maxX) ||
         isBoxVisible(right, minX, maxX, minY, maxY) ||
