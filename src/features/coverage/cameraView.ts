@@ -1,17 +1,20 @@
 import { convertToRadians } from '../../core/geometry/angle';
-import type { Point } from '../../core/geometry/point';
-import type { Segment } from '../../core/geometry/polyline';
+import { computeBounds, expandBounds } from '../../core/geometry/bounds';
+import { computeDistance, type Point } from '../../core/geometry/point';
+import { findClosestPointOnSegment, type Segment } from '../../core/geometry/polyline';
 import type { CoverageCamera } from './coverageCamera';
 import { computeHalfAngleRad, type Footprint } from './footprint';
 import { listFootprintEdges } from './footprintEdges';
 import type { CoverageScene } from './scene';
 import { drawSegment } from './visibility/depthBuffer';
 import { appendVisibleEdges, type DirectionRange, type VisibleEdge } from './visibility/outline';
+import { listSegmentsNear } from './visibility/wallGrid';
 import { scanWalls } from './visibility/wallScan';
 
+const ON_WALL_TOLERANCE_M = 1e-7;
 /**
- * The eye is this far ahead of the camera, so a camera exactly on a wall is on the side that it
- * faces. The far smaller offset to the right decides for a camera that faces along its wall.
+ * A camera on a wall looks from this far ahead, so it is on the side that it faces. The far smaller
+ * offset to the right decides for a camera that faces along its wall.
  */
 const EYE_OFFSET_M: Point = { x: 1e-9, y: 1e-5 };
 
@@ -38,16 +41,25 @@ function createPlanTransform(origin: Point, bearingDeg: number, pxPerMetre: numb
   });
 }
 
-export function computeEyePoint(camera: CoverageCamera, pxPerMetre: number): Point {
-  return createPlanTransform(camera, camera.bearingDeg, pxPerMetre)(EYE_OFFSET_M);
+/** Where the rays of `camera` start. */
+export function computeEyePoint(camera: CoverageCamera, scene: CoverageScene): Point {
+  const position = { x: camera.x, y: camera.y };
+  const tolerancePx = ON_WALL_TOLERANCE_M * scene.pxPerMetre;
+  const bounds = expandBounds(computeBounds([position]), tolerancePx);
+  const isOnWall = listSegmentsNear(scene.wallGrid, bounds).some(
+    (wall) => computeDistance(position, findClosestPointOnSegment(position, wall)) <= tolerancePx,
+  );
+  if (!isOnWall) return position;
+  return createPlanTransform(position, camera.bearingDeg, scene.pxPerMetre)(EYE_OFFSET_M);
 }
 
 export function computeCameraView(
   camera: CoverageCamera,
-  { wallGrid, pxPerMetre }: CoverageScene,
+  scene: CoverageScene,
   footprint: Footprint,
 ): CameraView {
-  const origin = computeEyePoint(camera, pxPerMetre);
+  const { wallGrid, pxPerMetre } = scene;
+  const origin = computeEyePoint(camera, scene);
   const transformPoint = createPlanTransform(origin, camera.bearingDeg, pxPerMetre);
   const transformEdge = ({ start, end }: Segment) => ({
     start: transformPoint(start),

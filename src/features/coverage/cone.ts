@@ -49,7 +49,12 @@ export function traceBlindZone(
 
 function createDisc({ origin }: CameraView, footprint: Footprint, pxPerMetre: number): Disc {
   const radiusPx = footprint.radiusM * pxPerMetre;
-  return { origin, radiusPx, radiusPx2: radiusPx * radiusPx, arcStepRad: computeArcStepRad(footprint) };
+  return {
+    origin,
+    radiusPx,
+    radiusPx2: radiusPx * radiusPx,
+    arcStepRad: computeArcStepRad(footprint),
+  };
 }
 
 function closeAtOrigin({ origin, isFullCircle }: CameraView, outline: Point[]): Point[] {
@@ -61,7 +66,8 @@ function closeAtOrigin({ origin, isFullCircle }: CameraView, outline: Point[]): 
 function listPieceRanges(view: CameraView, disc: Disc): DirectionRange[] {
   const ranges: DirectionRange[] = [];
   for (const nearEdge of view.nearEdges) {
-    const edge = view.entryEdges.has(nearEdge.occluder.segment) && clipEdge(nearEdge, view.range, disc);
+    const edge =
+      view.entryEdges.has(nearEdge.occluder.segment) && clipEdge(nearEdge, view.range, disc);
     if (!edge) continue;
     const previous = ranges.length > 0 ? ranges[ranges.length - 1] : undefined;
     if (previous && edge.start - previous.end < MIN_GAP_WIDTH) {

@@ -80,8 +80,8 @@ function findViewMiss(
 function findWallMiss(
   point: Point,
   camera: CoverageCamera,
-  { segments, pxPerMetre }: CoverageScene,
+  scene: CoverageScene,
 ): MissReason | undefined {
-  const lineOfSight = { start: computeEyePoint(camera, pxPerMetre), end: point };
-  return segments.some((wall) => findIntersection(lineOfSight, wall)) ? 'wall' : undefined;
+  const lineOfSight = { start: computeEyePoint(camera, scene), end: point };
+  return scene.segments.some((wall) => findIntersection(lineOfSight, wall)) ? 'wall' : undefined;
 }

@@ -1,9 +1,12 @@
-import simplify from 'simplify-js';
 import type { Point } from '../../../core/geometry/point';
 import type { CellGrid } from './cellGrid';
 
-/** In cells: enough to straighten a staircase, too little to collapse a strip one cell wide. */
-const SIMPLIFICATION_TOLERANCE = 0.95;
+/** A turn of an outline, in cell coordinates. */
+interface Corner {
+  readonly column: number;
+  readonly row: number;
+  readonly isRightTurn: boolean;
+}
 
 /**
  * The outlines of the cells that hold `value`, which no cell of the grid's border may. Outer rings
@@ -23,14 +26,28 @@ export function traceCellOutlines(grid: CellGrid, cells: Uint8Array, value: numb
   return outlines;
 }
 
-/** Straightens staircases, and converts from cell coordinates to plan pixels. */
-function smoothRing(corners: Point[], { origin, cellSizePx }: CellGrid): Point[] {
-  const simplified =
-    corners.length > 4 ? simplify(corners, SIMPLIFICATION_TOLERANCE, true) : corners;
-  return (simplified.length >= 4 ? simplified : corners).map(({ x, y }) => ({
-    x: origin.x + x * cellSizePx,
-    y: origin.y + y * cellSizePx,
-  }));
+/** One cell's edge between opposite turns: a riser of the staircase that a slanted line leaves. */
+function isStep(start: Corner, end: Corner): boolean {
+  const offset = end.column - start.column + end.row - start.row;
+  return start.isRightTurn !== end.isRightTurn && (offset === 1 || offset === -1);
+}
+
+/** Replaces each step with its midpoint, keeps the true corners, and converts to plan pixels. */
+function smoothRing(corners: readonly Corner[], { origin, cellSizePx }: CellGrid): Point[] {
+  const points: Point[] = [];
+  let isAfterStep = isStep(corners[corners.length - 1]!, corners[0]!);
+  for (let index = 0; index < corners.length; index += 1) {
+    const corner = corners[index]!;
+    const next = corners[(index + 1) % corners.length]!;
+    const isBeforeStep = isStep(corner, next);
+    if (isBeforeStep || !isAfterStep) {
+      const column = isBeforeStep ? (corner.column + next.column) / 2 : corner.column;
+      const row = isBeforeStep ? (corner.row + next.row) / 2 : corner.row;
+      points.push({ x: origin.x + column * cellSizePx, y: origin.y + row * cellSizePx });
+    }
+    isAfterStep = isBeforeStep;
+  }
+  return points;
 }
 
 /** Walks along cell edges with the start cell's value on its right, and returns the corners. */
@@ -39,10 +56,10 @@ function traceRing(
   cells: Uint8Array,
   startIndex: number,
   isLeftEdgeTraced: Uint8Array,
-): Point[] {
+): Corner[] {
   // Indexed by heading: up, right, down, left.
   const steps = [-columnCount, 1, columnCount, -1];
-  const corners: Point[] = [];
+  const corners: Corner[] = [];
   const value = cells[startIndex];
   let index = startIndex;
   let heading = 0;
@@ -57,7 +74,7 @@ function traceRing(
     }
     const column = (index % columnCount) + (heading === 1 || heading === 2 ? 1 : 0);
     const row = Math.floor(index / columnCount) + (heading >= 2 ? 1 : 0);
-    corners.push({ x: column, y: row });
+    corners.push({ column, row, isRightTurn: !isAheadInside });
     if (isAheadInside) {
       index = aheadLeftIndex;
       heading = (heading + 3) & 3;

@@ -81,7 +81,10 @@ export function clipEdge(
     const exitDepth = axisInverseDepth - gradient * halfChord;
     if (entryDepth <= 0 && exitDepth <= 0) return undefined;
     if (entryDepth > 0) {
-      start = Math.max(start, 2 * quadrant + (gradient - axisInverseDepth * halfChord) / entryDepth);
+      start = Math.max(
+        start,
+        2 * quadrant + (gradient - axisInverseDepth * halfChord) / entryDepth,
+      );
     }
     if (exitDepth > 0) {
       end = Math.min(end, 2 * quadrant + (gradient + axisInverseDepth * halfChord) / exitDepth);
@@ -90,7 +93,9 @@ export function clipEdge(
   if (start < range.start) start = range.start;
   if (end > range.end) end = range.end;
   if (start === edge.start && end === edge.end) return edge;
-  return end - start < DIRECTION_TOLERANCE ? undefined : createEdge(origin, edge.occluder, start, end);
+  return end - start < DIRECTION_TOLERANCE
+    ? undefined
+    : createEdge(origin, edge.occluder, start, end);
 }
 
 /** The boundary of the view over `range`, clockwise: the edges, or the disc where it is nearer. */
