@@ -40,7 +40,7 @@ export function CameraListImportPage({ navigation, route }: PageProps<'CameraLis
       {...header}
       footer={
         <>
-          <Button variant="secondary" label="Cancel" onPress={navigation.goBack} />
+          {!plan && <Button variant="secondary" label="Cancel" onPress={navigation.goBack} />}
           <ImportButton
             fileName={file.name}
             drafts={plan?.drafts ?? []}

@@ -12,7 +12,7 @@ import { formatQuantity, type MaterialLine } from '../features/equipment/materia
 import { CustomLineEditor } from '../features/equipment/materials/CustomLineEditor';
 import { MaterialSections } from '../features/equipment/materials/MaterialSections';
 import { PriceList } from '../features/equipment/materials/PriceList';
-import { PriceTotals } from '../features/equipment/materials/PriceTotals';
+import { PriceTotalLine } from '../features/equipment/materials/PriceTotals';
 import { useMaterials } from '../features/equipment/materials/useMaterials';
 import { OpenPlanButton } from './navigation/OpenPlanButton';
 import type { PageProps } from './routes';
@@ -77,7 +77,7 @@ export function MaterialsPage({ navigation, route }: PageProps<'Materials'>) {
         !isEmpty && (
           <>
             <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-            {view === 'prices' && <PriceTotals bill={bill} />}
+            {view === 'prices' && <PriceTotalLine bill={bill} />}
           </>
         )
       }

@@ -149,7 +149,7 @@ describe('the Materials page', () => {
     await pressControl('radio', 'Prices');
 
     await fillField('Unit price of RJ45 connector', '0.35');
-    await fillField('Tax', '20');
+    await fillField(/^Tax$/, '20');
 
     expect(screen.getByLabelText(/^Total.* £0\.84$/)).toBeOnTheScreen();
   });

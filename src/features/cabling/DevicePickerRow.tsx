@@ -17,6 +17,8 @@ interface DevicePickerRowProps<Item extends Device> {
   selected: Item | undefined;
   /** Called only while the picker is open. */
   listDevices: () => readonly Item[];
+  /** Says what to do when there is no device to choose. */
+  emptyText: string;
   describeDevice: (device: Item) => string | undefined;
   onChange: (device: Item | undefined) => void;
 }
@@ -42,6 +44,7 @@ function DeviceSheet<Item extends Device>({
   label,
   selected,
   listDevices,
+  emptyText,
   describeDevice,
   onChange,
   onClose,
@@ -71,6 +74,7 @@ function DeviceSheet<Item extends Device>({
   return (
     <ListSheet
       title={label}
+      subtitle={devices.length === 0 ? emptyText : undefined}
       items={[{}, ...matches.map((device) => ({ device }))]}
       renderRow={renderRow}
       searchField={

@@ -34,6 +34,7 @@ export function HeadEndPickerRow({
           ({ id }) => !sourceHeadEndId || canConnectUpstream(network, sourceHeadEndId, id),
         )
       }
+      emptyText="Place a recorder or a switch on any plan to connect to it"
       describeDevice={({ kind, planId }) =>
         `${HEAD_END_KIND_NAMES[kind]} · ${findPlanDocument(document, planId)?.plan.name}`
       }

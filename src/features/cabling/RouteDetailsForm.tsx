@@ -47,6 +47,7 @@ export function RouteDetailsForm({ document, route, onChange }: RouteDetailsForm
             icon={CctvIcon}
             selected={cameras.find(({ id }) => id === route.cameraId)}
             listDevices={() => sortNaturally(cameras, ({ label }) => label)}
+            emptyText="Place a camera on this plan to connect it"
             describeDevice={({ purpose, model }) => purpose || model}
             onChange={(camera) => onChange({ cameraId: camera?.id ?? null })}
           />

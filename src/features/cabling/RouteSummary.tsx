@@ -44,7 +44,8 @@ export function RouteSummary({ document, route, actions }: RouteSummaryProps) {
   const run = selectCabling(document, useSettings()).runsById.get(route.id);
   if (!run) return null;
 
-  const lengthSource = route.measuredLengthM === undefined ? 'as drawn' : 'measured on site';
+  const lengthSource =
+    route.measuredLengthM === undefined ? 'drawn, rounded up' : 'measured, rounded up';
   const lengthNotice = describeLengthStatus(run, formatter);
   return (
     <Stack gap="sm">

@@ -3,15 +3,14 @@ import { headEndSchema, type HeadEnd } from '../../core/model/headEnd';
 import { LIMITS } from '../../core/model/limits';
 import type { ProjectDocument } from '../../core/model/projectDocument';
 import { ListCard } from '../../core/ui/Card';
-import { ChipGroup } from '../../core/ui/Chip';
 import { FieldRow } from '../../core/ui/FieldRow';
 import { CableIcon } from '../../core/ui/icons';
 import { LengthField } from '../../core/ui/LengthField';
 import { ListRow } from '../../core/ui/ListRow';
 import { NumberField } from '../../core/ui/NumberField';
+import { SegmentedControl } from '../../core/ui/SegmentedControl';
 import { Stack } from '../../core/ui/Stack';
 import { TextField } from '../../core/ui/TextField';
-import { HEAD_END_ICONS } from '../cabling/headEndIcons';
 import { HeadEndPickerRow } from '../cabling/HeadEndPickerRow';
 import { getNextHeadEndLabel, hasAutomaticLabel, HEAD_END_KIND_NAMES } from '../cabling/headEnds';
 import { selectNetwork } from '../cabling/network';
@@ -20,7 +19,6 @@ const { shape } = headEndSchema;
 const KIND_OPTIONS = shape.kind.options.map((kind) => ({
   value: kind,
   label: HEAD_END_KIND_NAMES[kind],
-  icon: HEAD_END_ICONS[kind],
 }));
 
 interface HeadEndDetailsFormProps {
@@ -45,7 +43,7 @@ export function HeadEndDetailsForm({ document, headEnd, onChange }: HeadEndDetai
 
   return (
     <Stack>
-      <ChipGroup
+      <SegmentedControl
         label="Kind"
         // A riser has no uplink cable of its own.
         options={KIND_OPTIONS.filter(({ value }) => isRiser || !uplink || value !== 'riser')}

@@ -12,7 +12,10 @@ export function StorageTile({ storage, onPress }: StorageTileProps) {
   const [, value = 'n/a', unit] =
     /^(.+) (\w+)$/.exec(formatStorageTotal(storage, useFormatter())) ?? [];
   const excludedCount = storage.excludedCameras.length;
-  const captions = [formatRetention(storage), excludedCount > 0 && `${excludedCount} excluded`];
+  const captions = [
+    formatRetention(storage),
+    excludedCount > 0 && `${excludedCount}\u00a0excluded`,
+  ];
   return (
     <StatTile
       icon={HardDriveIcon}

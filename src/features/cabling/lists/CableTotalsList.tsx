@@ -21,13 +21,18 @@ import {
   formatShortCableTotal,
   formatUnmeasuredCount,
 } from '../cableText';
-import { selectCabling, type CableRun, type Cabling } from '../cableTotals';
+import { selectCabling, type CableRun, type CableTotal, type Cabling } from '../cableTotals';
 import { RunRow, type OpenEntity } from './RunRow';
 
 interface CableTotalsListProps {
   document: Pick<ProjectDocument, 'plans'>;
   onOpenEntity: OpenEntity;
   onCalibrate: (planId: string) => void;
+}
+
+function formatBoxTotal(boxCount: number, { routeCount, unmeasuredCount }: CableTotal): string {
+  if (unmeasuredCount === routeCount) return 'n/a';
+  return unmeasuredCount > 0 ? `At least ${boxCount}` : String(boxCount);
 }
 
 function describeRuns(runs: readonly CableRun[]): string | undefined {
@@ -117,7 +122,7 @@ export function CableTotalsList(props: CableTotalsListProps) {
       <StatTile
         icon={PackageIcon}
         label="Boxes to order"
-        value={total.unmeasuredCount === total.routeCount ? 'n/a' : String(countBoxes(orders))}
+        value={formatBoxTotal(countBoxes(orders), total)}
         caption={
           specialRunCount > 0
             ? `and ${formatCount(specialRunCount, 'special length')}`

@@ -36,15 +36,12 @@ export function PreviewSection({ plan, rowCount }: { plan: ImportPlan; rowCount:
           icon={TriangleAlertIcon}
           label="Rows skipped"
           value={formatNumber(skippedRows.length, 0)}
-          unit={`of ${formatNumber(rowCount, 0)}`}
+          caption={`of ${formatNumber(rowCount, 0)}`}
         />
       </FieldRow>
       {drafts.length > 0 && (
         <>
-          <SectionHeader
-            title="Preview"
-            description="Missing values are estimated and marked"
-          />
+          <SectionHeader title="Preview" description="Missing values are estimated and marked" />
           <ListCard>
             {drafts.slice(0, PREVIEW_LENGTH).map(renderDraft)}
             {drafts.length > PREVIEW_LENGTH && (

@@ -38,11 +38,15 @@ function fitEstimate(valueMm: number, schema: typeof sensorSideSchema): number {
   );
 }
 
+export function isPtzType(typeText: string): boolean {
+  return /ptz|speed.?dome/i.test(typeText);
+}
+
 function getCameraType({ lens, typeText }: StatedCamera): CameraSpecification['cameraType'] {
   const isHemispheric = (angleDeg: ValueRange) => angleDeg.min >= MIN_FISHEYE_ANGLE_DEG;
   const isRound = lens.verticalDeg ? isHemispheric(lens.verticalDeg) : /fish.?eye/i.test(typeText);
   if (isRound && (!lens.horizontalDeg || isHemispheric(lens.horizontalDeg))) return 'fisheye';
-  return /ptz|speed.?dome/i.test(typeText) ? 'ptz' : undefined;
+  return isPtzType(typeText) ? 'ptz' : undefined;
 }
 
 /** Without a stated sensor, its width is the one that agrees with the focal length and the angle. */

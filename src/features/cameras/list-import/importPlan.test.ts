@@ -112,6 +112,7 @@ describe('a skipped row', () => {
     ['A;;;;103', 'noResolution'],
     ['A;4MP;;2.8mm;', 'noOptics'],
     ['A;4MP;;;130 diagonal', 'diagonalOnly'],
+    ['A;4MP;;;355;;PTZ', 'panRange'],
     ['A;32MP;;;100 per sensor', 'combinedResolution'],
     ['A;160x120;;;50', 'resolutionOutOfRange'],
     ['A;4MP;;;939', 'opticsOutOfRange'],

@@ -1,6 +1,6 @@
 import { cameraSpecificationSchema, type CameraSpecification } from '../../../core/model/camera';
 import { MAX_RECTILINEAR_ANGLE_DEG } from '../../optics/fieldOfView';
-import { buildSpecification } from './buildSpecification';
+import { buildSpecification, isPtzType } from './buildSpecification';
 import { readAngles, type LensOption } from './cells/angleCell';
 import type { Axis } from './cells/angleTokens';
 import { readFocalLengths } from './cells/lensCell';
@@ -17,6 +17,7 @@ export type TechnicalCells = Readonly<Record<Exclude<FieldName, 'name' | 'brand'
 export type CameraReading =
   { readonly specifications: readonly CameraSpecification[] } | { readonly skipReason: SkipReason };
 
+const MIN_PAN_RANGE_DEG = 270;
 const PER_SENSOR = /\b(?:per|each) (?:sensor|imager|lens|channel|head|module)/i;
 /** A resolution above this, beside an angle per sensor, is the sum over all sensors. */
 const MAX_SINGLE_SENSOR_PIXEL_COUNT = 8_500_000;
@@ -32,6 +33,11 @@ function getLensResolution(resolution: Resolution, lens: LensOption): Resolution
 
 function isCombinedResolution({ resW, resH, perSensor }: Resolution, angleCell: string): boolean {
   return !perSensor && resW * resH > MAX_SINGLE_SENSOR_PIXEL_COUNT && PER_SENSOR.test(angleCell);
+}
+
+/** Lists put a PTZ camera's range of movement in the angle column, too. */
+function isPanRange({ horizontalDeg, verticalDeg }: LensOption, typeText: string): boolean {
+  return !verticalDeg && (horizontalDeg?.max ?? 0) >= MIN_PAN_RANGE_DEG && isPtzType(typeText);
 }
 
 function addVerticalAngles(options: readonly LensOption[], cell: string, resolution: Resolution) {
@@ -80,6 +86,7 @@ export function createCameraReader(angleAxis: Axis): (cells: TechnicalCells) => 
       sensor !== undefined,
     );
     if (lenses.length === 0) return { skipReason: angles.problem ?? 'noOptics' };
+    if (lenses.some((lens) => isPanRange(lens, cells.type))) return { skipReason: 'panRange' };
 
     const powerW = getPowerW(cells.power);
     const specifications = lenses.map((lens) =>

@@ -8,6 +8,7 @@ export const SKIP_REASONS = {
   diagonalOnly: 'Only a diagonal angle, which is wider than the horizontal one',
   verticalOnly: 'Only a vertical angle',
   unreadableAngle: 'The angle cell holds no angle of view',
+  panRange: 'The angle looks like a pan range, not an angle of view',
   otherChannel: 'Angle and resolution are for different channels, thermal and visible',
   combinedResolution: 'The angle is per sensor, but the resolution is for all sensors',
   resolutionOutOfRange: 'Resolution is outside 160 to 16,000 px',

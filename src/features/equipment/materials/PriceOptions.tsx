@@ -6,6 +6,7 @@ import { NumberField } from '../../../core/ui/NumberField';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { useFormatter } from '../../../core/units/useFormatter';
 import type { BillOfMaterials } from '../billOfMaterials';
+import { TaxFigures } from './PriceTotals';
 
 const COMMON_CURRENCY_CODES = ['EUR', 'GBP', 'USD'];
 const OTHER_CURRENCY = 'Other';
@@ -53,6 +54,7 @@ export function PriceOptions({ bill, onChange }: PriceOptionsProps) {
         value={bill.taxPct}
         onChange={(taxPct) => onChange({ taxPct })}
       />
+      <TaxFigures bill={bill} />
     </Card>
   );
 }

@@ -58,5 +58,5 @@ export function PricedLineRow({ line, currencyCode, onPriceChange }: PricedLineR
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 2 },
-  field: { width: 128 },
+  field: { width: 116 },
 });

@@ -24,7 +24,7 @@ export interface AngleToken extends AngleLabels {
 const SIGNED_RANGE = `[-+±]?${NUMBER}(?: ?- ?[-+]?${NUMBER})?`;
 const AXIS_NOTE = ' ?\\(?(?:horizontal|vertical)\\)?';
 const MOTION = '(?:pan|tilt|rotation|rotate|swivel)\\b';
-const PART = '(?:lens|channel|sensor|imager|module|head|camera)';
+const PART = '(?:lens|channel|sensor|imager|module|head|camera|gen)';
 const TOTAL = '(?:total|coverage|combined|overall)\\b';
 
 /** Numbers that are not angles of view. Each is replaced by an unknown word. */
