@@ -36,8 +36,10 @@ function placeCameraBands(
 ) {
   const { palette } = context;
   const projectPoints = (points: Point[]) => points.map((point) => projectPoint(point, context));
-  const handleDistances = context.isPrinted ? [] : [ROTATION_HANDLE_DISTANCE_DP / 2, ROTATION_HANDLE_DISTANCE_DP];
-for (const distance of handleDistances) {
+  const handleDistances = context.isPrinted
+    ? []
+    : [ROTATION_HANDLE_DISTANCE_DP / 2, ROTATION_HANDLE_DISTANCE_DP];
+  for (const distance of handleDistances) {
     const handlePoint = offsetByBearing(camera, camera.bearingDeg, distance / context.scale);
     placer.reserveBox(createCentredBox(projectPoint(handlePoint, context), 26));
   }
@@ -48,9 +50,12 @@ for (const distance of handleDistances) {
     const distancesPx = BAND_FRACTIONS.map(
       (fraction) => innerRadiusPx + (outerRadiusPx - innerRadiusPx) * fraction,
     );
-    const centres = projectPoints(listPointsInCone(camera, getCone(camera, scene, level), distancesPx));
+    const centres = projectPoints(
+      listPointsInCone(camera, getCone(camera, scene, level), distancesPx),
+    );
     const colors = { background: palette.level[level], text: palette.onLevel[level] };
-    const placeText = (text: string) => placer.placeCaption(`band-${level}`, measureLabel(text), centres, colors);
+    const placeText = (text: string) =>
+      placer.placeCaption(`band-${level}`, measureLabel(text), centres, colors);
     if (!placeText(DORI_LEVELS[level].name)) placeText(level);
     innerRadiusPx = outerRadiusPx;
   }

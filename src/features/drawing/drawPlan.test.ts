@@ -202,7 +202,9 @@ describe('markers and captions', () => {
   });
 
   it('captions no camera when most of them overlap', () => {
-    const cameras = Array.from({ length: 60 }, (_, index) => createEastCamera({ x: 100 + 8 * index }));
+    const cameras = Array.from({ length: 60 }, (_, index) =>
+      createEastCamera({ x: 100 + 8 * index }),
+    );
 
     expect(listTexts(drawContent({ cameras }))).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { expandBounds, type Bounds } from '../../core/geometry/bounds';
 import type { Point } from '../../core/geometry/point';
+import { filterShapesInBounds } from '../../core/geometry/shapeIndex';
 import type { DoriLevel } from '../../core/model/fields';
 import type { LayerName } from '../../core/model/plan';
 import type { PlanContent, PlanDocument } from '../../core/model/planDocument';
@@ -68,6 +69,11 @@ export function createDrawingContext(
   options: DrawingOptions,
 ): DrawingContext {
   const { hiddenLayers = [], detail = 'full', excludedIds, includedIds } = options;
+  const cullBounds = expandBounds(options.visibleBounds, CULL_MARGIN / options.scale);
+  // A report draws many small views of the same walls, which repays building an index of them.
+  const walls = options.isPrinted
+    ? filterShapesInBounds(document.walls, cullBounds)
+    : document.walls;
 
   function listDrawn<Entity extends { id: string }>(layer: LayerName, entities: readonly Entity[]) {
     if (hiddenLayers.includes(layer)) return [];
@@ -83,13 +89,13 @@ export function createDrawingContext(
       routes: listDrawn('cables', document.routes),
       headEnds: listDrawn('cables', document.headEnds),
       labels: listDrawn('labels', document.labels),
-      walls: listDrawn('walls', document.walls),
+      walls: listDrawn('walls', walls),
       areas: listDrawn('areas', document.areas),
     },
     plan: document.plan,
     scene: getCoverageScene(document, options.targetHeightM),
     selectedIds: options.selectedIds ?? new Set(),
-    cullBounds: expandBounds(options.visibleBounds, CULL_MARGIN / options.scale),
+    cullBounds,
     detail,
   };
 }
