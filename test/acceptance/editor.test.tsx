@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { ROTATION_HANDLE_DISTANCE_DP } from '../../src/features/editor/tools/handles';
+import { ROTATION_HANDLE_DISTANCE_DP } from '../../src/features/drawing/markerSizes';
 import { createCamera } from '../factories';
 import { openEditor } from '../openEditor';
 import { pressButton } from '../renderApp';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProjectSession } from '../../../core/database/useProjectSession';
 import type { Camera } from '../../../core/model/camera';
+import { formatCameraTitle } from '../../../core/model/cameraTitle';
 import { updatePlanDocument } from '../../../core/model/projectDocument';
 import { Card } from '../../../core/ui/Card';
 import { FormScrollView } from '../../../core/ui/FormScrollView';
@@ -20,7 +21,6 @@ import { findSoleEntity } from '../document/entities';
 import { editHeadEnd, editRoute, editCameras, listSelectedCameras } from '../store/commands';
 import type { EditorState } from '../store/editorState';
 import { useEditor, useEditorState } from '../store/useEditor';
-import { formatCameraTitle } from './selectionText';
 
 export function getDetailsTitle(state: EditorState): string {
   const entry = findSoleEntity(state.document, state.selection);

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { Camera } from '../../../core/model/camera';
+import { formatCameraTitle } from '../../../core/model/cameraTitle';
 import type { Label } from '../../../core/model/label';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
@@ -16,7 +17,7 @@ import { findSoleEntity, pickEntities } from '../document/entities';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { WallPanel } from '../walls/WallPanel';
 import { SelectionActions } from './SelectionActions';
-import { describeContent, formatCameraTitle } from './selectionText';
+import { describeContent } from './selectionText';
 
 function CameraPanel({ camera }: { camera: Camera }) {
   const formatter = useFormatter();

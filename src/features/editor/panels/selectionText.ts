@@ -1,4 +1,3 @@
-import type { Camera } from '../../../core/model/camera';
 import {
   PLAN_COLLECTION_NAMES,
   type PlanCollectionName,
@@ -20,8 +19,4 @@ export function describeContent(content: PlanContent): string {
   return PLAN_COLLECTION_NAMES.filter((name) => content[name].length > 0)
     .map((name) => formatCount(content[name].length, ENTITY_NOUNS[name]))
     .join(', ');
-}
-
-export function formatCameraTitle({ label, purpose }: Camera): string {
-  return purpose ? `${label} · ${purpose}` : label;
 }

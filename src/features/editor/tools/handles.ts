@@ -1,6 +1,7 @@
 import { offsetByBearing } from '../../../core/geometry/angle';
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import type { PlanDocument } from '../../../core/model/planDocument';
+import { ROTATION_HANDLE_DISTANCE_DP } from '../../drawing/markerSizes';
 import { findSoleEntity, type IdSet, type PlanEntry } from '../document/entities';
 import { TOUCH_RADIUS_DP } from '../document/hitTest';
 import { findClosestPoint } from '../document/proximity';
@@ -12,7 +13,6 @@ import {
   type ShapeEntry,
 } from '../document/vertices';
 
-export const ROTATION_HANDLE_DISTANCE_DP = 56;
 /** A shorter edge has no room for an insertion handle between its vertex handles. */
 const MIN_SPLITTABLE_EDGE_DP = 3 * TOUCH_RADIUS_DP;
 
