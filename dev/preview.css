@@ -44,3 +44,9 @@ textarea,
 [aria-modal] input {
   outline: none;
 }
+
+/* Set by fontScale.ts. */
+[data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

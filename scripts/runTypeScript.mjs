@@ -4,7 +4,13 @@ import { basename, resolve } from 'node:path';
 import { build } from 'esbuild';
 
 /** Packages that load native code, WebAssembly or files of their own. */
-const UNBUNDLED_PACKAGES = ['better-sqlite3', 'canvaskit-wasm', 'esbuild', 'playwright-core'];
+const UNBUNDLED_PACKAGES = [
+  'better-sqlite3',
+  'canvaskit-wasm',
+  'esbuild',
+  'playwright-core',
+  'sharp',
+];
 
 /** Bundles `entryPath` and runs it in a new Node process. Resolves to its exit code. */
 export async function runTypeScript(entryPath, { nodeFlags = [], scriptArguments = [] } = {}) {

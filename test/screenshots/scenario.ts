@@ -1,0 +1,71 @@
+import type { SwitchName } from '../../dev/switches';
+import type { BrowserApp, BrowserAppOptions } from '../browser/BrowserApp';
+
+export type Step = (app: BrowserApp) => Promise<unknown>;
+
+export interface Scenario {
+  readonly name: string;
+  readonly options?: BrowserAppOptions;
+  /** The names are too long on purpose, so an ellipsis is no violation. */
+  readonly isOverfull?: boolean;
+  /** The steps that lead to each state from the one before it. Each state is captured. */
+  readonly states: Readonly<Record<string, readonly Step[]>>;
+}
+
+type Name = string | RegExp;
+type ChosenFile = Parameters<BrowserApp['chooseFile']>[1];
+
+/** The shortest delay that `keepToasts` treats as a toast's timeout. */
+const MIN_TOAST_DURATION_MS = 3000;
+
+export function tap(name: Name): Step {
+  return (app) => app.tap(name);
+}
+
+export function tapRadio(name: Name): Step {
+  return (app) => app.tap(app.getByRole('radio', name).last());
+}
+
+export function tapMenuItem(name: Name): Step {
+  return (app) => app.tap(app.getByRole('menuitem', name));
+}
+
+/** Taps a position in metres, on a plan that is `planWidthM` wide. */
+export function tapPlan(x: number, y: number, planWidthM = 20): Step {
+  return async (app) => app.tap(await app.convertPlanPoint({ x, y }, planWidthM));
+}
+
+export function fill(label: Name, text: string): Step {
+  return (app) => app.fill(label, text);
+}
+
+export function chooseFile(buttonName: Name, createFile: () => Promise<ChosenFile>): Step {
+  return async (app) => app.chooseFile(buttonName, await createFile());
+}
+
+export function scrollTo(text: Name): Step {
+  return ({ page }) =>
+    page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+export function waitForText(text: Name): Step {
+  return (app) => app.waitForText(text);
+}
+
+export function setSwitch(name: SwitchName, isOn = true): Step {
+  return (app) => app.setSwitch(name, isOn);
+}
+
+/** Stops toasts from timing out, so that one is still there for the last variant. */
+export function keepToasts(): Step {
+  return ({ page }) =>
+    page.evaluate((minDurationMs) => {
+      const scheduleTimeout = window.setTimeout;
+      window.setTimeout = (callback, delayMs = 0) =>
+        delayMs >= minDurationMs ? 0 : scheduleTimeout(callback, delayMs);
+    }, MIN_TOAST_DURATION_MS);
+}
