@@ -1,20 +1,13 @@
 import { memo, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import {
-  computeBoundsCentre,
-  computeVisibleBounds,
-  createViewport,
-} from '../../core/canvas/viewport';
 import type { PlanDocument } from '../../core/model/planDocument';
 import { useServices } from '../../core/services/useServices';
 import { useTheme } from '../../core/ui/theme';
 import { DrawingShapes } from './DrawingShapes';
-import { drawPlan } from './drawPlan';
+import { drawThumbnail } from './drawThumbnail';
 import { getDrawingPalette } from './palette';
-import { computePlanExtent } from './planExtent';
 
-const PADDING = 5;
 const GRID_SPACING = 11;
 
 interface PlanThumbnailProps {
@@ -43,26 +36,10 @@ export const PlanThumbnail = memo(function PlanThumbnail({
   const { plan } = planDocument;
   const palette = getDrawingPalette(plan, useTheme().isDark);
 
-  const { viewport, drawing } = useMemo(() => {
-    const extent = computePlanExtent(planDocument, targetHeightM);
-    const scale = Math.min(
-      (width - 2 * PADDING) / (extent.maxX - extent.minX),
-      (height - 2 * PADDING) / (extent.maxY - extent.minY),
-    );
-    const centre = { x: width / 2, y: height / 2 };
-    const fitted = createViewport(computeBoundsCentre(extent), centre, scale);
-    const visibleBounds = computeVisibleBounds(fitted, { width, height }, 0);
-    return {
-      viewport: fitted,
-      drawing: drawPlan(planDocument, {
-        scale,
-        visibleBounds,
-        targetHeightM,
-        palette,
-        detail: 'thumbnail',
-      }),
-    };
-  }, [planDocument, targetHeightM, width, height, palette]);
+  const { viewport, drawing } = useMemo(
+    () => drawThumbnail(planDocument, { width, height }, targetHeightM, palette),
+    [planDocument, targetHeightM, width, height, palette],
+  );
 
   return (
     <View aria-hidden style={[styles.frame, { width, height, backgroundColor: palette.paper }]}>
