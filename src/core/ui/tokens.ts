@@ -71,7 +71,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radii = { badge: 6, chip: 10, field: 12, button: 14, card: 16, sheet: 24 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 680;
+export const MAX_CONTENT_WIDTH = 772;
+export const MAX_SHEET_WIDTH = 560;
 export const MAX_FONT_SCALE = 2;
 export const MOTION_DURATION_MS = 180;
 export const floatingShadow = '0px 4px 16px rgba(15, 23, 40, 0.16)';

@@ -10,7 +10,7 @@ import { XIcon } from '../icons';
 import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
+import { MAX_SHEET_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
 import { Scrim } from './Scrim';
 import { useEntranceProgress } from './useEntranceProgress';
 
@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_SHEET_WIDTH,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
