@@ -6,7 +6,13 @@ import type { CoverageCamera } from './coverageCamera';
 import { computeHalfAngleRad, type Footprint } from './footprint';
 import { listFootprintEdges } from './footprintEdges';
 import type { CoverageScene } from './scene';
-import { drawSegment } from './visibility/depthBuffer';
+import {
+  createDepthBuffer,
+  drawSegment,
+  findMaxDepth,
+  insertOccluder,
+  type DepthBuffer,
+} from './visibility/depthBuffer';
 import { appendVisibleEdges, type DirectionRange, type VisibleEdge } from './visibility/outline';
 import { listSegmentsNear } from './visibility/wallGrid';
 import { scanWalls } from './visibility/wallScan';
@@ -79,21 +85,41 @@ export function computeCameraView(
   const buffers = scanWalls(wallGrid, sector, edges.farEdges.map(transformEdge));
 
   const farEdges: VisibleEdge[] = [];
-  const nearEdges: VisibleEdge[] = [];
-  for (const buffer of buffers) {
-    appendVisibleEdges(farEdges, buffer);
-    if (entryEdges.length === 0) continue;
-    for (const edge of entryEdges) drawSegment(buffer, edge);
-    appendVisibleEdges(nearEdges, buffer);
-  }
+  for (const buffer of buffers) appendVisibleEdges(farEdges, buffer);
   return {
     origin,
     range: { start: buffers[0]?.start ?? 0, end: buffers[buffers.length - 1]?.end ?? 0 },
     isFullCircle: halfAngleRad >= Math.PI,
     farEdges,
-    nearEdges,
+    nearEdges: findNearEdges(buffers, farEdges, entryEdges, sector.radiusPx),
     entryEdges: new Set(entryEdges),
   };
+}
+
+/** The footprint's `entryEdges`, except where one of `farEdges` is nearer. */
+function findNearEdges(
+  buffers: readonly DepthBuffer[],
+  farEdges: readonly VisibleEdge[],
+  entryEdges: readonly Segment[],
+  radiusPx: number,
+): VisibleEdge[] {
+  const nearEdges: VisibleEdge[] = [];
+  if (entryEdges.length === 0) return nearEdges;
+  for (const { origin, quadrant, start, end } of buffers) {
+    const buffer = createDepthBuffer(origin, quadrant, start, end, radiusPx);
+    for (const edge of entryEdges) drawSegment(buffer, edge);
+    // Distance is at most √2 times depth, so an edge with both ends further out is behind them all.
+    const maxDistancePx2 = 2 * findMaxDepth(buffer) ** 2;
+    for (let index = 0; index < farEdges.length; index += 1) {
+      const edge = farEdges[index]!;
+      const isNear = edge.startDistancePx2 < maxDistancePx2 || edge.endDistancePx2 < maxDistancePx2;
+      if (isNear && edge.occluder.quadrant === quadrant) {
+        insertOccluder(buffer.spans, edge.start, edge.end, edge.occluder);
+      }
+    }
+    appendVisibleEdges(nearEdges, buffer);
+  }
+  return nearEdges;
 }
 
 /** True when every ray of `view` ends within `radiusPx`. */

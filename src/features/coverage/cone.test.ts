@@ -71,6 +71,12 @@ describe('with walls', () => {
     expect(computeRecognitionCone({}, createScene([-0.1, -1, 0.1, -1]))).toHaveLength(2);
   });
 
+  it('stays one ring around a 360° camera with a column in its blind zone', () => {
+    const lens = { statedHfovDeg: 360, statedVfovDeg: 43, resW: 8000 };
+
+    expect(computeRecognitionCone(lens, createScene([-0.1, -1, 0.1, -1]))).toHaveLength(1);
+  });
+
   it('stays inside a closed room', () => {
     const room = createRectangle({ x: -2, y: -4, widthPx: 4, heightPx: 5 });
     const scene = createScene([...room, room[0]].flatMap(({ x, y }) => [x, y]));

@@ -10,6 +10,7 @@ import {
   traceOutline,
   type DirectionRange,
   type Disc,
+  type VisibleEdge,
 } from './visibility/outline';
 
 /** The footprint at `densityPxPerM`, clipped by walls: one ring per piece, in plan pixels. */
@@ -29,11 +30,24 @@ export function traceCone(view: CameraView, footprint: Footprint, pxPerMetre: nu
   if (view.nearEdges.length === 0) {
     return [closeAtOrigin(view, traceOutline(view.farEdges, view.range, disc))];
   }
-  return listPieceRanges(view, disc).map((range) =>
-    traceOutline(view.farEdges, range, disc).concat(
-      traceOutline(view.nearEdges, range, disc).reverse(),
-    ),
-  );
+  const traceRing = (ranges: readonly DirectionRange[]) => {
+    const traceEdges = (edges: readonly VisibleEdge[]) =>
+      ranges.reduce<Point[]>(
+        (points, range) => points.concat(traceOutline(edges, range, disc)),
+        [],
+      );
+    return traceEdges(view.farEdges).concat(traceEdges(view.nearEdges).reverse());
+  };
+  return groupRangesByPiece(view, listPieceRanges(view, disc)).map(traceRing);
+}
+
+/** Behind a 360° camera, the last range continues into the first. */
+function groupRangesByPiece(view: CameraView, ranges: DirectionRange[]): DirectionRange[][] {
+  const pieces = ranges.map((range) => [range]);
+  if (!view.isFullCircle || ranges.length < 2) return pieces;
+  const gap = ranges[0]!.start - view.range.start + view.range.end - ranges[ranges.length - 1]!.end;
+  if (gap < MIN_GAP_WIDTH) pieces[0]!.unshift(...pieces.pop()!);
+  return pieces;
 }
 
 /** The region between the camera and the near edge of its footprint, clipped by walls. */

@@ -34,7 +34,7 @@ export function listFootprintEdges(footprint: Footprint): FootprintEdges {
 }
 
 function listTrapezoidEdges(footprint: TrapezoidFootprint): FootprintEdges {
-  const { nearM, farM } = footprint;
+  const { nearM, farM, radiusM } = footprint;
   const nearHalfWidthM = computeHalfWidthM(footprint, nearM);
   const farHalfWidthM = computeHalfWidthM(footprint, farM);
   const edges = listRingEdges([
@@ -48,8 +48,9 @@ function listTrapezoidEdges(footprint: TrapezoidFootprint): FootprintEdges {
   const farEdges: Segment[] = [];
   for (const edge of edges) {
     const cross = edge.start.x * edge.end.y - edge.start.y * edge.end.x;
+    const isOutsideDisc = edge.start.y === edge.end.y && Math.abs(edge.start.y) >= radiusM;
     if (cross < 0 && nearM > 0) nearEdges.push(edge);
-    else if (cross > 0) farEdges.push(edge);
+    else if (cross > 0 && !isOutsideDisc) farEdges.push(edge);
   }
   return { nearEdges, farEdges };
 }

@@ -47,7 +47,10 @@ export function createDepthBuffer(
 }
 
 /** Projects `segment` into the buffer's quadrant, and records it wherever it is the nearest. */
-export function drawSegment(buffer: DepthBuffer, segment: WallSegment): void {
+export function drawSegment(
+  buffer: DepthBuffer,
+  segment: Segment & Pick<WallSegment, 'columnBounds'>,
+): void {
   const { origin, quadrant } = buffer;
   const startX = segment.start.x - origin.x;
   const startY = segment.start.y - origin.y;
@@ -96,7 +99,25 @@ export function findSpanIndex(spans: readonly Pick<Span, 'end'>[], direction: nu
   return lowIndex;
 }
 
-function insertOccluder(spans: Span[], start: number, end: number, occluder: Occluder): void {
+export function findMaxDepth({ spans }: DepthBuffer): number {
+  let minInverseDepth = Infinity;
+  for (const { start, end, occluder } of spans) {
+    const { intercept, gradient } = occluder;
+    minInverseDepth = Math.min(
+      minInverseDepth,
+      intercept + gradient * (gradient > 0 ? start : end),
+    );
+  }
+  return 1 / minInverseDepth;
+}
+
+/** Records `occluder` in those directions from `start` to `end` in which it is the nearest. */
+export function insertOccluder(
+  spans: Span[],
+  start: number,
+  end: number,
+  occluder: Occluder,
+): void {
   const { intercept, gradient } = occluder;
   for (let index = findSpanIndex(spans, start); index < spans.length; index += 1) {
     const span = spans[index]!;

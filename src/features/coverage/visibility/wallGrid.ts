@@ -1,12 +1,18 @@
 import type { Bounds } from '../../../core/geometry/bounds';
+import { clampNumber } from '../../../core/geometry/clamp';
 import { computeSegmentBounds } from '../../../core/geometry/segmentBounds';
 import type { Point } from '../../../core/geometry/point';
 import type { Segment } from '../../../core/geometry/polyline';
 import { QUADRANT_AXES } from './quadrant';
+import type { WallSegment } from './wallSegments';
 
 const SEGMENTS_PER_CELL = 1.5;
-/** In cells. Keeps rounding from dropping a cell that a wall only just enters. */
-const CELL_MARGIN = 1e-6;
+
+/** A linked list of the segments in one cell. */
+interface CellEntry {
+  readonly segment: WallSegment;
+  readonly next: CellEntry | undefined;
+}
 
 /** The grid as one quadrant sees it: rows follow its depth axis and columns its lateral axis. */
 export interface GridFrame {
@@ -26,36 +32,38 @@ export interface WallGrid {
   readonly cellSizePx: number;
   readonly columnCount: number;
   readonly rowCount: number;
-  readonly cells: readonly (readonly Segment[] | undefined)[];
+  readonly cells: readonly (CellEntry | undefined)[];
   /** One per entry of `QUADRANT_AXES`. */
   readonly frames: readonly GridFrame[];
 }
 
-export function createWallGrid(segments: readonly Segment[]): WallGrid {
+export function createWallGrid(segments: readonly WallSegment[]): WallGrid {
   const { origin, cellSizePx, columnCount, rowCount } = chooseLayout(segments);
-  const cells = new Array<Segment[] | undefined>(columnCount * rowCount).fill(undefined);
+  const cells = new Array<CellEntry | undefined>(columnCount * rowCount).fill(undefined);
+  const { x: originX, y: originY } = origin;
 
-  for (const segment of segments) {
+  for (let index = 0; index < segments.length; index += 1) {
+    const segment = segments[index]!;
     const isDownward = segment.start.y <= segment.end.y;
     const top = isDownward ? segment.start : segment.end;
     const bottom = isDownward ? segment.end : segment.start;
-    const topY = (top.y - origin.y) / cellSizePx;
-    const bottomY = (bottom.y - origin.y) / cellSizePx;
-    const topX = (top.x - origin.x) / cellSizePx;
-    const bottomX = (bottom.x - origin.x) / cellSizePx;
-
-    let entryX = topX;
-    for (let row = Math.floor(topY); row <= bottomY; row += 1) {
-      const exitX =
-        row + 1 > bottomY
-          ? bottomX
-          : topX + ((bottomX - topX) * (row + 1 - topY)) / (bottomY - topY);
-      const minX = (entryX < exitX ? entryX : exitX) - CELL_MARGIN;
-      const maxX = (entryX < exitX ? exitX : entryX) + CELL_MARGIN;
-      for (let column = Math.floor(minX); column <= maxX; column += 1) {
-        (cells[row * columnCount + column] ??= []).push(segment);
+    // The padding keeps cell coordinates positive, so `| 0` rounds them down.
+    const bottomRow = ((bottom.y - originY) / cellSizePx) | 0;
+    const bottomColumn = ((bottom.x - originX) / cellSizePx) | 0;
+    let entryColumn = ((top.x - originX) / cellSizePx) | 0;
+    for (let row = ((top.y - originY) / cellSizePx) | 0; row <= bottomRow; row += 1) {
+      let exitColumn = bottomColumn;
+      if (row < bottomRow && entryColumn !== bottomColumn) {
+        const fraction = (originY + (row + 1) * cellSizePx - top.y) / (bottom.y - top.y);
+        const exitX = top.x + (bottom.x - top.x) * clampNumber(fraction, 0, 1);
+        exitColumn = ((exitX - originX) / cellSizePx) | 0;
       }
-      entryX = exitX;
+      const firstIndex = row * columnCount + (entryColumn < exitColumn ? entryColumn : exitColumn);
+      const lastIndex = row * columnCount + (entryColumn < exitColumn ? exitColumn : entryColumn);
+      for (let cellIndex = firstIndex; cellIndex <= lastIndex; cellIndex += 1) {
+        cells[cellIndex] = { segment, next: cells[cellIndex] };
+      }
+      entryColumn = exitColumn;
     }
   }
 
@@ -73,7 +81,8 @@ export function listSegmentsNear(grid: WallGrid, { minX, minY, maxX, maxY }: Bou
   const segments = new Set<Segment>();
   for (let row = minRow; row <= maxRow; row += 1) {
     for (let column = minColumn; column <= maxColumn; column += 1) {
-      cells[row * columnCount + column]?.forEach((segment) => segments.add(segment));
+      for (let entry = cells[row * columnCount + column]; entry; entry = entry.next)
+        segments.add(entry.segment);
     }
   }
   return Array.from(segments);

@@ -4,6 +4,8 @@ import { createDepthBuffer, drawSegment, type DepthBuffer } from './depthBuffer'
 import { convertToDirection, findQuadrant } from './quadrant';
 import type { WallGrid } from './wallGrid';
 
+let scanCount = 0;
+
 export interface ViewSector {
   readonly origin: Point;
   readonly startBearingRad: number;
@@ -46,7 +48,7 @@ function drawVisibleWalls(buffer: DepthBuffer, grid: WallGrid, radiusPx: number)
   const originRow = gridX * buffer.axis.x + gridY * buffer.axis.y;
   const originColumn = gridY * buffer.axis.x - gridX * buffer.axis.y;
   const radius = radiusPx / cellSizePx;
-  const drawnSegments = new Set<Segment>();
+  const scanId = (scanCount += 1);
 
   for (let row = Math.max(frame.minRow, Math.floor(originRow)); row <= frame.maxRow; row += 1) {
     const nearDepth = Math.max(0, row - originRow);
@@ -63,12 +65,10 @@ function drawVisibleWalls(buffer: DepthBuffer, grid: WallGrid, radiusPx: number)
       const rightColumn = originColumn + maxSlope * (maxSlope > 0 ? farDepth : nearDepth);
       if (column + 1 <= leftColumn) column = Math.floor(leftColumn);
       for (; column <= rightColumn && column <= maxColumn; column += 1) {
-        const segments = cells[rowIndex + column * frame.columnStride];
-        if (!segments) continue;
-        for (let index = 0; index < segments.length; index += 1) {
-          const segment = segments[index]!;
-          if (drawnSegments.has(segment)) continue;
-          drawnSegments.add(segment);
+        for (let entry = cells[rowIndex + column * frame.columnStride]; entry; entry = entry.next) {
+          const { segment } = entry;
+          if (segment.scanId === scanId) continue;
+          segment.scanId = scanId;
           drawSegment(buffer, segment);
         }
       }

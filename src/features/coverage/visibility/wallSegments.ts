@@ -8,22 +8,25 @@ export interface WallSegment extends Segment {
    * the sides that face away are hidden by the others and need not be drawn.
    */
   readonly columnBounds?: Bounds;
+  /** The latest scan that drew this segment. One that spans several cells is drawn only once. */
+  scanId: number;
 }
 
 /** Appends the segments of the polyline `points`, leaving out those of zero length. */
 export function appendWallSegments(segments: WallSegment[], points: readonly Point[]): void {
-  const winding = findColumnWinding(points);
+  const winding = points.length === 5 ? findColumnWinding(points) : 0;
   const columnBounds = winding === 0 ? undefined : computeBounds(points);
   for (let index = 1; index < points.length; index += 1) {
     const start = points[winding < 0 ? index : index - 1]!;
     const end = points[winding < 0 ? index - 1 : index]!;
-    if (!isSamePoint(start, end)) segments.push({ start, end, columnBounds });
+    if (start.x === end.x && start.y === end.y) continue;
+    segments.push({ start, end, columnBounds, scanId: 0 });
   }
 }
 
-/** 1 for a closed convex quadrilateral that runs clockwise, -1 for anticlockwise, otherwise 0. */
+/** Of five points: 1 for a closed convex quadrilateral that runs clockwise, -1 for anticlockwise, otherwise 0. */
 function findColumnWinding(points: readonly Point[]): number {
-  if (points.length !== 5 || !isSamePoint(points[0]!, points[4]!)) return 0;
+  if (!isSamePoint(points[0]!, points[4]!)) return 0;
   let turnSum = 0;
   for (let index = 0; index < 4; index += 1) {
     const start = points[index]!;

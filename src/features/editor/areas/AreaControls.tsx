@@ -23,7 +23,9 @@ export function AreaControls() {
   const [fillSettings, setFillSettings] = useState<FillSettings>({});
   const activeMode = getAreaMode(state, document);
 
-  if (findProposal(state, document)) {
+  const proposal = findProposal(state, document);
+  if (proposal?.cameras.length === 0) return null;
+  if (proposal) {
     const isBeforeShown = state.phase === 'proposal' && state.isBeforeShown;
     return ['Before', 'After'].map((label) => (
       <FloatingButton

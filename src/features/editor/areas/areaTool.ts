@@ -149,7 +149,9 @@ export const areaTool: Tool<AreaToolState> = {
   },
 
   getHint(state, { document }) {
-    if (findProposal(state, document)) return 'Nothing is added until you accept';
+    const proposal = findProposal(state, document);
+    if (proposal?.cameras.length === 0) return 'Adjust the camera, the target or the areas';
+    if (proposal) return 'Nothing is added until you accept';
     const mode = getAreaMode(state, document);
     if (mode === 'inspect') return 'Tap any point to see which cameras cover it';
     if (mode === 'room') return 'Tap inside a room to make it an area';
