@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../core/model/limits';
 import type { Settings } from '../../../core/model/settings';
 import { Card, ListCard } from '../../../core/ui/Card';
+import { Icon } from '../../../core/ui/Icon';
 import { BuildingIcon, FileIcon } from '../../../core/ui/icons';
 import { ListRow } from '../../../core/ui/ListRow';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { SegmentedControl } from '../../../core/ui/SegmentedControl';
+import { Stack } from '../../../core/ui/Stack';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import { Text } from '../../../core/ui/Text';
 import { TextField } from '../../../core/ui/TextField';
@@ -136,19 +138,18 @@ export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings:
           subtitle={'Name, logo and contact details on the cover'}
           onPress={onOpenSettings}
         />
-        <ListRow
-          icon={FileIcon}
-          title="Paper"
-          trailing={
-            <SegmentedControl
-              label="Paper size"
-              style={styles.paperControl}
-              options={PAPER_OPTIONS}
-              value={settings.paperSize}
-              onChange={(paperSize) => void changePaperSize(paperSize)}
-            />
-          }
-        />
+        <Stack direction="row" justify="space-between" wrap style={styles.paperRow}>
+          <Stack direction="row">
+            <Icon icon={FileIcon} color="textMuted" />
+            <Text weight="medium">Paper</Text>
+          </Stack>
+          <SegmentedControl
+            label="Paper size"
+            options={PAPER_OPTIONS}
+            value={settings.paperSize}
+            onChange={(paperSize) => void changePaperSize(paperSize)}
+          />
+        </Stack>
       </ListCard>
       <TextCard />
       <SectionSwitches />
@@ -156,4 +157,6 @@ export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings:
   );
 }
 
-const styles = StyleSheet.create({ paperControl: { margin: spacing.sm } });
+const styles = StyleSheet.create({
+  paperRow: { paddingHorizontal: 14, paddingVertical: spacing.sm },
+});
