@@ -108,6 +108,8 @@ describe('Fill gaps', () => {
       async (app) => {
         await findPositions(app);
 
+        await app.tap(/out of reach/);
+
         expect(await readText(app, /^Sales floor reaches/)).toMatch(
           /too far from any mounting point/,
         );

@@ -38,7 +38,7 @@ function CameraRow({ badge, label, distanceM, result }: CameraRowProps) {
       <Text variant="caption" color="textMuted" style={styles.distance}>
         {formatLength(distanceM)}
       </Text>
-      <Text weight="medium" align="right" style={styles.label}>
+      <Text weight="medium" align="right" style={styles.result}>
         {result}
       </Text>
     </View>
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: ROW_HEIGHT },
   badge: { minWidth: 22, alignItems: 'center' },
   label: { flexShrink: 1 },
-  distance: { flexGrow: 1 },
+  distance: { flexGrow: 1, flexShrink: 0 },
+  result: { flexShrink: 0, maxWidth: '45%' },
 });

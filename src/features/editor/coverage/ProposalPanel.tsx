@@ -11,7 +11,7 @@ import { useDialogs } from '../../../core/ui/useDialogs';
 import { formatCount } from '../../../core/units/formatCount';
 import { acceptProposal, openFillGaps, setAreaPhase } from '../areas/areaCommands';
 import { useEditor } from '../store/useEditor';
-import { describeFailure, formatPct } from './coverageText';
+import { describeFailure, formatPct, summarizeFailures } from './coverageText';
 import type { Proposal } from './proposal';
 
 function CoverageChange({ fractionBefore, fractionAfter, failures }: Proposal) {
@@ -37,14 +37,13 @@ function CoverageChange({ fractionBefore, fractionAfter, failures }: Proposal) {
 
 function FailureBanner({ failures }: Pick<Proposal, 'failures'>) {
   const dialogs = useDialogs();
-  const messages = failures.map(describeFailure);
-  if (messages.length === 1) return <Banner message={messages[0]!} />;
-  const title = `${formatCount(failures.length, 'area')} fall short`;
+  const title = summarizeFailures(failures);
+  const message = failures.map(describeFailure).join('\n\n');
   return (
     <Banner
       message={title}
       actionLabel="See why"
-      onPress={() => void dialogs.alert({ title, message: messages.join('\n\n') })}
+      onPress={() => void dialogs.alert({ title, message })}
     />
   );
 }

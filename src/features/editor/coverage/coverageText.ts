@@ -31,6 +31,20 @@ const FAILURE_TEXTS: Readonly<Record<FailureReason, (levelName: string) => strin
   blindZones: () => 'The rest lies under or beside the cameras. Try a wider lens or a lower mount.',
 };
 
+const FAILURE_TITLES: Readonly<Record<FailureReason, string>> = {
+  emptyArea: 'The area is empty',
+  levelOutOfRange: 'Mounted too high',
+  outOfReach: 'Part is out of reach',
+  blindZones: 'Blind zones remain',
+};
+
+/** One line, so that the plan stays in view. */
+export function summarizeFailures(failures: readonly AreaFailure[]): string {
+  return failures.length === 1
+    ? FAILURE_TITLES[failures[0]!.reason]
+    : `${failures.length} areas fall short`;
+}
+
 export function describeFailure({ area, coveredFraction, reason }: AreaFailure): string {
   const advice = FAILURE_TEXTS[reason](DORI_LEVELS[area.requiredLevel].name);
   return `${area.name} reaches ${formatPct(coveredFraction)}. ${advice}`;
