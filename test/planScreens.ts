@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { Point } from '../src/core/geometry/point';
 import type { PlanDocument } from '../src/core/model/planDocument';
 import { findCanvas } from './canvasDriver';
-import { createProjectDocument } from './factories';
+import { createPlanDocument, createProjectDocument } from './factories';
 import { fillField, pressButton, renderApp, type RenderAppOptions } from './renderApp';
 import { loadSkia } from './skia';
 
@@ -33,6 +33,22 @@ export async function choosePlanFile(app: TestApp, file: { name: string; bytes: 
 
 export async function pressRadio(name: string) {
   await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}
+
+/** Swipes up or down on a slider, as a screen reader does. */
+export async function adjustSlider(name: string, actionName: 'increment' | 'decrement') {
+  const slider = await screen.findByRole('slider', { name });
+  await fireEventAsync(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export function waitForCalibration() {
+  return screen.findByRole('heading', { name: 'Calibrate scale' });
+}
+
+export function createPlans(planCount: number) {
+  return Array.from({ length: planCount }, (_, order) =>
+    createPlanDocument({ plan: { id: `plan-${order}`, order } }),
+  );
 }
 
 export async function loadPlans(app: TestApp) {

@@ -1,15 +1,21 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import ExifReader from 'exifreader';
 import { LIMITS } from '../../src/core/model/limits';
 import { DiskFullError } from '../../src/core/services/fileStore';
 import { findCanvas } from '../canvasDriver';
 import { LOCALES } from '../createTestServices';
-import { createPlanDocument } from '../factories';
-import { choosePlanFile, loadPlans, openAddPlan, PDF_FILE, pressRadio } from '../planScreens';
+import {
+  adjustSlider,
+  choosePlanFile,
+  createPlans,
+  loadPlans,
+  openAddPlan,
+  PDF_FILE,
+  pressRadio,
+  waitForCalibration,
+} from '../planScreens';
 import { fillField, pressButton } from '../renderApp';
-import { createImage, createPngHeader, decodeImage, DOT_COLORS } from '../testImages';
-
-/** 4096 × 512 px when rendered, which keeps the tests quick. */
-const PAGE_SIZE = { widthPt: 2880, heightPt: 360 };
+import { addExif, createImage, createPngHeader, decodeImage, DOT_COLORS } from '../testImages';
 
 const createImageFile = async () => ({
   name: 'Ground floor.png',
@@ -17,16 +23,6 @@ const createImageFile = async () => ({
     painter.drawDot({ x: 300, y: 200 }, 'red'),
   ),
 });
-
-const createPlans = (count: number) =>
-  Array.from({ length: count }, (_, order) =>
-    createPlanDocument({ plan: { id: `plan-${order}`, order } }),
-  );
-
-const pressPage = async (name: string) =>
-  fireEventAsync.press(await screen.findByRole('checkbox', { name }));
-
-const waitForCalibration = () => screen.findByRole('heading', { name: 'Calibrate scale' });
 
 describe('an image', () => {
   it('becomes an uncalibrated plan named after its file with one tap', async () => {
@@ -76,6 +72,38 @@ describe('an image', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
+  it('is cropped with a screen reader', async () => {
+    const app = await openAddPlan();
+    await choosePlanFile(app, await createImageFile());
+
+    await adjustSlider('Top left corner, from the left', 'increment');
+    await pressButton('Continue');
+    await waitForCalibration();
+
+    expect((await loadPlans(app))[0].plan).toMatchObject({ widthPx: 796, heightPx: 600 });
+  });
+
+  it('asks before going back discards a crop', async () => {
+    const app = await openAddPlan();
+    await choosePlanFile(app, await createImageFile());
+    await (await findCanvas()).drag({ x: 0, y: 0 }, { x: 200, y: 150 });
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('button', { name: 'Reset' })).toBeOnTheScreen();
+  });
+
+  it('is not named after a file name that a camera generated', async () => {
+    const app = await openAddPlan();
+    await choosePlanFile(app, { ...(await createImageFile()), name: 'IMG_0042.png' });
+
+    await pressButton('Continue');
+    await waitForCalibration();
+
+    expect((await loadPlans(app))[0].plan.name).toBe('Plan 1');
+  });
+
   it('leaves no file when the user goes back', async () => {
     const app = await openAddPlan();
     await choosePlanFile(app, await createImageFile());
@@ -115,6 +143,55 @@ describe('an image', () => {
     await waitForCalibration();
 
     expect(await loadPlans(app)).toHaveLength(1);
+  });
+});
+
+describe('a photo from the library', () => {
+  async function openPhoto(orientation = 1) {
+    const app = await openAddPlan();
+    const jpeg = await createImage({ widthPx: 800, heightPx: 600, format: 'jpeg' });
+    const bytes = addExif(jpeg, { orientation, focalLength35Mm: 26 });
+    app.services.photoSource.enqueue({ name: 'photo.jpg', bytes });
+    const decodeSpy = jest.spyOn(app.services.skia.Image, 'MakeImageFromEncoded');
+    await pressButton(/^Photo library/);
+    await findCanvas();
+    return { app, decodeSpy };
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('opens on Straighten', async () => {
+    await openPhoto();
+
+    expect(screen.getByRole('radio', { name: 'Straighten' })).toBeChecked();
+  });
+
+  it.each([6, 7])('is previewed upright with EXIF orientation %d', async (orientation) => {
+    await openPhoto(orientation);
+
+    const { width, height } = screen.getByTestId('canvas-image').props.style;
+    expect(width / height).toBeCloseTo(600 / 800);
+  });
+
+  it('is decoded once when it is edited', async () => {
+    const { decodeSpy } = await openPhoto();
+
+    await pressButton('Rotate');
+    await pressButton('Continue');
+    await waitForCalibration();
+
+    expect(decodeSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('is stored without its GPS position when it is not edited', async () => {
+    const { app } = await openPhoto();
+
+    await pressButton('Continue');
+    await waitForCalibration();
+
+    const [{ plan }] = await loadPlans(app);
+    const stored = Buffer.from(app.services.fileStore.getBytes(plan.imageUri));
+    expect(ExifReader.load(stored, { expanded: true }).exif).toBeUndefined();
   });
 });
 
@@ -186,65 +263,6 @@ it('explains a denied camera and offers a file instead', async () => {
   await pressButton('Choose a file');
 
   expect(await screen.findByRole('heading', { name: 'Prepare plan' })).toBeOnTheScreen();
-});
-
-describe('a PDF with several pages', () => {
-  async function openPages(options = {}) {
-    const app = await openAddPlan(options);
-    app.services.pdfRasterizer.pageSizes = [PAGE_SIZE, PAGE_SIZE, PAGE_SIZE];
-    await choosePlanFile(app, PDF_FILE);
-    return app;
-  }
-
-  it('becomes one plan per chosen page, in page order', async () => {
-    const app = await openPages();
-
-    await pressPage('Page 3');
-    await pressPage('Page 1');
-    await pressButton('Add 2 plans');
-    await waitForCalibration();
-
-    expect((await loadPlans(app)).map(({ plan }) => plan)).toMatchObject([
-      { name: 'Page 1 · Floors', pdfPage: 1, widthPx: 4096 },
-      { name: 'Page 3 · Floors', pdfPage: 3, widthPx: 4096 },
-    ]);
-  });
-
-  it('is closed, and its thumbnails deleted, when the user goes back', async () => {
-    const app = await openPages();
-    await pressPage('Page 1');
-
-    await pressButton('Back');
-
-    await waitFor(() => expect(app.services.fileStore.listPaths()).toEqual([]));
-    expect(app.services.pdfRasterizer.openDocumentCount).toBe(0);
-  });
-
-  it('adds no plan when cancelled midway', async () => {
-    const app = await openPages();
-    await pressButton('Select all');
-    let resumeRendering;
-    const pause = new Promise((resolve) => (resumeRendering = resolve));
-    const renderPage = app.services.pdfRasterizer.renderPage.bind(app.services.pdfRasterizer);
-    app.services.pdfRasterizer.renderPage = (...parameters) =>
-      pause.then(() => renderPage(...parameters));
-
-    await pressButton('Add 3 plans');
-    await pressButton('Cancel');
-    await act(async () => resumeRendering());
-
-    await waitFor(() => expect(screen.queryByText('Adding 3 plans')).toBeNull());
-    expect(await loadPlans(app)).toEqual([]);
-  });
-
-  it('refuses more pages than the project has room for', async () => {
-    await openPages({ plans: createPlans(LIMITS.planCount - 2) });
-
-    await pressButton('Select all');
-
-    expect(screen.getByText(/room for 2 more plans/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Add 3 plans' })).toBeDisabled();
-  });
 });
 
 describe('a blank grid', () => {

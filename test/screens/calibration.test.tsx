@@ -5,6 +5,7 @@ import { LOCALES } from '../createTestServices';
 import { createCamera, createPlanDocument } from '../factories';
 import { createPlanPhoto } from '../planPhoto';
 import {
+  adjustSlider,
   choosePlanAction,
   choosePlanFile,
   enterKnownLength,
@@ -83,13 +84,25 @@ describe('one known length', () => {
     expect(await screen.findByText(/handles are too close/)).toBeOnTheScreen();
   });
 
-  it('is refused while the handles are where they started', async () => {
+  it('is marked with a screen reader', async () => {
+    const app = await openCalibration();
+
+    await adjustSlider('First handle, from the left', 'decrement');
+    await adjustSlider('Second handle, from the left', 'increment');
+    await fillField('Real length', '10');
+    const { plan } = await submitScale(app);
+
+    expect(plan.pxPerMetre).toBeCloseTo((0.61 * plan.widthPx) / 10);
+  });
+
+  it('is refused while one handle is where it started', async () => {
     await openCalibration();
+    await (await findCanvas()).tap(START);
 
     await fillField('Real length', '10');
     await pressButton('Set scale');
 
-    expect(await screen.findByText(/Move the two handles/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Move both handles/)).toBeOnTheScreen();
   });
 
   it('keeps the old scale when the user goes back', async () => {
@@ -231,6 +244,25 @@ describe('a plan photographed 35° off axis', () => {
     const { plan } = await submitScale(app, 'Use one length');
 
     expect(Math.max(...(await measureErrors(app, plan)))).toBeLessThan(0.02);
+  });
+
+  it('keeps the first length when the user goes back to it', async () => {
+    const app = await straightenPhoto({ focalLength35Mm: 26, exifFocalLength35Mm: 26 });
+    await enterSheetWidth(app);
+
+    await pressButton('Back');
+    await pressButton('Next');
+
+    expect(await screen.findByText('Length 2 of 2')).toBeOnTheScreen();
+  });
+
+  it('warns of a second length that is far from what the photo shows', async () => {
+    const app = await straightenPhoto({ focalLength35Mm: 26, exifFocalLength35Mm: 26 });
+    const { heightPx } = await enterSheetWidth(app);
+
+    await enterKnownLength({ x: 20, y: 0 }, { x: 20, y: heightPx }, '21');
+
+    expect(screen.getByText(/proportions by 50%/)).toBeOnTheScreen();
   });
 
   it('refuses a second length in the direction of the first', async () => {

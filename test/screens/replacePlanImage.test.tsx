@@ -1,14 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findCanvas } from '../canvasDriver';
 import { createCamera, createPlanDocument } from '../factories';
-import { choosePlanAction, choosePlanFile, loadPlans, openProject } from '../planScreens';
+import {
+  choosePlanAction,
+  choosePlanFile,
+  loadPlans,
+  openProject,
+  waitForCalibration,
+} from '../planScreens';
 import { fillField, pressButton } from '../renderApp';
 import { createImage } from '../testImages';
 
 const OLD_PATH = 'images/old.png';
 const CAMERAS = [createCamera({ x: 500, y: 300 })];
 
-async function openAlignment({ isFileMissing = false } = {}) {
+async function chooseNewImage({ isFileMissing = false, cameras = CAMERAS, heightPx = 400 } = {}) {
   const plan = {
     name: 'Yard',
     source: 'image',
@@ -18,13 +24,18 @@ async function openAlignment({ isFileMissing = false } = {}) {
     pxPerMetre: 40,
   };
   const files = isFileMissing ? {} : { [OLD_PATH]: await createImage() };
-  const app = await openProject({ plans: [createPlanDocument({ plan, cameras: CAMERAS })], files });
+  const app = await openProject({ plans: [createPlanDocument({ plan, cameras })], files });
   await choosePlanAction('Yard', 'Replace image');
   await choosePlanFile(app, {
     name: 'Revision B.png',
-    bytes: await createImage({ widthPx: 600, heightPx: 400 }),
+    bytes: await createImage({ widthPx: 600, heightPx }),
   });
   await pressButton('Continue');
+  return app;
+}
+
+async function openAlignment(options = {}) {
+  const app = await chooseNewImage(options);
   await screen.findByText(/Step 1 of 2/);
   return app;
 }
@@ -60,6 +71,22 @@ describe('replacing an image', () => {
     const { cameras } = await confirmReplacement(app);
 
     expect(cameras[0]).toMatchObject({ x: expect.closeTo(250), y: expect.closeTo(150) });
+  });
+
+  it('does not guess the points on an image of another shape', async () => {
+    await openAlignment({ heightPx: 600 });
+
+    await pressButton('Next');
+
+    expect(screen.getByRole('button', { name: 'Replace image' })).toBeDisabled();
+  });
+
+  it('asks for a new scale when nothing is drawn', async () => {
+    const app = await chooseNewImage({ cameras: [] });
+
+    await waitForCalibration();
+
+    expect((await loadPlans(app))[0].plan.pxPerMetre).toBeUndefined();
   });
 
   it('leaves only the new file', async () => {

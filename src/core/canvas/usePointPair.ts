@@ -4,8 +4,8 @@ import type { Segment } from '../geometry/polyline';
 import { findNearestIndex } from './useHandleDrag';
 
 export interface PointPair extends Segment {
-  /** Whether the user has moved either point from its default position. */
-  readonly isMoved: boolean;
+  /** Whether the user has set both points. */
+  readonly isPlaced: boolean;
   movePoint(index: number, point: Point): void;
   /**
    * Moves the first point that is still at its default position, or else the nearer one. A tap on a
@@ -14,9 +14,9 @@ export interface PointPair extends Segment {
   placePoint(point: Point, tappedIndex: number | undefined): void;
 }
 
-/** Two points that the user sets by dragging or tapping. */
-export function usePointPair(defaults: Segment): PointPair {
-  const [movedPoints, setMovedPoints] = useState<(Point | undefined)[]>([undefined, undefined]);
+/** Two points that the user sets by dragging or tapping. `initial` is a pair that was set earlier. */
+export function usePointPair(defaults: Segment, initial?: Segment): PointPair {
+  const [movedPoints, setMovedPoints] = useState([initial?.start, initial?.end]);
   const start = movedPoints[0] ?? defaults.start;
   const end = movedPoints[1] ?? defaults.end;
 
@@ -29,5 +29,5 @@ export function usePointPair(defaults: Segment): PointPair {
     movePoint(unmovedIndex >= 0 ? unmovedIndex : findNearestIndex([start, end], point), point);
   };
 
-  return { start, end, isMoved: movedPoints.some(Boolean), movePoint, placePoint };
+  return { start, end, isPlaced: movedPoints.every(Boolean), movePoint, placePoint };
 }

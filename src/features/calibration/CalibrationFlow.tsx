@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { usePlanDocument, useProjectDocument } from '../../core/database/useProjectSession';
 import { Button } from '../../core/ui/Button';
 import { SegmentedControl } from '../../core/ui/SegmentedControl';
@@ -26,9 +26,11 @@ interface CalibrationFlowProps {
 }
 
 export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: CalibrationFlowProps) {
-  const { plan } = usePlanDocument(planId);
+  const { plan: storedPlan } = usePlanDocument(planId);
+  // The editor's background fade would hide the lines that the handles go on.
+  const plan = useMemo(() => ({ ...storedPlan, backgroundOpacity: 1 }), [storedPlan]);
   const otherPlanIds = listUncalibratedPdfPlanIds(useProjectDocument(), planId);
-  const { saveLength, saveTwoLengths, saveDrawingScale } = useCalibrationActions(plan, onSaved);
+  const { saveLength, saveAxisScales, saveDrawingScale } = useCalibrationActions(plan, onSaved);
   const [method, setMethod] = useState<Method>('drawingScale');
   const [choice, setChoice] = useState<DrawingScaleChoice>({});
 
@@ -42,7 +44,7 @@ export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: Calibration
     plan,
     header,
     instruction:
-      'Drag the handles onto a length you know, or tap its two ends. Longer is more accurate.',
+      'Tap the two ends of a long wall or dimension you know. Drag a handle to fine-tune.',
     referencePxPerMetre: plan.pxPerMetre,
     submitLabel: 'Set scale',
     onSubmit: saveLength,
@@ -55,7 +57,7 @@ export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: Calibration
         plan={plan}
         header={header}
         onSubmitOne={saveLength}
-        onSubmitTwo={saveTwoLengths}
+        onSubmitTwo={saveAxisScales}
       />
     );
   }

@@ -16,7 +16,7 @@ import { formatCount } from '../../core/units/formatCount';
 import { useFormatter } from '../../core/units/useFormatter';
 import { DimensionLine } from './DimensionLine';
 import { computeDrawingPxPerMetre, denominatorSchema, listDrawingScales } from './drawingScale';
-import { formatPlanSize } from './planSizeText';
+import { PlanSizeCaption } from './PlanSizeCaption';
 
 const customDenominatorSchema = denominatorSchema.optional();
 
@@ -113,11 +113,13 @@ export function DrawingScaleStep({
           onInvalid={() => onChange({ denominator: undefined })}
         />
       )}
-      <Text variant="caption" color="textMuted" aria-live="polite">
-        {pxPerMetre === undefined
-          ? 'Look in the title block or under the drawing’s name.'
-          : `That makes the whole plan ${formatPlanSize(plan, pxPerMetre, formatter)}.`}
-      </Text>
+      {pxPerMetre === undefined ? (
+        <Text variant="caption" color="textMuted">
+          Look in the title block or under the drawing’s name.
+        </Text>
+      ) : (
+        <PlanSizeCaption plan={plan} horizontal={pxPerMetre} />
+      )}
       {otherPlanCount > 0 && (
         <ListCard>
           <SwitchRow

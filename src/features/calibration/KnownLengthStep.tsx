@@ -21,7 +21,7 @@ import {
   knownLengthSchema,
   type KnownLength,
 } from './knownLength';
-import { formatPlanSize } from './planSizeText';
+import { PlanSizeCaption } from './PlanSizeCaption';
 
 interface KnownLengthStepProps {
   readonly plan: Plan;
@@ -31,6 +31,8 @@ interface KnownLengthStepProps {
   readonly referencePxPerMetre?: number;
   /** Shown for orientation; the handles start across it. */
   readonly firstLength?: KnownLength;
+  /** What was entered on an earlier visit to this step. */
+  readonly initialLength?: KnownLength;
   readonly methodControl?: ReactNode;
   readonly secondaryButton?: ReactNode;
   readonly submitLabel: string;
@@ -50,7 +52,7 @@ function createDefaultLine({ widthPx, heightPx }: Plan, isVertical: boolean): Se
 }
 
 function findHandleProblem(pair: PointPair): string | undefined {
-  if (!pair.isMoved) return 'Move the two handles onto the ends of the length first.';
+  if (!pair.isPlaced) return 'Move both handles onto the ends of the length first.';
   return isLongEnough(pair)
     ? undefined
     : 'The handles are too close together. Choose a longer length.';
@@ -62,6 +64,7 @@ export function KnownLengthStep({
   instruction,
   referencePxPerMetre,
   firstLength,
+  initialLength,
   methodControl,
   secondaryButton,
   submitLabel,
@@ -70,8 +73,12 @@ export function KnownLengthStep({
   onSubmit,
 }: KnownLengthStepProps) {
   const formatter = useFormatter();
-  const pair = usePointPair(createDefaultLine(plan, !!firstLength && isHorizontal(firstLength)));
-  const form = useSchemaForm({ schema: knownLengthSchema, defaultValues: {} });
+  const defaultLine = createDefaultLine(plan, !!firstLength && isHorizontal(firstLength));
+  const pair = usePointPair(defaultLine, initialLength);
+  const form = useSchemaForm({
+    schema: knownLengthSchema,
+    defaultValues: { lengthM: initialLength?.lengthM },
+  });
   const typedLengthM = useValidValues(form)?.lengthM;
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
 
@@ -91,9 +98,7 @@ export function KnownLengthStep({
 
   const describeResult = (result: KnownLength) =>
     renderResult?.(result) ?? (
-      <Text variant="caption" color="textMuted">
-        {`That makes the whole plan ${formatPlanSize(plan, computePxPerMetre(result), formatter)}.`}
-      </Text>
+      <PlanSizeCaption plan={plan} horizontal={computePxPerMetre(result)} />
     );
 
   return (

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { computeDistance } from '../../core/geometry/point';
 import type { Segment } from '../../core/geometry/polyline';
 
-export const MIN_HANDLE_DISTANCE_PX = 10;
+const MIN_HANDLE_DISTANCE_PX = 10;
 export const knownLengthSchema = z.object({ lengthM: z.number().min(0.1).max(10_000) });
 
 /** Two lines this different in direction (in cos² of the angle) determine both axes reliably. */
@@ -37,6 +37,11 @@ export function isHorizontal(line: Segment): boolean {
   return computeHorizontalShare(line) >= 0.5;
 }
 
+/** How much the aspect ratio changes when both axes get one scale; 1 is no change. */
+export function computeStretchFactor({ horizontal, vertical }: AxisScales): number {
+  return Math.max(horizontal / vertical, vertical / horizontal);
+}
+
 /**
  * Solves `(dx / horizontal)² + (dy / vertical)² = lengthM²` for both lines, so neither has to be
  * parallel to an axis.
@@ -55,7 +60,7 @@ export function computeAxisScales(
   const horizontal =
     ((firstValue * (1 - secondShare) - secondValue * (1 - firstShare)) / difference) ** -0.5;
   const vertical = ((secondValue * firstShare - firstValue * secondShare) / difference) ** -0.5;
+  const scales = { horizontal, vertical };
   // NaN, from a negative square, fails this comparison too.
-  const isPlausible = Math.max(horizontal / vertical, vertical / horizontal) <= MAX_STRETCH_FACTOR;
-  return isPlausible ? { horizontal, vertical } : 'inconsistent';
+  return computeStretchFactor(scales) <= MAX_STRETCH_FACTOR ? scales : 'inconsistent';
 }

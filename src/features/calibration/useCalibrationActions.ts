@@ -4,7 +4,7 @@ import { updatePlanDocument } from '../../core/model/projectDocument';
 import { useServices } from '../../core/services/useServices';
 import { useDialogs } from '../../core/ui/useDialogs';
 import { applyAxisScales, setDrawingScale, setPlanScale } from './applyCalibration';
-import { computeAxisScales, computePxPerMetre, type KnownLength } from './knownLength';
+import { computePxPerMetre, type AxisScales, type KnownLength } from './knownLength';
 
 /** Each action calls `onSaved` once the scale is stored. A failure is shown and changes nothing. */
 export function useCalibrationActions(plan: Plan, onSaved: () => void) {
@@ -34,11 +34,7 @@ export function useCalibrationActions(plan: Plan, onSaved: () => void) {
         ),
       ),
 
-    saveTwoLengths: (first: KnownLength, second: KnownLength) =>
-      saveScale(() => {
-        const scales = computeAxisScales(first, second);
-        if (typeof scales === 'string') throw new Error(`The two lengths are ${scales}`);
-        return applyAxisScales(services, session, plan, scales);
-      }),
+    saveAxisScales: (scales: AxisScales) =>
+      saveScale(() => applyAxisScales(services, session, plan, scales)),
   };
 }

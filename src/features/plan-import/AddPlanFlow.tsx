@@ -60,14 +60,9 @@ export function AddPlanFlow({ incomingFile, onImageAdded, onGridAdded, onBack }:
       </Screen>
     );
   }
-  if (fileImport.opened) {
+  if (fileImport.isFileOpen) {
     return (
-      <OpenedFileStep
-        opened={fileImport.opened}
-        fileImport={fileImport}
-        maxPageCount={addablePlanCount}
-        onBack={onBack}
-      />
+      <OpenedFileStep fileImport={fileImport} maxPageCount={addablePlanCount} onBack={onBack} />
     );
   }
   return (

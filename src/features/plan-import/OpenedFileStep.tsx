@@ -1,34 +1,63 @@
-import type { OpenedPlanFile } from './files/openPlanFile';
+import { PageSwitcher } from './pdfPages/PageSwitcher';
 import { PdfPagesStep } from './pdfPages/PdfPagesStep';
+import { findCornerProblem } from './preparation/framing';
 import { PreparationStep } from './preparation/PreparationStep';
 import type { PlanFileImport } from './usePlanFileImport';
 
 interface OpenedFileStepProps {
-  readonly opened: OpenedPlanFile;
-  readonly fileImport: Pick<PlanFileImport, 'choosePages' | 'confirmFraming'>;
+  readonly fileImport: PlanFileImport;
   readonly maxPageCount: number;
   readonly onBack: () => void;
 }
 
-export function OpenedFileStep({ opened, fileImport, maxPageCount, onBack }: OpenedFileStepProps) {
-  const { pdf, draft } = opened;
-  if (draft) {
+export function OpenedFileStep({ fileImport, maxPageCount, onBack }: OpenedFileStepProps) {
+  const { pdf, pageIndexes, draft, getFraming, setFraming, showPage, confirmPages } = fileImport;
+  if (!draft) {
+    return (
+      pdf && (
+        <PdfPagesStep
+          pdf={pdf}
+          maxPageCount={maxPageCount}
+          initialSelection={pageIndexes}
+          onPrepare={(selection) => showPage(pdf, selection, Math.min(...selection))}
+          onAdd={(selection) => confirmPages(pdf, selection)}
+          onBack={onBack}
+        />
+      )
+    );
+  }
+
+  const framing = getFraming(draft.pageIndex);
+  const stepProps = {
+    draft,
+    framing,
+    onChange: (changed: typeof framing) => setFraming([draft.pageIndex], changed),
+    onBack,
+  };
+  if (!pdf || pageIndexes.length === 1) {
     return (
       <PreparationStep
-        image={draft.wholeImage}
-        onConfirm={(framing) => fileImport.confirmFraming(draft, framing)}
-        onBack={onBack}
+        {...stepProps}
+        confirmLabel="Continue"
+        onConfirm={() => fileImport.confirmDraft(draft)}
       />
     );
   }
   return (
-    pdf && (
-      <PdfPagesStep
-        pdf={pdf}
-        maxPageCount={maxPageCount}
-        onChoose={(pageIndexes) => fileImport.choosePages(pdf, pageIndexes)}
-        onBack={onBack}
-      />
-    )
+    <PreparationStep
+      {...stepProps}
+      pageControls={
+        <PageSwitcher
+          pageIndexes={pageIndexes}
+          pageIndex={draft.pageIndex}
+          disabled={findCornerProblem(framing.corners) !== undefined}
+          isSameForAll={pageIndexes.every((pageIndex) => getFraming(pageIndex) === framing)}
+          onShowPage={(pageIndex) => showPage(pdf, pageIndexes, pageIndex)}
+          onUseForAll={() => setFraming(pageIndexes, framing)}
+        />
+      }
+      confirmLabel={`Add ${pageIndexes.length} plans`}
+      onConfirm={() => confirmPages(pdf, pageIndexes)}
+    />
   );
 }

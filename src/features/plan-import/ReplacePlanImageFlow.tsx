@@ -8,7 +8,7 @@ import { useToast } from '../../core/ui/useToast';
 import type { PreparedImage } from './files/planDraft';
 import { storePreparedImages } from './files/storePreparedImages';
 import { OpenedFileStep } from './OpenedFileStep';
-import { isAlignmentNeeded, replacePlanImage, type Alignment } from './replacement/alignment';
+import { hasContent, replacePlanImage, type Alignment } from './replacement/alignment';
 import { AlignmentStep, type AlignmentSide } from './replacement/AlignmentStep';
 import { SourceStep } from './source/SourceStep';
 import { usePlanFileImport } from './usePlanFileImport';
@@ -50,7 +50,7 @@ export function ReplacePlanImageFlow({ planId, onReplaced, onBack }: ReplacePlan
   const fileImport = usePlanFileImport({
     async onPrepared([image]) {
       if (!image) return;
-      if (isAlignmentNeeded(planDocument)) setAligning({ image, side: 'old' });
+      if (hasContent(planDocument)) setAligning({ image, side: 'old' });
       else await commitImage(image);
     },
   });
@@ -70,21 +70,18 @@ export function ReplacePlanImageFlow({ planId, onReplaced, onBack }: ReplacePlan
       />
     );
   }
-  if (fileImport.opened) {
-    return (
-      <OpenedFileStep
-        opened={fileImport.opened}
-        fileImport={fileImport}
-        maxPageCount={1}
-        onBack={onBack}
-      />
-    );
+  if (fileImport.isFileOpen) {
+    return <OpenedFileStep fileImport={fileImport} maxPageCount={1} onBack={onBack} />;
   }
   return (
     <SourceStep
       title="Replace image"
       subtitle={planDocument.plan.name}
-      introduction="Choose the new drawing. Your cameras, cables and walls are kept, and you line them up with it next."
+      introduction={
+        hasContent(planDocument)
+          ? 'Choose the new drawing. Your cameras, cables and walls are kept, and you line them up with it next.'
+          : 'Choose the new drawing. You can crop it and set its scale next.'
+      }
       problem={fileImport.problem}
       onPickFile={fileImport.pickFile}
       onBack={onBack}

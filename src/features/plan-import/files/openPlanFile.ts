@@ -11,14 +11,16 @@ import type { ImportScope } from './ImportScope';
 import { createPdfPageDraft, type PlanPdf } from './pdfDraft';
 import type { PlanDraft } from './planDraft';
 
-export type PlanFileServices = ImageServices & Pick<Services, 'pdfRasterizer'>;
+type PlanFileServices = ImageServices & Pick<Services, 'pdfRasterizer'>;
 export type PlanFileOrigin = 'camera' | 'library' | 'files';
 
 /** Only a PDF with several pages needs a choice before it has a draft. */
 export type OpenedPlanFile =
-  | { readonly pdf: PlanPdf; readonly draft?: PlanDraft }
+  | { readonly pdf: PlanPdf; readonly draft?: undefined }
   | { readonly pdf?: undefined; readonly draft: PlanDraft };
 
+/** Such as IMG_0042.jpg, which would head a page of the report. */
+const GENERATED_FILE_NAME = /^(IMG|PXL|DSC|Screenshot|WhatsApp Image)[ _-]?\d/i;
 const PDF_SIGNATURE = Array.from('%PDF-', (character) => character.charCodeAt(0));
 /** PDF readers accept the signature anywhere in this range. */
 const PDF_SIGNATURE_RANGE_BYTES = 1024;
@@ -63,8 +65,9 @@ export async function openPlanFile(
   origin: PlanFileOrigin,
 ): Promise<OpenedPlanFile> {
   scope.addFile(file);
-  // The camera and the photo library make up names such as IMG_0042.
-  const name = origin === 'files' ? file.name.replace(/\.[a-z]{3,4}$/i, '').trim() : undefined;
+  // The camera and the photo library always generate the name.
+  const hasOwnName = origin === 'files' && !GENERATED_FILE_NAME.test(file.name);
+  const name = hasOwnName ? file.name.replace(/\.[a-z]{3,4}$/i, '').trim() : undefined;
 
   if (await isPdf(services.fileStore, file.path)) {
     const pdf = { document: await openPdf(services, scope, file), name, scope };

@@ -1,15 +1,25 @@
 import { computeBounds } from '../../../core/geometry/bounds';
+import { mapQuad, type Quad } from '../../../core/geometry/homography';
 import { computeDistance } from '../../../core/geometry/point';
-import type { ImageSize } from '../../../core/images/imageLayout';
-import { computeMaxDecodedSidePx, type ImageServices } from '../../../core/images/imageSource';
+import {
+  computeMaxDecodedSidePx,
+  openImageSource,
+  type ImageServices,
+} from '../../../core/images/imageSource';
 import { LIMITS } from '../../../core/model/limits';
 import { UserFacingError } from '../../../core/model/userFacingError';
-import type { PdfDocument, RasterImage } from '../../../core/services/services';
+import type { PageSize, PdfDocument, RasterImage } from '../../../core/services/services';
 import { METRES_PER_INCH } from '../../../core/units/length';
-import { computeSourceCorners, scaleCorners, type Framing } from '../preparation/framing';
+import {
+  computeSourceCorners,
+  hasPerspective,
+  isWholeImage,
+  WHOLE_IMAGE,
+  type Framing,
+} from '../preparation/framing';
 import { frameImage } from './imageDraft';
 import type { ImportScope } from './ImportScope';
-import type { PlanDraft } from './planDraft';
+import type { PlanDraft, PreparedImage } from './planDraft';
 
 const METRES_PER_POINT = METRES_PER_INCH / 72;
 
@@ -19,32 +29,61 @@ export interface PlanPdf {
   readonly scope: ImportScope;
 }
 
+function createPageErrorHandler(pageIndex: number) {
+  return (error: unknown): never => {
+    if (error instanceof UserFacingError) throw error;
+    throw new UserFacingError(
+      `pdfRasterizer failed for pageIndex ${pageIndex}: ${String(error)}`,
+      `Page ${pageIndex + 1} of this PDF couldn’t be drawn. Export it again as a PDF or an image.`,
+    );
+  };
+}
+
 export async function renderPdfPage(
   { document, scope }: PlanPdf,
   pageIndex: number,
   longestSidePx: number,
 ): Promise<RasterImage> {
-  try {
-    return scope.addFile(await document.renderPage(pageIndex, longestSidePx));
-  } catch (error) {
-    if (error instanceof UserFacingError) throw error;
-    throw new UserFacingError(
-      `renderPage failed for pageIndex ${pageIndex}: ${String(error)}`,
-      `Page ${pageIndex + 1} of this PDF couldn’t be drawn. Export it again as a PDF or an image.`,
-    );
-  }
+  return scope.addFile(
+    await document.renderPage(pageIndex, longestSidePx).catch(createPageErrorHandler(pageIndex)),
+  );
 }
 
 /** The page size at which the framed part fills a plan image, as far as memory allows. */
-function computeRenderSidePx(page: ImageSize, framing: Framing): number {
-  const { minX, minY, maxX, maxY } = computeBounds(
-    scaleCorners(computeSourceCorners(framing), page),
-  );
-  const zoom = Math.max(page.widthPx, page.heightPx) / Math.max(maxX - minX, maxY - minY);
+function computeRenderSidePx({ widthPt, heightPt }: PageSize, cornersPt: Quad): number {
+  const { minX, minY, maxX, maxY } = computeBounds(cornersPt);
+  const zoom = Math.max(widthPt, heightPt) / Math.max(maxX - minX, maxY - minY);
   return Math.min(
     Math.ceil(LIMITS.planImageSidePx * zoom),
-    computeMaxDecodedSidePx(page.widthPx, page.heightPx),
+    computeMaxDecodedSidePx(widthPt, heightPt),
   );
+}
+
+export async function preparePdfPage(
+  services: ImageServices,
+  pdf: PlanPdf,
+  pageIndex: number,
+  framing: Framing,
+): Promise<PreparedImage> {
+  const pageSize = await pdf.document
+    .getPageSize(pageIndex)
+    .catch(createPageErrorHandler(pageIndex));
+  const cornersPt = mapQuad(computeSourceCorners(framing), ({ x, y }) => ({
+    x: x * pageSize.widthPt,
+    y: y * pageSize.heightPt,
+  }));
+  // A straightened page has no uniform scale on paper.
+  const paperWidthM = hasPerspective(framing)
+    ? undefined
+    : computeDistance(cornersPt[0], cornersPt[1]) * METRES_PER_POINT;
+  const fields = { source: 'pdf', pdfPage: pageIndex + 1, name: pdf.name, paperWidthM } as const;
+
+  if (isWholeImage(framing)) {
+    return { ...fields, ...(await renderPdfPage(pdf, pageIndex, LIMITS.planImageSidePx)) };
+  }
+  const page = await renderPdfPage(pdf, pageIndex, computeRenderSidePx(pageSize, cornersPt));
+  const source = await openImageSource(services.fileStore, page.path);
+  return { ...fields, ...(await frameImage(services, pdf.scope, source, framing)) };
 }
 
 export async function createPdfPageDraft(
@@ -52,24 +91,13 @@ export async function createPdfPageDraft(
   pdf: PlanPdf,
   pageIndex: number,
 ): Promise<PlanDraft> {
-  const page = await renderPdfPage(pdf, pageIndex, LIMITS.planImageSidePx);
-  const { widthPt, heightPt } = await pdf.document.getPageSize(pageIndex);
-  const origin = { source: 'pdf', pdfPage: pageIndex + 1, name: pdf.name } as const;
-
-  const computePaperWidthM = (framing: Framing) => {
-    const [start, end] = computeSourceCorners(framing);
-    const convertToPoints = ({ x, y }: typeof start) => ({ x: x * widthPt, y: y * heightPt });
-    return computeDistance(convertToPoints(start), convertToPoints(end)) * METRES_PER_POINT;
-  };
-
+  const wholePage = await preparePdfPage(services, pdf, pageIndex, WHOLE_IMAGE);
   return {
-    wholeImage: { ...origin, ...page, paperWidthM: widthPt * METRES_PER_POINT },
-    async applyFraming(framing) {
-      const detail = await renderPdfPage(pdf, pageIndex, computeRenderSidePx(page, framing));
-      const image = await frameImage(services, pdf.scope, detail.path, framing);
-      // A straightened page has no uniform scale on paper.
-      const paperWidthM = image.isStraightened ? undefined : computePaperWidthM(framing);
-      return { ...origin, ...image, paperWidthM };
-    },
+    preview: wholePage,
+    name: pdf.name,
+    pageIndex,
+    isPhoto: false,
+    applyFraming: async (framing) =>
+      isWholeImage(framing) ? wholePage : preparePdfPage(services, pdf, pageIndex, framing),
   };
 }

@@ -11,8 +11,12 @@ export interface PreparedImage
 
 /** An image or PDF page that the user can still turn, crop and straighten. */
 export interface PlanDraft {
-  /** The result if nothing is changed, which also serves as the preview. */
-  readonly wholeImage: PreparedImage;
+  /** Upright, for display only: it may be the original, with its metadata. */
+  readonly preview: RasterImage;
+  readonly name?: string;
+  /** 0 for an image. */
+  readonly pageIndex: number;
+  readonly isPhoto: boolean;
   /** Works from the original, so that a crop loses no detail. */
   applyFraming(framing: Framing): Promise<PreparedImage>;
 }

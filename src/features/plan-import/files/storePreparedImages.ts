@@ -1,6 +1,10 @@
 import { discardFiles } from '../../../core/database/fileCleanup';
 import type { Plan } from '../../../core/model/plan';
-import { createImagePath, type FileStore } from '../../../core/services/fileStore';
+import {
+  createImagePath,
+  getFileExtension,
+  type FileStore,
+} from '../../../core/services/fileStore';
 import type { PreparedImage } from './planDraft';
 
 export type StoredImage = Omit<PreparedImage, 'path'> & Required<Pick<Plan, 'imageUri'>>;
@@ -17,7 +21,7 @@ export async function storePreparedImages<Result>(
   const storedImages: StoredImage[] = [];
   try {
     for (const { path, ...fields } of images) {
-      const imageUri = createImagePath(path.endsWith('.png') ? 'png' : 'jpg');
+      const imageUri = createImagePath(getFileExtension(path));
       storedImages.push({ ...fields, imageUri });
       await fileStore.copyFile(path, imageUri);
     }

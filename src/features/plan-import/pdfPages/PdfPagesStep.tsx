@@ -16,11 +16,22 @@ const MIN_TILE_WIDTH_DP = 180;
 interface PdfPagesStepProps {
   readonly pdf: PlanPdf;
   readonly maxPageCount: number;
-  readonly onChoose: (pageIndexes: number[]) => void;
+  readonly initialSelection: readonly number[];
+  /** Opens the pages for cropping. */
+  readonly onPrepare: (pageIndexes: number[]) => void;
+  /** Adds several pages whole. */
+  readonly onAdd: (pageIndexes: number[]) => void;
   readonly onBack: () => void;
 }
 
-export function PdfPagesStep({ pdf, maxPageCount, onChoose, onBack }: PdfPagesStepProps) {
+export function PdfPagesStep({
+  pdf,
+  maxPageCount,
+  initialSelection,
+  onPrepare,
+  onAdd,
+  onBack,
+}: PdfPagesStepProps) {
   const pageMargin = usePageMargin();
   const listWidth = useWindowDimensions().width - 2 * pageMargin;
   const { pageCount } = pdf.document;
@@ -29,10 +40,11 @@ export function PdfPagesStep({ pdf, maxPageCount, onChoose, onBack }: PdfPagesSt
     [pageCount],
   );
   const loadThumbnail = useMemo(() => createThumbnailLoader(pdf), [pdf]);
-  const [selection, setSelection] = useState<readonly number[]>([]);
+  const [selection, setSelection] = useState(initialSelection);
   const isSingleChoice = maxPageCount === 1;
   const isAllSelected = selection.length === pageCount;
   const isOverLimit = selection.length > maxPageCount;
+  const sortedSelection = [...selection].sort((first, second) => first - second);
 
   const togglePage = (pageIndex: number) =>
     setSelection((indexes) => {
@@ -64,12 +76,29 @@ export function PdfPagesStep({ pdf, maxPageCount, onChoose, onBack }: PdfPagesSt
         )
       }
       footer={
-        <Button
-          grow
-          label={selection.length > 1 ? `Add ${selection.length} plans` : 'Continue'}
-          disabled={selection.length === 0 || isOverLimit}
-          onPress={() => onChoose([...selection].sort((first, second) => first - second))}
-        />
+        selection.length > 1 ? (
+          <>
+            <Button
+              variant="secondary"
+              label="Crop first"
+              disabled={isOverLimit}
+              onPress={() => onPrepare(sortedSelection)}
+            />
+            <Button
+              grow
+              label={`Add ${selection.length} plans`}
+              disabled={isOverLimit}
+              onPress={() => onAdd(sortedSelection)}
+            />
+          </>
+        ) : (
+          <Button
+            grow
+            label="Continue"
+            disabled={selection.length === 0}
+            onPress={() => onPrepare(sortedSelection)}
+          />
+        )
       }
     >
       <FlashList

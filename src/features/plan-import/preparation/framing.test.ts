@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { createSheetCamera, SHEET_SIZE_M } from '../../../../test/planPhoto';
+import { mapQuad } from '../../../core/geometry/homography';
 import { computeFramedLayout, estimateAspectRatio } from './framedLayout';
 import {
   findCornerProblem,
   hasPerspective,
   moveCorner,
-  moveRectangleCorner,
+  moveCropCorner,
   turnFraming,
   WHOLE_IMAGE,
 } from './framing';
@@ -20,7 +21,7 @@ it('keeps a crop a usable rectangle wherever its corners are dragged', () => {
   fc.assert(
     fc.property(cornerMoves, (moves) => {
       const corners = moves.reduce(
-        (quad, move) => moveRectangleCorner(quad, move.index, move),
+        (quad, move) => moveCropCorner(quad, move.index, move),
         WHOLE_IMAGE.corners,
       );
 
@@ -28,6 +29,38 @@ it('keeps a crop a usable rectangle wherever its corners are dragged', () => {
       expect(findCornerProblem(corners)).toBeUndefined();
     }),
   );
+});
+
+describe('cropping a straightened sheet', () => {
+  const camera = createSheetCamera({ yawDeg: 35, pitchDeg: 10 });
+  const convertToFraction = ({ x, y }) => ({ x: x / camera.widthPx, y: y / camera.heightPx });
+  const sheetCorners = mapQuad(camera.corners, convertToFraction);
+
+  it('moves the edges parallel to those of the sheet', () => {
+    const target = convertToFraction(camera.projectPoint({ x: 12, y: 9 }));
+    const expected = convertToFraction(camera.projectPoint({ x: 12, y: 0 }));
+
+    const [, topRight] = moveCropCorner(sheetCorners, 2, target);
+
+    expect(topRight).toEqual({
+      x: expect.closeTo(expected.x, 6),
+      y: expect.closeTo(expected.y, 6),
+    });
+  });
+
+  it('keeps the corners usable wherever they are dragged', () => {
+    fc.assert(
+      fc.property(cornerMoves, (moves) => {
+        const corners = moves.reduce(
+          (quad, move) => moveCropCorner(quad, move.index, move),
+          sheetCorners,
+        );
+
+        expect(findCornerProblem(corners)).toBeUndefined();
+        expect(corners[0].x).toBeLessThan(corners[1].x);
+      }),
+    );
+  });
 });
 
 it('finds crossed corners', () => {
@@ -55,7 +88,7 @@ it('puts the bottom left of the source at the top left after a quarter turn', ()
 });
 
 it('keeps the cropped part when the image is turned', () => {
-  const corners = moveRectangleCorner(WHOLE_IMAGE.corners, 2, { x: 0.25, y: 0.4 });
+  const corners = moveCropCorner(WHOLE_IMAGE.corners, 2, { x: 0.25, y: 0.4 });
 
   const layout = computeFramedLayout(turnFraming({ ...WHOLE_IMAGE, corners }), SOURCE);
 

@@ -1,5 +1,11 @@
-import { computeBounds } from '../../../core/geometry/bounds';
-import { createRectangleQuad, mapQuad, type Quad } from '../../../core/geometry/homography';
+import {
+  applyHomography,
+  computeRectifyingHomography,
+  computeUnitSquareHomography,
+  createRectangleQuad,
+  mapQuad,
+  type Quad,
+} from '../../../core/geometry/homography';
 import { computeDistance, isSamePoint, type Point } from '../../../core/geometry/point';
 import { listRingEdges } from '../../../core/geometry/polygon';
 import type { ImageSize } from '../../../core/images/imageLayout';
@@ -17,6 +23,7 @@ export const WHOLE_IMAGE: Framing = { quarterTurnCount: 0, corners: createRectan
 const MIN_SIDE_FRACTION = 0.03;
 /** The sine of 20°: corners must have angles between 20° and 160°. */
 const MIN_CORNER_SINE = 0.342;
+const ROUNDING_TOLERANCE = 1e-9;
 
 function turnPoint({ x, y }: Point): Point {
   return { x: 1 - y, y: x };
@@ -50,17 +57,12 @@ export function computeSourceCorners({ quarterTurnCount, corners }: Framing): Qu
   return sourceCorners;
 }
 
-export function computeEnclosingRectangle(corners: Quad): Quad {
-  const { minX, minY, maxX, maxY } = computeBounds(corners);
-  return createBoxQuad(minX, minY, maxX, maxY);
-}
-
 export function moveCorner(corners: Quad, movedIndex: number, point: Point): Quad {
   return mapQuad(corners, (corner, index) => (index === movedIndex ? point : corner));
 }
 
 /** Moves a corner of a rectangle with its two edges, which stop short of the opposite ones. */
-export function moveRectangleCorner([min, , max]: Quad, index: number, point: Point): Quad {
+function moveRectangleCorner([min, , max]: Quad, index: number, point: Point): Quad {
   const isLeft = index === 0 || index === 3;
   const isTop = index < 2;
   const gap = 2 * MIN_SIDE_FRACTION;
@@ -72,7 +74,31 @@ export function moveRectangleCorner([min, , max]: Quad, index: number, point: Po
   );
 }
 
-export function hasPerspective({ corners: [a, b, c, d] }: Framing): boolean {
+function isInsideImage({ x, y }: Point): boolean {
+  return Math.min(x, y) >= -ROUNDING_TOLERANCE && Math.max(x, y) <= 1 + ROUNDING_TOLERANCE;
+}
+
+/** The same for a rectangle that is seen at an angle. An unusable result leaves `corners` as is. */
+function movePerspectiveCorner(corners: Quad, index: number, point: Point): Quad {
+  const { x, y } = applyHomography(computeRectifyingHomography(corners, 1, 1), point);
+  const [minX, maxX] = index === 0 || index === 3 ? [x, 1] : [0, x];
+  const [minY, maxY] = index < 2 ? [y, 1] : [0, y];
+  const homography = computeUnitSquareHomography(corners);
+  const moved = mapQuad(createBoxQuad(minX, minY, maxX, maxY), (corner) =>
+    applyHomography(homography, corner),
+  );
+  const isUsable =
+    minX < maxX && minY < maxY && moved.every(isInsideImage) && !findCornerProblem(moved);
+  return isUsable ? moved : corners;
+}
+
+/** Crops without changing the perspective, so that a straightened sheet stays straight. */
+export function moveCropCorner(corners: Quad, index: number, point: Point): Quad {
+  const move = hasPerspective({ corners }) ? movePerspectiveCorner : moveRectangleCorner;
+  return move(corners, index, point);
+}
+
+export function hasPerspective({ corners: [a, b, c, d] }: Pick<Framing, 'corners'>): boolean {
   return a.y !== b.y || b.x !== c.x || c.y !== d.y || d.x !== a.x;
 }
 
@@ -80,7 +106,7 @@ export function isWholeImage({ quarterTurnCount, corners }: Framing): boolean {
   const [topLeft, , bottomRight] = corners;
   return (
     quarterTurnCount === 0 &&
-    !hasPerspective({ quarterTurnCount, corners }) &&
+    !hasPerspective({ corners }) &&
     isSamePoint(topLeft, { x: 0, y: 0 }) &&
     isSamePoint(bottomRight, { x: 1, y: 1 })
   );

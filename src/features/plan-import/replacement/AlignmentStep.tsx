@@ -7,7 +7,7 @@ import { Button } from '../../../core/ui/Button';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
 import type { PreparedImage } from '../files/planDraft';
-import { createPointMapping, hasEnoughDistance, type Alignment } from './alignment';
+import { createPointMapping, hasEnoughDistance, hasSameShape, type Alignment } from './alignment';
 import { ContentOutline } from './ContentOutline';
 
 export type AlignmentSide = 'old' | 'new';
@@ -24,7 +24,7 @@ const TEXTS = {
   new: {
     subtitle: 'Step 2 of 2 · New image',
     heading: 'Mark the same two spots',
-    hint: 'Drag A and B until your drawing lines up with the new image. Lengths stay the same.',
+    hint: 'Drag both A and B until your drawing lines up with the new image. Lengths stay the same.',
     button: 'Replace image',
   },
 };
@@ -65,7 +65,8 @@ export function AlignmentStep({
     ? plan
     : { imageUri: image.path, widthPx: image.widthPx, heightPx: image.heightPx };
   const pair = isOldSide ? oldPoints : newPoints;
-  const isValid = hasEnoughDistance(pair, shownPlan);
+  const isFarEnough = hasEnoughDistance(pair, shownPlan);
+  const isMarked = isOldSide || newPoints.isPlaced || hasSameShape(plan, image);
   const texts = TEXTS[side];
 
   return (
@@ -91,15 +92,15 @@ export function AlignmentStep({
         <Button
           grow
           label={texts.button}
-          disabled={!isValid}
+          disabled={!isFarEnough || !isMarked}
           onPress={isOldSide ? onNext : () => onConfirm(alignment)}
         />
       }
     >
       <Stack gap="xs">
         <Text variant="heading">{texts.heading}</Text>
-        <Text variant="caption" color={isValid ? 'textMuted' : 'danger'} aria-live="polite">
-          {isValid
+        <Text variant="caption" color={isFarEnough ? 'textMuted' : 'danger'} aria-live="polite">
+          {isFarEnough
             ? texts.hint
             : 'A and B are too close together to line up the plan accurately. Move them further apart.'}
         </Text>

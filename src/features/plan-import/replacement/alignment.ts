@@ -1,11 +1,13 @@
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import type { Segment } from '../../../core/geometry/polyline';
+import type { ImageSize } from '../../../core/images/imageLayout';
 import { PLAN_COLLECTION_NAMES, type PlanDocument } from '../../../core/model/planDocument';
 import { transformPlanContent } from '../../../core/model/transformPlanContent';
 import type { StoredImage } from '../files/storePreparedImages';
 
 /** Closer points would magnify a small placement error across the whole plan. */
 const MIN_POINT_DISTANCE_FRACTION = 0.05;
+const SHAPE_TOLERANCE_FRACTION = 0.005;
 
 /** The same two spots on the old plan and on the new image. */
 export interface Alignment {
@@ -15,7 +17,7 @@ export interface Alignment {
 
 export function hasEnoughDistance(
   { start, end }: Segment,
-  { widthPx, heightPx }: Pick<StoredImage, 'widthPx' | 'heightPx'>,
+  { widthPx, heightPx }: ImageSize,
 ): boolean {
   return computeDistance(start, end) >= Math.max(widthPx, heightPx) * MIN_POINT_DISTANCE_FRACTION;
 }
@@ -40,11 +42,15 @@ export function createPointMapping({ oldPoints, newPoints }: Alignment): (point:
   };
 }
 
-/** False for a plan with nothing drawn and no scale worth carrying over. */
-export function isAlignmentNeeded(document: PlanDocument): boolean {
-  const { imageUri, pxPerMetre } = document.plan;
-  const hasContent = PLAN_COLLECTION_NAMES.some((name) => document[name].length > 0);
-  return hasContent || (imageUri !== undefined && pxPerMetre !== undefined);
+/** Without content, nothing would show a wrong alignment, so the plan is calibrated again instead. */
+export function hasContent(document: PlanDocument): boolean {
+  return PLAN_COLLECTION_NAMES.some((name) => document[name].length > 0);
+}
+
+/** Whether `image` can be a revision of the same sheet, which lines up by its size alone. */
+export function hasSameShape(plan: ImageSize, image: ImageSize): boolean {
+  const ratio = image.widthPx / image.heightPx / (plan.widthPx / plan.heightPx);
+  return Math.abs(ratio - 1) <= SHAPE_TOLERANCE_FRACTION;
 }
 
 /**

@@ -3,7 +3,7 @@ import { Banner } from '../../../core/ui/Banner';
 import { Button } from '../../../core/ui/Button';
 import { Stack } from '../../../core/ui/Stack';
 import { useDialogs } from '../../../core/ui/useDialogs';
-import type { SourceProblem } from '../usePlanFileImport';
+import type { SourceProblem } from './usePlanFile';
 
 interface SourceProblemBannerProps {
   readonly problem: SourceProblem;

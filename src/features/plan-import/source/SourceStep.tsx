@@ -5,13 +5,16 @@ import { Screen } from '../../../core/ui/Screen';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
 import type { PlanFileOrigin } from '../files/openPlanFile';
-import type { SourceProblem } from '../usePlanFileImport';
+import type { SourceProblem } from './usePlanFile';
 import { SourceIllustration, type PlanSourceKind } from './SourceIllustration';
 import { SourceProblemBanner } from './SourceProblemBanner';
 
 const SOURCE_TEXTS = {
   files: { title: 'PDF or image file', description: 'An architect’s drawing or a scan' },
-  camera: { title: 'Take a photo', description: 'An escape plan on the wall, even at an angle' },
+  camera: {
+    title: 'Take a photo',
+    description: 'A printed plan or evacuation map, even at an angle',
+  },
   library: { title: 'Photo library', description: 'A picture or a screenshot of a map' },
   grid: { title: 'Blank grid', description: 'Enter the size and draw the site yourself' },
 };
