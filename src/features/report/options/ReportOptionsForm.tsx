@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../core/model/limits';
 import type { Settings } from '../../../core/model/settings';
 import { Card, ListCard } from '../../../core/ui/Card';
+import { Columns } from '../../../core/ui/Columns';
 import { Icon } from '../../../core/ui/Icon';
 import { BuildingIcon, FileIcon } from '../../../core/ui/icons';
 import { ListRow } from '../../../core/ui/ListRow';
@@ -119,7 +120,11 @@ function SectionSwitches() {
   );
 }
 
-export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings: () => void }) {
+interface ReportOptionsFormProps {
+  readonly onOpenSettings: () => void;
+}
+
+function SettingsCard({ onOpenSettings }: ReportOptionsFormProps) {
   const settings = useSettings();
   const saveSettings = useSaveSettings();
   const dialogs = useDialogs();
@@ -129,31 +134,41 @@ export function ReportOptionsForm({ onOpenSettings }: { readonly onOpenSettings:
     );
 
   return (
-    <>
-      <PresetCard />
-      <ListCard>
-        <ListRow
-          icon={BuildingIcon}
-          title={settings.companyName || 'Add your company'}
-          subtitle={'Name, logo and contact details on the cover'}
-          onPress={onOpenSettings}
-        />
-        <Stack direction="row" justify="space-between" wrap style={styles.paperRow}>
-          <Stack direction="row">
-            <Icon icon={FileIcon} color="textMuted" />
-            <Text weight="medium">Paper</Text>
-          </Stack>
-          <SegmentedControl
-            label="Paper size"
-            options={PAPER_OPTIONS}
-            value={settings.paperSize}
-            onChange={(paperSize) => void changePaperSize(paperSize)}
-          />
+    <ListCard>
+      <ListRow
+        icon={BuildingIcon}
+        title={settings.companyName || 'Add your company'}
+        subtitle={'Name, logo and contact details on the cover'}
+        onPress={onOpenSettings}
+      />
+      <Stack direction="row" justify="space-between" wrap style={styles.paperRow}>
+        <Stack direction="row">
+          <Icon icon={FileIcon} color="textMuted" />
+          <Text weight="medium">Paper</Text>
         </Stack>
-      </ListCard>
-      <TextCard />
-      <SectionSwitches />
-    </>
+        <SegmentedControl
+          label="Paper size"
+          options={PAPER_OPTIONS}
+          value={settings.paperSize}
+          onChange={(paperSize) => void changePaperSize(paperSize)}
+        />
+      </Stack>
+    </ListCard>
+  );
+}
+
+export function ReportOptionsForm({ onOpenSettings }: ReportOptionsFormProps) {
+  return (
+    <Columns
+      first={
+        <>
+          <PresetCard />
+          <SettingsCard onOpenSettings={onOpenSettings} />
+          <TextCard />
+        </>
+      }
+      second={<SectionSwitches />}
+    />
   );
 }
 
