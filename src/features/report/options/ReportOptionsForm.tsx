@@ -138,7 +138,7 @@ function SettingsCard({ onOpenSettings }: ReportOptionsFormProps) {
       <ListRow
         icon={BuildingIcon}
         title={settings.companyName || 'Add your company'}
-        subtitle={'Name, logo and contact details on the cover'}
+        subtitle={'Name, logo and contact details'}
         onPress={onOpenSettings}
       />
       <Stack direction="row" justify="space-between" wrap style={styles.paperRow}>
