@@ -39,6 +39,10 @@ export function fill(label: Name, text: string): Step {
   return (app) => app.fill(label, text);
 }
 
+export function search(text: string): Step {
+  return (app) => app.getByRole('searchbox', /^Search/).last().fill(text);
+}
+
 export function chooseFile(buttonName: Name, createFile: () => Promise<ChosenFile>): Step {
   return async (app) => app.chooseFile(buttonName, await createFile());
 }

@@ -12,6 +12,8 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii } from './tokens';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 const TONES = {
   warning: { color: 'warning', fill: 'warningMuted', icon: TriangleAlertIcon },
@@ -44,9 +46,17 @@ export function Banner({
   const { colors } = useTheme();
   const { color, fill, icon: toneIcon } = TONES[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[fill] }, style];
+  const isLargeText = useIsLargeText();
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
+
+  const action = !!actionLabel && (
+    <Text variant="label" color={color}>
+      {actionLabel}
+    </Text>
+  );
   const content = (
     <>
-      <Icon icon={icon ?? toneIcon} size={18} color={color} />
+      {!isLargeText && <Icon icon={icon ?? toneIcon} size={18} color={color} />}
       <View style={styles.texts}>
         {!!title && (
           <Text variant="label" color={color}>
@@ -56,6 +66,7 @@ export function Banner({
         <Text variant="caption" weight="medium" color={color}>
           {message}
         </Text>
+        {isLargeText && action}
       </View>
     </>
   );
@@ -78,13 +89,8 @@ export function Banner({
       style={bannerStyle}
     >
       {content}
-      {actionLabel ? (
-        <Text variant="label" color={color}>
-          {actionLabel}
-        </Text>
-      ) : (
-        <Icon icon={ChevronRightIcon} size={18} color={color} />
-      )}
+      {!isLargeText && action}
+      {!actionLabel && <Icon icon={ChevronRightIcon} size={18} color={color} />}
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
   /** Also the accessible name of the control. */
@@ -21,6 +22,7 @@ export function FieldFrame({
   style,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs" style={style}>
       {!isLabelHidden && (
@@ -30,7 +32,7 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <Text variant="caption" weight="medium" color="danger" role="alert" aria-live="polite">
+        <Text variant="caption" weight="medium" color="danger" role="alert">
           {error}
         </Text>
       ) : (

@@ -4,6 +4,7 @@ import {
   KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE, spacing } from './tokens';
@@ -25,10 +26,13 @@ export function useIsTypingInShortWindow(): boolean {
 /** Previous, Next and Done above the keyboard: the iOS number pads have no return key. */
 export function KeyboardBar() {
   const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
   if (!useIsKeyboardVisible()) return null;
 
   return (
-    <KeyboardStickyView style={styles.bar}>
+    <KeyboardStickyView
+      style={[styles.bar, { paddingHorizontal: spacing.xs + Math.max(left, right) }]}
+    >
       <Button
         label="Previous"
         variant="plain"
@@ -61,7 +65,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: KEYBOARD_BAR_HEIGHT,
-    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surfaceMuted,
   },
   spacer: { flex: 1 },

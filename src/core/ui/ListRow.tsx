@@ -5,6 +5,7 @@ import { CheckIcon, ChevronRightIcon, type IconComponent } from './icons';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowContentProps {
   title: string;
@@ -85,6 +86,7 @@ export function ListRowContent({
   tone = 'default',
 }: ListRowContentProps) {
   const isToned = tone !== 'default';
+  const isLargeText = useIsLargeText();
   return (
     <>
       {leading}
@@ -93,7 +95,7 @@ export function ListRowContent({
         <Text
           weight={isToned || subtitle ? 'semibold' : 'medium'}
           color={isToned ? tone : 'text'}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
         >
           {title}
         </Text>
@@ -102,8 +104,9 @@ export function ListRowContent({
             {subtitle}
           </Text>
         )}
+        {!!value && isLargeText && <Text color="textMuted">{value}</Text>}
       </View>
-      {!!value && (
+      {!!value && !isLargeText && (
         <Text color="textMuted" align="right" numberOfLines={2} style={listRowStyles.value}>
           {value}
         </Text>

@@ -5,11 +5,8 @@ import { IconButton } from './IconButton';
 import { ChevronLeftIcon } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { spacing } from './tokens';
+import { MAX_HEADER_FONT_SCALE, spacing } from './tokens';
 import { usePageMargin } from './useContentStyle';
-
-// The header does not scroll, so its text grows less than the content below it.
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export interface ScreenHeaderProps {
   title?: string;

@@ -1,13 +1,14 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
-import { useIsKeyboardVisible, useIsTypingInShortWindow } from './KeyboardBar';
+import { useIsTypingInShortWindow } from './KeyboardBar';
 import { BottomPanel, type BottomPanelProps } from './overlay/BottomPanel';
+import { useExitAnimation } from './overlay/exitAnimation';
 import { OverlayHost } from './overlay/OverlayHost';
 import { dismissTopDialog, registerSheet, useOverlayStore } from './overlay/overlayStore';
 import { SheetScrollView } from './overlay/SheetScrollView';
+import { usePanelPlacement } from './overlay/usePanelPlacement';
 import { spacing } from './tokens';
 import { useDialogs } from './useDialogs';
 
@@ -17,7 +18,7 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
-interface SheetProps extends Omit<BottomPanelProps, 'onDismiss'> {
+interface SheetProps extends Omit<BottomPanelProps, 'exitAnimation' | 'onDismiss'> {
   title: string;
   onClose: () => void;
   /** Buttons for the bottom bar. */
@@ -46,8 +47,8 @@ export function Sheet({
   const store = useOverlayStore();
   const dialogs = useDialogs();
   const sheetId = useId();
-  const insets = useSafeAreaInsets();
-  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const exitAnimation = useExitAnimation();
+  const { bottomInset } = usePanelPlacement();
   const isFooterHidden = useIsTypingInShortWindow();
   const contentInset = footer ? 0 : bottomInset;
 
@@ -72,7 +73,11 @@ export function Sheet({
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root}>
         <OverlayHost sheetId={sheetId}>
-          <BottomPanel {...panelProps} onDismiss={() => void requestClose()}>
+          <BottomPanel
+            {...panelProps}
+            exitAnimation={exitAnimation}
+            onDismiss={() => void requestClose()}
+          >
             {!!pinned && <View style={styles.pinned}>{pinned}</View>}
             {isScrollable ? (
               <SheetScrollView bottomInset={contentInset}>{children}</SheetScrollView>

@@ -8,6 +8,7 @@ import type { SliderRange } from './sliderScale';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { MAX_FONT_SCALE } from './tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 const INPUT_WIDTH = 96;
 
@@ -30,6 +31,7 @@ export function SliderField(props: SliderFieldProps) {
   const { label, isLabelHidden, hint, style, value, min, max, step, scale, onChange, onChangeEnd } =
     props;
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { rules, inputProps, typingError } = useNumberInput({
     ...props,
     onChange: (nextValue) =>
@@ -46,21 +48,23 @@ export function SliderField(props: SliderFieldProps) {
 
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
-      <Stack direction="row" gap="sm">
-        {renderRangeLabel(min)}
-        <Slider
-          label={`${label} slider`}
-          value={value ?? min}
-          valueText={`${rules.formatValue(value)} ${rules.unit ?? ''}`.trim()}
-          min={min}
-          max={max}
-          step={step}
-          scale={scale}
-          onChange={onChange}
-          onChangeEnd={onChangeEnd}
-          style={styles.slider}
-        />
-        {renderRangeLabel(max)}
+      <Stack direction={isLargeText ? 'column' : 'row'} gap={isLargeText ? 'xs' : 'md'}>
+        <Stack direction="row" gap="sm" style={!isLargeText && styles.slider}>
+          {renderRangeLabel(min)}
+          <Slider
+            label={`${label} slider`}
+            value={value ?? min}
+            valueText={`${rules.formatValue(value)} ${rules.unit ?? ''}`.trim()}
+            min={min}
+            max={max}
+            step={step}
+            scale={scale}
+            onChange={onChange}
+            onChangeEnd={onChangeEnd}
+            style={styles.slider}
+          />
+          {renderRangeLabel(max)}
+        </Stack>
         <InputBox
           label={label}
           isInvalid={!!error}
@@ -78,5 +82,5 @@ export function SliderField(props: SliderFieldProps) {
 
 const styles = StyleSheet.create({
   slider: { flex: 1 },
-  input: { marginLeft: 4, paddingHorizontal: 10, gap: 4 },
+  input: { paddingHorizontal: 10, gap: 4 },
 });

@@ -1,5 +1,5 @@
 import { BLANK_PLAN_PROJECT, createCameraList } from '../fixtures';
-import { chooseFile, fill, scrollTo, tap, tapRadio, waitForText, type Scenario } from '../scenario';
+import { chooseFile, fill, scrollTo, search, tap, tapRadio, waitForText, type Scenario } from '../scenario';
 
 export const CAMERA_SCENARIOS: Scenario[] = [
   {
@@ -21,7 +21,7 @@ export const CAMERA_SCENARIOS: Scenario[] = [
       'new-preset': [tap('Add preset'), tap('Save')],
       templates: [tap('Close'), tap('Back'), tap('My cameras')],
       template: [tap(/^2 MP dome/)],
-      'no-match': [tap('Close'), fill('Search cameras', 'thermal')],
+      'no-match': [tap('Close'), search('thermal')],
       import: [chooseFile(/^Import/, createCameraList), waitForText('Import 2 cameras')],
       'import-column': [tap(/^Angle of view/)],
     },

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,12 +10,21 @@ import { XIcon } from '../icons';
 import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { MAX_SHEET_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
+import {
+  MAX_HEADER_FONT_SCALE,
+  MAX_SHEET_WIDTH,
+  MOTION_DURATION_MS,
+  radii,
+  spacing,
+} from '../tokens';
+import { playExit, type ExitAnimation } from './exitAnimation';
 import { Scrim } from './Scrim';
 import { useEntranceProgress } from './useEntranceProgress';
+import { usePanelPlacement } from './usePanelPlacement';
 
-const ENTRANCE_DISTANCE = 80;
 const DISMISS_DRAG_DISTANCE = 72;
+/** In dp per second. */
+const DISMISS_VELOCITY = 900;
 
 export interface BottomPanelProps {
   title?: string;
@@ -23,6 +32,8 @@ export interface BottomPanelProps {
   /** Controls in the header, before the close button. */
   actions?: ReactNode;
   isFullHeight?: boolean;
+  /** Belongs to the host that stays when the panel closes. */
+  exitAnimation: ExitAnimation;
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -33,6 +44,7 @@ export function BottomPanel({
   subtitle,
   actions,
   isFullHeight,
+  exitAnimation,
   onDismiss,
   children,
 }: BottomPanelProps) {
@@ -40,16 +52,35 @@ export function BottomPanel({
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const dragDistance = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * ENTRANCE_DISTANCE + dragDistance.get() }],
-  }));
+  const { isCentred } = usePanelPlacement();
+  const windowHeight = useWindowDimensions().height;
+  const frame = useSharedValue<LayoutRectangle | undefined>(undefined);
+  const slideStyle = useAnimatedStyle(() => {
+    const slideDistance = windowHeight - (frame.get()?.y ?? 0);
+    return {
+      transform: [{ translateY: (1 - progress.get()) * slideDistance + dragDistance.get() }],
+    };
+  });
+
+  useLayoutEffect(
+    () => () => {
+      const lastFrame = frame.get();
+      if (!lastFrame) return;
+      const y = lastFrame.y + dragDistance.get();
+      playExit(exitAnimation, { ...lastFrame, y, slideDistance: lastFrame.height });
+    },
+    [dragDistance, exitAnimation, frame],
+  );
+
   const dragGesture = usePanGesture({
     activeOffsetY: 8,
     onUpdate: (event) => {
       dragDistance.set(Math.max(0, event.translationY));
     },
     onDeactivate: (event) => {
-      if (event.translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onDismiss);
+      if (event.translationY > DISMISS_DRAG_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
+        scheduleOnRN(onDismiss);
+      }
       dragDistance.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     },
   });
@@ -62,6 +93,7 @@ export function BottomPanel({
         keyboardVerticalOffset={KEYBOARD_BAR_HEIGHT}
         style={[
           styles.layer,
+          isCentred && styles.centredLayer,
           {
             paddingTop: insets.top + spacing.md,
             paddingLeft: insets.left,
@@ -73,7 +105,13 @@ export function BottomPanel({
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onDismiss}
-          style={[styles.panel, isFullHeight && styles.fill, slideStyle]}
+          onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}
+          style={[
+            styles.panel,
+            isCentred && styles.centredPanel,
+            isFullHeight && styles.fill,
+            slideStyle,
+          ]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
@@ -81,12 +119,22 @@ export function BottomPanel({
               <View style={styles.header}>
                 <View style={styles.titles}>
                   {!!title && (
-                    <Text variant="heading" role="heading" numberOfLines={2}>
+                    <Text
+                      variant="heading"
+                      role="heading"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {title}
                     </Text>
                   )}
                   {!!subtitle && (
-                    <Text variant="caption" color="textMuted" numberOfLines={2}>
+                    <Text
+                      variant="caption"
+                      color="textMuted"
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {subtitle}
                     </Text>
                   )}
@@ -121,6 +169,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  centredLayer: { justifyContent: 'center' },
+  centredPanel: { maxHeight: 860, marginBottom: spacing.xl, borderRadius: radii.sheet },
   handle: {
     alignSelf: 'center',
     width: 36,

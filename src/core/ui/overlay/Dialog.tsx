@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,9 @@ import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { MAX_HEADER_FONT_SCALE, radii, spacing } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
+import { playExit, useExitAnimation } from './exitAnimation';
 import { Scrim } from './Scrim';
 import { useEntranceProgress } from './useEntranceProgress';
 
@@ -27,6 +29,16 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 0.94 + 0.06 * progress.get() }],
   }));
+  const exitAnimation = useExitAnimation();
+  const frameRef = useRef<LayoutRectangle>(undefined);
+
+  useAnnouncement(title);
+  useLayoutEffect(
+    () => () => {
+      if (frameRef.current) playExit(exitAnimation, { ...frameRef.current, slideDistance: 0 });
+    },
+    [exitAnimation],
+  );
 
   return (
     <View style={styles.fill}>
@@ -40,11 +52,19 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
           role="alertdialog"
           aria-label={title}
           onAccessibilityEscape={onDismiss}
+          onLayout={({ nativeEvent }) => {
+            frameRef.current = nativeEvent.layout;
+          }}
           style={[styles.dialog, scaleStyle]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Stack gap="sm">
-              <Text variant="heading" role="heading" numberOfLines={4}>
+              <Text
+                variant="heading"
+                role="heading"
+                numberOfLines={4}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {title}
               </Text>
               {!!message && <Text color="textMuted">{message}</Text>}

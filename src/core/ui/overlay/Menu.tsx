@@ -1,10 +1,11 @@
 import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconComponent } from '../icons';
 import { ListRow } from '../ListRow';
 import { spacing } from '../tokens';
 import { BottomPanel } from './BottomPanel';
+import { useExitAnimation } from './exitAnimation';
 import { MenuTiles, type MenuTile } from './MenuTiles';
+import { usePanelPlacement } from './usePanelPlacement';
 
 export interface MenuItem {
   readonly label: string;
@@ -25,12 +26,13 @@ export interface MenuOptions {
 }
 
 export function Menu({ title, tiles, items, onClose }: MenuOptions & { onClose: () => void }) {
-  const { bottom } = useSafeAreaInsets();
+  const { bottomInset } = usePanelPlacement();
+  const exitAnimation = useExitAnimation();
   return (
-    <BottomPanel title={title} onDismiss={onClose}>
+    <BottomPanel title={title} exitAnimation={exitAnimation} onDismiss={onClose}>
       <ScrollView
         role="menu"
-        contentContainerStyle={{ paddingHorizontal: 2, paddingBottom: spacing.md + bottom }}
+        contentContainerStyle={{ paddingHorizontal: 2, paddingBottom: spacing.md + bottomInset }}
       >
         {tiles && <MenuTiles tiles={tiles} onClose={onClose} />}
         {items.map(

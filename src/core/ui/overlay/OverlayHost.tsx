@@ -2,6 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { KeyboardBar } from '../KeyboardBar';
+import { ExitAnimationContext, useNewExitAnimation } from './exitAnimation';
+import { ExitLayer } from './ExitLayer';
 import { dismissTopDialog, useOverlayStore } from './overlayStore';
 import { Toast } from './Toast';
 
@@ -15,6 +17,7 @@ interface OverlayHostProps {
 export function OverlayHost({ sheetId, children }: OverlayHostProps) {
   const store = useOverlayStore();
   const { dialogs, toast, sheetIds } = useStore(store);
+  const exitAnimation = useNewExitAnimation();
   const isTopmost = sheetIds.at(-1) === sheetId;
   const hostedDialogs = isTopmost ? dialogs : [];
   const hasDialog = hostedDialogs.length > 0;
@@ -28,22 +31,25 @@ export function OverlayHost({ sheetId, children }: OverlayHostProps) {
   }, [hasDialog, store]);
 
   return (
-    <View style={styles.fill}>
-      <View collapsable={false} aria-hidden={hasDialog} style={styles.fill}>
-        {children}
-      </View>
-      {hostedDialogs.map((dialog) => (
-        <View
-          key={dialog.id}
-          aria-hidden={dialog !== hostedDialogs.at(-1)}
-          style={StyleSheet.absoluteFill}
-        >
-          {dialog.element}
+    <ExitAnimationContext value={exitAnimation}>
+      <View style={styles.fill}>
+        <View collapsable={false} aria-hidden={hasDialog} style={styles.fill}>
+          {children}
         </View>
-      ))}
-      {isTopmost && toast && !hasDialog && <Toast toast={toast} />}
-      {isTopmost && <KeyboardBar />}
-    </View>
+        <ExitLayer animation={exitAnimation} />
+        {hostedDialogs.map((dialog) => (
+          <View
+            key={dialog.id}
+            aria-hidden={dialog !== hostedDialogs.at(-1)}
+            style={StyleSheet.absoluteFill}
+          >
+            {dialog.element}
+          </View>
+        ))}
+        {isTopmost && toast && !hasDialog && <Toast toast={toast} />}
+        {isTopmost && <KeyboardBar />}
+      </View>
+    </ExitAnimationContext>
   );
 }
 

@@ -16,6 +16,7 @@ export function SheetScrollView({
 }) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const scrollOffsetRef = useRef(0);
   const isKeyboardVisible = useIsKeyboardVisible();
 
   function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -23,8 +24,10 @@ export function SheetScrollView({
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_x, y, _width, height) => {
-        const offsetY = Math.max(0, y + height + INPUT_CLEARANCE - layout.height);
-        scrollViewRef.current?.scrollTo({ y: offsetY, animated: false });
+        const minOffset = y + height + INPUT_CLEARANCE - layout.height;
+        if (minOffset > scrollOffsetRef.current) {
+          scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
+        }
       },
     );
   }
@@ -33,6 +36,10 @@ export function SheetScrollView({
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       onLayout={revealFocusedInput}
     >
       <View

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
 import { CircleAlertIcon } from '../icons';
@@ -11,7 +12,7 @@ import { useOverlayStore, type ToastOptions } from './overlayStore';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** Clears a screen's bottom bar. */
+/** Clears a screen's bottom bar, and the keyboard's. */
 const BOTTOM_OFFSET = 88;
 
 export function Toast({ toast }: { toast: ToastOptions }) {
@@ -28,7 +29,8 @@ export function Toast({ toast }: { toast: ToastOptions }) {
   }, [store, toast]);
 
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
       style={[
         styles.layer,
         action ? styles.touchable : styles.untouchable,
@@ -55,7 +57,7 @@ export function Toast({ toast }: { toast: ToastOptions }) {
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
