@@ -153,7 +153,7 @@ export const areaTool: Tool<AreaToolState> = {
     if (proposal?.cameras.length === 0) return 'Adjust the camera, the target or the areas';
     if (proposal) return 'Nothing is added until you accept';
     const mode = getAreaMode(state, document);
-    if (mode === 'inspect') return 'Tap any point to see which cameras cover it';
+    if (mode === 'inspect') return 'Tap a point to see what covers it';
     if (mode === 'room') return 'Tap inside a room to make it an area';
     return state.phase === 'outline'
       ? 'Tap each corner, then the first one again'

@@ -3,7 +3,6 @@ import { Button } from '../../../core/ui/Button';
 import { WandSparklesIcon } from '../../../core/ui/icons';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
-import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { computeFractionAtLevel, type CoverageMap } from '../../coverage/coverageMap';
@@ -16,6 +15,7 @@ import { useEditor, useEditorState } from '../store/useEditor';
 import { CoverageLegend } from './CoverageLegend';
 import { BASIS_NAMES, formatPct } from './coverageText';
 import { InspectionPanel } from './InspectionPanel';
+import { PanelText } from './PanelText';
 import { ProposalPanel } from './ProposalPanel';
 import { useTargetHeightM } from './useCoverage';
 
@@ -28,14 +28,17 @@ function MapSummary({ map }: { map: CoverageMap }) {
   return (
     <Stack gap="sm">
       <View style={styles.header}>
-        <Text variant="title" role="heading">
+        <PanelText variant="title" role="heading">
           {formatPct(computeFractionAtLevel(map, level))}
-        </Text>
+        </PanelText>
         <View style={styles.description}>
-          <Text variant="caption" weight="medium">
+          <PanelText variant="caption" weight="medium">
             {`${DORI_LEVELS[level].name}${level === 'I' ? '' : ' or better'}`}
-          </Text>
-          <Text variant="micro" color="textMuted">{`${BASIS_NAMES[map.basis]} · ${height}`}</Text>
+          </PanelText>
+          <PanelText
+            variant="micro"
+            color="textMuted"
+          >{`${BASIS_NAMES[map.basis]} · ${height}`}</PanelText>
         </View>
         <Button
           label="Fill gaps"

@@ -7,7 +7,6 @@ import { EyeOffIcon, XIcon } from '../../../core/ui/icons';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
-import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
@@ -15,6 +14,7 @@ import { DORI_LEVELS } from '../../optics/doriLevels';
 import { setAreaPhase } from '../areas/areaCommands';
 import { useEditor } from '../store/useEditor';
 import { MISS_TEXTS } from './coverageText';
+import { PanelText } from './PanelText';
 import { usePointInspection } from './useCoverage';
 
 const MAX_MISS_COUNT = 3;
@@ -32,15 +32,15 @@ function CameraRow({ badge, label, distanceM, result }: CameraRowProps) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.badge}>{badge}</View>
-      <Text variant="label" numberOfLines={1} style={styles.label}>
+      <PanelText variant="label" numberOfLines={1} style={styles.label}>
         {label}
-      </Text>
-      <Text variant="caption" color="textMuted" style={styles.distance}>
+      </PanelText>
+      <PanelText variant="caption" color="textMuted" style={styles.distance}>
         {formatLength(distanceM)}
-      </Text>
-      <Text weight="medium" align="right" style={styles.result}>
+      </PanelText>
+      <PanelText weight="medium" align="right" style={styles.result}>
         {result}
-      </Text>
+      </PanelText>
     </View>
   );
 }
@@ -56,17 +56,19 @@ export function InspectionPanel({ point }: { point: Point }) {
 
   return (
     <Stack gap="xs">
-      <PanelHeader
-        title={best ? DORI_LEVELS[best.level].name : 'Blind spot'}
-        subtitle={best ? `Seen by ${formatCount(sightings.length, 'camera')}` : blindText}
-        actions={
-          <IconButton
-            icon={XIcon}
-            accessibilityLabel="Close"
-            onPress={() => setAreaPhase(editor, { phase: 'idle' })}
+      <View style={styles.row}>
+        <View style={styles.header}>
+          <PanelHeader
+            title={best ? DORI_LEVELS[best.level].name : 'Blind spot'}
+            subtitle={best ? `Seen by ${formatCount(sightings.length, 'camera')}` : blindText}
           />
-        }
-      />
+        </View>
+        <IconButton
+          icon={XIcon}
+          accessibilityLabel="Close"
+          onPress={() => setAreaPhase(editor, { phase: 'idle' })}
+        />
+      </View>
       <ScrollView style={styles.list}>
         {sightings.map(({ camera, level, distanceM, densityPxPerM }) => (
           <CameraRow
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
   // Half a row shows that the list scrolls.
   list: { maxHeight: 3.5 * ROW_HEIGHT },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: ROW_HEIGHT },
+  header: { flex: 1 },
   badge: { minWidth: 22, alignItems: 'center' },
   label: { flexShrink: 1 },
   distance: { flexGrow: 1, flexShrink: 0 },
