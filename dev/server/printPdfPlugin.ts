@@ -26,9 +26,11 @@ async function printPdf({ html, pageSize }: z.infer<typeof printJobSchema>): Pro
 }
 
 const handlePrintRequest: Connect.NextHandleFunction = async (request, response, next) => {
-  // Another origin cannot send this content type without a CORS preflight.
-  if (request.method !== 'POST' || request.headers['content-type'] !== 'application/json') {
-    return next();
+  if (request.method !== 'POST') return next();
+  // Vite checks the Host header, but its CORS default admits every local port.
+  if (request.headers.origin !== `http://${request.headers.host}`) {
+    response.writeHead(403).end();
+    return;
   }
   try {
     const pdf = await printPdf(printJobSchema.parse(await json(request)));
@@ -38,7 +40,7 @@ const handlePrintRequest: Connect.NextHandleFunction = async (request, response,
   }
 };
 
-/** Serves `POST /print-pdf`, which prints HTML with the local Chromium. */
+/** Serves `POST /print-pdf`, which prints HTML with the local Chromium, for the preview only. */
 export function createPrintPdfPlugin(): Plugin {
   const addRoute = (server: { middlewares: Connect.Server }) => {
     server.middlewares.use('/print-pdf', handlePrintRequest);

@@ -1,4 +1,5 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import IncrementalIndexedDbAdapter from 'lokijs/src/incremental-indexeddb-adapter';
 import { migrations } from '../../src/core/database/migrations';
 import { schema } from '../../src/core/database/schema';
 import type { DatabaseSource } from '../../src/core/services/services';
@@ -8,6 +9,16 @@ const DATABASE_NAME = 'sightcone';
 const VERSION_KEY = 'sightcone-schema-version';
 
 type WriteCallback = Parameters<LokiJSAdapter['batch']>[1];
+
+/**
+ * On the first launch WatermelonDB deletes the empty database while the transaction that read it
+ * is still open, which LokiJS logs as a blocked deletion. There is nothing to delete.
+ */
+class NonDeletingStorage extends IncrementalIndexedDbAdapter {
+  override deleteDatabase(_name: string, callback: () => void): void {
+    callback();
+  }
+}
 
 /** Reports a write only once IndexedDB holds it, as SQLite does. LokiJS alone saves on a timer. */
 class DurableLokiAdapter extends LokiJSAdapter {
@@ -45,7 +56,7 @@ export const lokiDatabaseSource: DatabaseSource = {
       migrations,
       useWebWorker: false,
       useIncrementalIndexedDB: true,
-      extraLokiOptions: { autosave: false },
+      extraLokiOptions: { autosave: false, adapter: new NonDeletingStorage() },
     });
   },
 };

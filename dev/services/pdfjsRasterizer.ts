@@ -32,7 +32,10 @@ export function createPdfjsRasterizer(fileStore: BrowserFileStore): PdfRasterize
     async openPdf(path) {
       const pdfjs = await import('pdfjs-dist');
       pdfjs.GlobalWorkerOptions.workerSrc = workerUrl;
-      const task = pdfjs.getDocument({ data: await fileStore.getBlob(path).arrayBuffer() });
+      const task = pdfjs.getDocument({
+        data: await fileStore.getBlob(path).arrayBuffer(),
+        verbosity: pdfjs.VerbosityLevel.ERRORS,
+      });
       try {
         return { status: 'opened', document: wrapDocument(await task.promise, fileStore) };
       } catch (error) {

@@ -79,8 +79,6 @@ it(
         IMAGE_SCALE,
       );
       await app.tap('Back');
-      // The preview's database is written to the browser's storage twice a second.
-      await app.page.waitForTimeout(1500);
       await app.reload();
       await app.tap(/^Corner shop/);
 
