@@ -1,5 +1,5 @@
 import { Screen } from '../core/ui/Screen';
-import { Calculator } from '../features/cameras/Calculator';
+import { Calculator } from '../features/cameras/calculator/Calculator';
 import type { PageProps } from './routes';
 
 export function CalculatorPage({ navigation }: PageProps<'Calculator'>) {

@@ -14,7 +14,7 @@ import { CameraList } from '../features/cameras/list/CameraList';
 import { CameraSheet } from '../features/cameras/list/CameraSheet';
 import { SelectionSheet } from '../features/cameras/list/SelectionSheet';
 import { useCameraSearch } from '../features/cameras/list/useCameraSearch';
-import { moveEntities } from '../features/editor/document/edits';
+import { deleteEntities, moveEntities } from '../features/editor/document/edits';
 import type { PageProps } from './routes';
 
 export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
@@ -34,6 +34,15 @@ export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
         moveEntities(planDocument, new Set([id]), offset),
       ),
     );
+  }
+
+  async function deleteCamera({ planId }: Camera, entityIds: ReadonlySet<string>) {
+    await session.commit((current) =>
+      updatePlanDocument(current, planId, (planDocument) =>
+        deleteEntities(planDocument, entityIds),
+      ),
+    );
+    setEdited(undefined);
   }
 
   return (
@@ -81,6 +90,7 @@ export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
         <CameraSheet
           camera={editedCamera}
           onMove={(position) => moveCamera(editedCamera, position)}
+          onDelete={(entityIds) => deleteCamera(editedCamera, entityIds)}
           onClose={() => setEdited(undefined)}
         />
       )}

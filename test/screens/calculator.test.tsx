@@ -52,6 +52,56 @@ describe('invalid input', () => {
   });
 });
 
+describe('datasheet angles', () => {
+  it('refuses a tele angle that is wider than the wide one', async () => {
+    await openCalculator();
+    await pressRadio('Varifocal');
+    await pressButton('Datasheet and camera type');
+    await fillField('Horizontal, wide', '30');
+
+    await fillField('Horizontal, tele', '100');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Tele must be narrower than wide');
+  });
+
+  it('empties their fields when the lens changes', async () => {
+    await openCalculator();
+    await pressButton('Datasheet and camera type');
+    await fillField('Horizontal angle', '86');
+
+    await fillField('Focal length', '6');
+
+    expect(screen.getByLabelText('Horizontal angle')).toHaveDisplayValue('');
+  });
+});
+
+describe('the inputs', () => {
+  it('are kept when the calculator is closed', async () => {
+    await openCalculator();
+    await fillField('Focal length', '8');
+    await pressButton('Back');
+
+    await pressButton('Camera calculator');
+
+    expect(await screen.findByLabelText('Focal length')).toHaveDisplayValue('8');
+  });
+
+  it('start from the defaults when the stored ones are unreadable', async () => {
+    await openCalculator({ flags: { calculatorCamera: '{"fMm":8}' } });
+
+    expect(screen.getByLabelText('Focal length')).toHaveDisplayValue('4');
+  });
+
+  it('return to the defaults on reset', async () => {
+    await openCalculator();
+    await fillField('Focal length', '8');
+
+    await pressButton('Reset calculator');
+
+    expect(screen.getByLabelText('Focal length')).toHaveDisplayValue('4');
+  });
+});
+
 describe('sensor', () => {
   it('takes the dimensions of a chosen preset', async () => {
     await openCalculator();
@@ -69,6 +119,15 @@ describe('sensor', () => {
 
     expect(screen.getByLabelText('Sensor height')).toHaveDisplayValue('4.18');
     expect(screen.getByText(/Height fitted to 2592 × 1944 px/)).toBeOnTheScreen();
+  });
+
+  it('drops that note when the preset fits the resolution again', async () => {
+    await openCalculator();
+    await pressRadio('5 MP');
+
+    await pressRadio('2 MP');
+
+    expect(screen.queryByText(/Height fitted/)).toBeNull();
   });
 
   it('offers the square-pixel height for a custom sensor', async () => {
@@ -108,6 +167,26 @@ it('shows the density and face angle of a person at a typed distance', async () 
 
   expect(screen.getByRole('img', { name: 'Face, 564 px/m' })).toBeOnTheScreen();
   expect(screen.getByText('Face angle 35°: faces will be hard to identify')).toBeOnTheScreen();
+});
+
+it('shows a sharper picture of the same person at a higher resolution', async () => {
+  await openCalculator({ skia: await loadSkia() });
+  await pressButton('Show picture');
+
+  await pressRadio('4K');
+
+  expect(screen.getByRole('img', { name: 'Face, 286 px/m' })).toBeOnTheScreen();
+});
+
+it('says when the floor is in view and the face is not', async () => {
+  await openCalculator({ skia: await loadSkia() });
+  await fillField('Tilt', '45');
+  await pressRadio('Floor');
+  await pressButton('Show picture');
+
+  await fillField("Person's distance", '5');
+
+  expect(screen.getByText('The face is out of view here')).toBeOnTheScreen();
 });
 
 it('lists the seven levels of the 2025 edition', async () => {

@@ -1,10 +1,14 @@
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Camera } from '../../src/core/model/camera';
+import type { Plan } from '../../src/core/model/plan';
 import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
 import { fillField, pressButton, renderApp, type RenderAppOptions } from '../renderApp';
 import { createBlankImage, loadSkia } from '../skia';
 
-async function openCameraList(firstCamera: Partial<Camera> = {}, options?: RenderAppOptions) {
+async function openCameraList(
+  firstCamera: Partial<Camera> = {},
+  { plan, ...options }: RenderAppOptions & { plan?: Partial<Plan> } = {},
+) {
   const cameras = [
     createCamera({ id: 'camera-1', label: 'C01', retentionDays: 14, ...firstCamera }),
     createCamera({
@@ -15,7 +19,9 @@ async function openCameraList(firstCamera: Partial<Camera> = {}, options?: Rende
       retentionDays: 30,
     }),
   ];
-  const plans = [createPlanDocument({ cameras, routes: [createRoute({ cameraId: 'camera-1' })] })];
+  const plans = [
+    createPlanDocument({ plan, cameras, routes: [createRoute({ cameraId: 'camera-1' })] }),
+  ];
   const app = await renderApp({
     ...options,
     projects: [createProjectDocument({ project: { name: 'Depot' }, plans })],
@@ -79,6 +85,15 @@ describe("a camera's details", () => {
     await app.expectStored({ bearingDeg: 135 });
   });
 
+  it('refuses a position outside the plan', async () => {
+    await openCameraList();
+    await pressButton('Edit C01');
+
+    await fillField('From the top', '200');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/20 m/);
+  });
+
   it('moves the start of the cable with the camera', async () => {
     const app = await openCameraList();
     await pressButton('Edit C01');
@@ -117,6 +132,81 @@ describe("a camera's details", () => {
     await fillField('PoE power', '9');
 
     await app.expectStored({ poeW: 9, label: 'C01' });
+  });
+});
+
+describe('the Floor switch', () => {
+  async function showFloor() {
+    await openCameraList({ tiltDeg: 30 });
+    await pressButton('Edit C01');
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Floor' }));
+  }
+
+  it('says that the plan keeps its height', async () => {
+    await showFloor();
+
+    expect(screen.getByText(/plan and report stay at face height 1\.6 m/)).toBeOnTheScreen();
+  });
+
+  it("leaves the tilt hint at the plan's height", async () => {
+    await showFloor();
+
+    expect(screen.getByText(/cuts the view short at 9\.4 m/)).toBeOnTheScreen();
+  });
+});
+
+describe('deleting a camera', () => {
+  async function startDeleting(label: string) {
+    const app = await openCameraList();
+    await pressButton(`Edit ${label}`);
+    await pressButton('Delete camera');
+    return app;
+  }
+
+  it('removes it from the list after a confirmation', async () => {
+    await startDeleting('C02');
+
+    await pressButton('Delete');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit C02' })).toBeNull());
+    expect(screen.getByRole('button', { name: 'Edit C01' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { answer: 'Delete cable too', expectedRoutes: [] },
+    { answer: 'Keep cable', expectedRoutes: [{ cameraId: null }] },
+  ])('follows the answer "$answer"', async ({ answer, expectedRoutes }) => {
+    const app = await startDeleting('C01');
+
+    await pressButton(answer);
+
+    await waitFor(async () =>
+      expect(await app.loadPlan()).toMatchObject({
+        cameras: [{ label: 'C02' }],
+        routes: expectedRoutes,
+      }),
+    );
+  });
+
+  it('says so when the write fails', async () => {
+    const app = await startDeleting('C02');
+    await app.services.databaseSource.failWrites();
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Camera not deleted')).toBeOnTheScreen();
+  });
+
+  it('is not offered while the cameras are locked', async () => {
+    await openCameraList(
+      {},
+      { plan: { layerLocks: { cameras: true, cables: false, labels: false } } },
+    );
+
+    await pressButton('Edit C01');
+
+    expect(screen.getByText(/Cameras are locked/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete camera' })).toBeNull();
   });
 });
 

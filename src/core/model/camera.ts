@@ -40,7 +40,9 @@ export const cameraSpecificationFields = z.object({
   statedTeleHfovDeg: statedHfovSchema.optional(),
   statedTeleVfovDeg: statedVfovSchema.optional(),
   /** Values that were derived or assumed, because the source did not state them. */
-  estimatedValues: z.array(z.enum(['sensor', 'resolution', 'focalLength', 'power'])).optional(),
+  estimatedValues: z
+    .array(z.enum(['sensor', 'resolution', 'focalLength', 'power', 'bitrate']))
+    .optional(),
   isCorridorMode: z.boolean().optional(),
   nightRangeM: z.number().positive().max(2000).optional(),
   mountHeightM: z.number().min(0).max(50),

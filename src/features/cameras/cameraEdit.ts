@@ -36,6 +36,7 @@ const ESTIMATED_KEYS: Record<EstimatedValue, EditKey[]> = {
   resolution: ['resW', 'resH'],
   focalLength: ['fMm', 'fMinMm', 'fMaxMm'],
   power: ['poeW'],
+  bitrate: ['bitrateMbps'],
 };
 
 const fitZoomRange: EditRule = (camera) => {
@@ -91,6 +92,10 @@ export function computeCameraEdit(previous: CameraEdit, next: CameraEdit): Camer
   return Object.fromEntries(changedKeys.map((key) => [key, next[key]]));
 }
 
+export function isSameCamera(first: CameraEdit, second: CameraEdit): boolean {
+  return Object.keys(computeCameraEdit(first, second)).length === 0;
+}
+
 /** Applies `edit` and the lens rules. Returns `camera` itself when nothing changes. */
 export function applyCameraEdit<Target extends CameraSpecification & CameraEdit>(
   camera: Target,
@@ -102,7 +107,7 @@ export function applyCameraEdit<Target extends CameraSpecification & CameraEdit>
     (current, rule) => ({ ...current, ...rule(current, { edit, hasChanged }) }),
     { ...camera, ...edit },
   );
-  if (Object.keys(computeCameraEdit(camera, next)).length === 0) return camera;
+  if (isSameCamera(camera, next)) return camera;
   const definedEntries = Object.entries(next).filter(([, value]) => value !== undefined);
   return Object.fromEntries(definedEntries) as Target;
 }

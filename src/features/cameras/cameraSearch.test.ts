@@ -12,6 +12,7 @@ const entries = [
 it.each([
   ['turret 8mp', ['8 MP turret, 2.8 mm']],
   ['4 MP Turret 2,8 mm', ['4 MP turret, 2.8 mm']],
+  ['4K turret', ['8 MP turret, 2.8 mm']],
   ['2mp dome', ['2 MP dome, 2.8 mm']],
   ['2mp fisheye', []],
   ['2.8-12', ['4 MP dome, 2.8–12 mm', '8 MP bullet, 2.8–12 mm']],

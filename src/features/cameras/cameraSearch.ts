@@ -16,18 +16,22 @@ function normalizeText(text: string): string {
     .replace(/[-–,]/g, '');
 }
 
-/** `names` are the item's own texts; the resolution, lens and type are added as keywords. */
+const FORMAT_NAMES_BY_HEIGHT_PX: Partial<Record<number, string>> = { 1080: '1080p', 2160: '4k' };
+
+/** `names` are the item's own texts; the model, resolution, lens and type are added as keywords. */
 export function createSearchEntry<Item>(
   item: Item,
   names: string,
   specification: CameraSpecification,
 ): SearchEntry<Item> {
-  const { model = '', cameraType = 'standard', lensType, fMm } = specification;
+  const { model = '', cameraType = 'standard', lensType, fMm, resH } = specification;
   const range = getZoomRange(specification);
   const lens = range ? `${range.fMinMm}${range.fMaxMm}` : fMm;
   const type = cameraType === 'standard' ? '' : cameraType;
-  const keywords = `${computeNominalMegapixels(specification)}mp ${lens}mm ${lensType} ${type}`;
-  return { item, searchText: ` ${normalizeText(`${names} ${model}`)} ${keywords}` };
+  const format = FORMAT_NAMES_BY_HEIGHT_PX[resH] ?? '';
+  const keywords = `${computeNominalMegapixels(specification)}mp ${lens}mm ${lensType} ${type} ${format}`;
+  const text = names.includes(model) ? names : `${names} ${model}`;
+  return { item, searchText: ` ${normalizeText(text)} ${keywords}` };
 }
 
 /** A quantity matches from the start of a word, so that "2mp" does not find "12mp". */

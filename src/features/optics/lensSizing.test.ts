@@ -59,3 +59,15 @@ describe('face angle', () => {
     expect(rateFaceAngle(angleDeg)).toBe(expectedRating);
   });
 });
+
+it('gives the narrow side as the scene width in corridor mode', () => {
+  const camera = createCameraSpecification({ isCorridorMode: true });
+
+  const sizing = computeLensSizing(camera, {
+    forwardM: 10,
+    heightDifferenceM: 0,
+    densityPxPerM: 250,
+  });
+
+  expect(sizing.sceneWidthM).toBe(4.32);
+});

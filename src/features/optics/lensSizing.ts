@@ -15,7 +15,7 @@ export interface LensSizing {
   readonly fMm: number;
   /** Centres the target in the image. */
   readonly tiltDeg: number;
-  /** The width that the sensor's long side spans at the target. */
+  /** The width of the view at the target. */
   readonly sceneWidthM: number;
   readonly lineOfSightM: number;
 }
@@ -31,14 +31,14 @@ export function computeRequiredFocalLengthMm(
 }
 
 export function computeLensSizing(
-  sensor: Sensor,
+  sensor: Sensor & Pick<Optics, 'resH' | 'isCorridorMode'>,
   { forwardM, heightDifferenceM, densityPxPerM }: SizingTarget,
 ): LensSizing {
   const lineOfSightM = Math.hypot(forwardM, heightDifferenceM);
   return {
     fMm: computeRequiredFocalLengthMm(sensor, lineOfSightM, densityPxPerM),
     tiltDeg: clampNumber(computeFaceAngleDeg(heightDifferenceM, forwardM), 0, 90),
-    sceneWidthM: sensor.resW / densityPxPerM,
+    sceneWidthM: (sensor.isCorridorMode ? sensor.resH : sensor.resW) / densityPxPerM,
     lineOfSightM,
   };
 }

@@ -38,7 +38,7 @@ export function CameraDetails({
   return (
     <CameraForm
       form={form}
-      targetHeightM={targetHeightM}
+      planHeightM={targetHeightM}
       header={
         <FieldRow>
           <CameraTextField
@@ -69,8 +69,8 @@ export function CameraDetails({
         />
         <SitePhotos photoUris={photoUris} onChange={onPhotosChange} />
       </Disclosure>
-      {children}
       <SaveTemplateButton form={form} />
+      {children}
     </CameraForm>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Button } from '../../../core/ui/Button';
 import { FieldRow } from '../../../core/ui/FieldRow';
 import { BookmarkIcon, CrosshairIcon } from '../../../core/ui/icons';
@@ -8,6 +8,8 @@ import { createTemplateEdit } from '../templates/templateEdit';
 import { TemplatePicker } from '../templates/TemplatePicker';
 import type { CameraFormState } from './useCameraForm';
 
+type SheetName = 'templates' | 'sizing';
+
 interface CameraChoicesProps {
   form: CameraFormState;
   targetHeightM: number;
@@ -15,7 +17,7 @@ interface CameraChoicesProps {
 
 /** The two ways to fill the form without typing. */
 export function CameraChoices({ form, targetHeightM }: CameraChoicesProps) {
-  const [openSheet, setOpenSheet] = useState<'templates' | 'sizing'>();
+  const [openSheet, setOpenSheet] = useState<SheetName>();
   const closeSheet = () => setOpenSheet(undefined);
 
   function applyChoice(edit: CameraEdit) {
@@ -25,22 +27,7 @@ export function CameraChoices({ form, targetHeightM }: CameraChoicesProps) {
 
   return (
     <>
-      <FieldRow>
-        <Button
-          label="My cameras"
-          icon={BookmarkIcon}
-          variant="secondary"
-          size="compact"
-          onPress={() => setOpenSheet('templates')}
-        />
-        <Button
-          label="Size a lens"
-          icon={CrosshairIcon}
-          variant="secondary"
-          size="compact"
-          onPress={() => setOpenSheet('sizing')}
-        />
-      </FieldRow>
+      <ChoiceButtons onOpen={setOpenSheet} />
       {openSheet === 'templates' && (
         <TemplatePicker
           onSelect={({ specification }) => applyChoice(createTemplateEdit(specification))}
@@ -58,3 +45,28 @@ export function CameraChoices({ form, targetHeightM }: CameraChoicesProps) {
     </>
   );
 }
+
+const ChoiceButtons = memo(function ChoiceButtons({
+  onOpen,
+}: {
+  onOpen: (sheet: SheetName) => void;
+}) {
+  return (
+    <FieldRow>
+      <Button
+        label="My cameras"
+        icon={BookmarkIcon}
+        variant="secondary"
+        size="compact"
+        onPress={() => onOpen('templates')}
+      />
+      <Button
+        label="Size a lens"
+        icon={CrosshairIcon}
+        variant="secondary"
+        size="compact"
+        onPress={() => onOpen('sizing')}
+      />
+    </FieldRow>
+  );
+});

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import { FACE_HEIGHT_M } from '../../../core/model/project';
 import { ListCard } from '../../../core/ui/Card';
 import { FormScrollView } from '../../../core/ui/FormScrollView';
 import { Text } from '../../../core/ui/Text';
@@ -9,8 +10,9 @@ import { ESTIMATE_NOTICE } from '../../optics/estimateNotice';
 import { FloatingResults } from '../results/FloatingResults';
 import { ANGLE_ROWS, createResultColumns, DORI_ROWS } from '../results/resultRows';
 import { ResultsTable } from '../results/ResultsTable';
-import { PersonPanel } from '../sideView/PersonPanel';
+import { SampleCard } from '../sideView/SampleCard';
 import { SideViewCard } from '../sideView/SideViewCard';
+import { SideViewControls } from '../sideView/SideViewControls';
 import { useSideViewState } from '../sideView/useSideViewState';
 import { CameraInputs } from './CameraInputs';
 import type { CameraFormState } from './useCameraForm';
@@ -23,7 +25,8 @@ const RESULT_ROWS = [...DORI_ROWS, ...ANGLE_ROWS];
 
 interface CameraFormProps {
   form: CameraFormState;
-  targetHeightM: number;
+  /** The height at which the plan draws cones. Absent for a camera that is on no plan. */
+  planHeightM?: number;
   sideMargin?: number;
   onEditPresets?: () => void;
   /** Fields that name the camera, shown before the results. */
@@ -35,14 +38,14 @@ interface CameraFormProps {
 /** The inputs and results that the calculator, a camera's details and a template share. */
 export function CameraForm({
   form,
-  targetHeightM,
+  planHeightM,
   sideMargin = spacing.lg,
   onEditPresets,
   header,
   children,
 }: CameraFormProps) {
   const { camera, hasValidOptics } = form;
-  const sideView = useSideViewState(camera, targetHeightM);
+  const sideView = useSideViewState(camera, planHeightM ?? FACE_HEIGHT_M);
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [tableY, setTableY] = useState(0);
   const [isTableHidden, setIsTableHidden] = useState(false);
@@ -71,7 +74,14 @@ export function CameraForm({
           }
         >
           {!isViewPinned && sideViewCard}
-          <PersonPanel state={sideView} isValid={hasValidOptics} />
+          <SideViewControls
+            planHeightM={planHeightM}
+            targetHeightM={sideView.targetHeightM}
+            onTargetHeightChange={sideView.setTargetHeightM}
+            isSampleVisible={sideView.isSampleVisible}
+            onSampleVisibilityChange={sideView.setIsSampleVisible}
+          />
+          {sideView.isSampleVisible && <SampleCard state={sideView} isValid={hasValidOptics} />}
           {header}
           <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
             <ListCard>
@@ -80,7 +90,7 @@ export function CameraForm({
           </View>
           <CameraInputs
             form={form}
-            targetHeightM={sideView.targetHeightM}
+            targetHeightM={planHeightM ?? sideView.targetHeightM}
             onEditPresets={onEditPresets}
           />
           {children}

@@ -9,7 +9,7 @@ import { Text } from '../../../core/ui/Text';
 import type { Formatter } from '../../../core/units/formatter';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { STATED_ANGLE_KEYS } from '../cameraEdit';
-import type { CameraFormState } from './useCameraForm';
+import { memoizeSection } from './formSection';
 
 const CAMERA_TYPES = [
   { value: 'standard', label: 'Standard' },
@@ -19,7 +19,7 @@ const CAMERA_TYPES = [
 
 const PTZ_HINT = 'Only the current view counts as coverage. The plan shows its reach as a ring.';
 
-function summarizeDatasheet(camera: CameraSpecification, formatter: Formatter): string {
+function summarizeDatasheet(camera: Partial<CameraSpecification>, formatter: Formatter): string {
   const { cameraType, statedHfovDeg, isCorridorMode, nightRangeM } = camera;
   const isFisheye = cameraType === 'fisheye';
   const parts = [
@@ -32,7 +32,15 @@ function summarizeDatasheet(camera: CameraSpecification, formatter: Formatter): 
   return parts.filter(Boolean).join(' · ') || 'Angles, PTZ, fisheye, corridor, night range';
 }
 
-export function DatasheetSection({ form }: { form: CameraFormState }) {
+const FIELD_KEYS = [
+  ...STATED_ANGLE_KEYS,
+  'cameraType',
+  'lensType',
+  'isCorridorMode',
+  'nightRangeM',
+] as const;
+
+export const DatasheetSection = memoizeSection(FIELD_KEYS, function DatasheetSection({ form }) {
   const { camera, applyEdit, getNumberProps, hasError } = form;
   const formatter = useFormatter();
   const isVarifocal = camera.lensType === 'varifocal';
@@ -100,4 +108,4 @@ export function DatasheetSection({ form }: { form: CameraFormState }) {
       />
     </Disclosure>
   );
-}
+});

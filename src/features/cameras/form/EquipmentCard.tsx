@@ -5,9 +5,18 @@ import { NumberField } from '../../../core/ui/NumberField';
 import { Text } from '../../../core/ui/Text';
 import { CameraTextField } from './CameraTextField';
 import { describeEstimate } from './estimateText';
-import type { CameraFormState } from './useCameraForm';
+import { memoizeSection } from './formSection';
 
-export function EquipmentCard({ form }: { form: CameraFormState }) {
+const FIELD_KEYS = [
+  'model',
+  'poeW',
+  'bitrateMbps',
+  'hoursPerDay',
+  'retentionDays',
+  'estimatedValues',
+] as const;
+
+export const EquipmentCard = memoizeSection(FIELD_KEYS, function EquipmentCard({ form }) {
   const { camera, applyEdit, getNumberProps } = form;
   const isExcludedFromStorage = [
     camera.bitrateMbps,
@@ -31,7 +40,12 @@ export function EquipmentCard({ form }: { form: CameraFormState }) {
           unit="W"
           hint={describeEstimate(camera, 'power')}
         />
-        <NumberField {...getNumberProps('bitrateMbps')} label="Bitrate" unit="Mbit/s" />
+        <NumberField
+          {...getNumberProps('bitrateMbps')}
+          label="Bitrate"
+          unit="Mbit/s"
+          hint={describeEstimate(camera, 'bitrate')}
+        />
       </FieldRow>
       <FieldRow>
         <NumberField {...getNumberProps('hoursPerDay')} label="Hours per day" unit="h" />
@@ -44,4 +58,4 @@ export function EquipmentCard({ form }: { form: CameraFormState }) {
       )}
     </Card>
   );
-}
+});

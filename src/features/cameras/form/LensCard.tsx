@@ -1,3 +1,4 @@
+import { cameraSpecificationFields } from '../../../core/model/camera';
 import { Card } from '../../../core/ui/Card';
 import { FieldRow } from '../../../core/ui/FieldRow';
 import { NumberField } from '../../../core/ui/NumberField';
@@ -6,7 +7,7 @@ import { SliderField } from '../../../core/ui/SliderField';
 import { Text } from '../../../core/ui/Text';
 import { getZoomRange } from '../../optics/lens';
 import { describeEstimate } from './estimateText';
-import type { CameraFormState } from './useCameraForm';
+import { memoizeSection } from './formSection';
 
 const LENS_TYPES = [
   { value: 'fixed', label: 'Fixed' },
@@ -16,7 +17,19 @@ const LENS_TYPES = [
 /** The slider's range for a fixed lens. Any other valid length can be typed. */
 const FIXED_RANGE = { fMinMm: 2, fMaxMm: 25 };
 
-export function LensCard({ form }: { form: CameraFormState }) {
+const zoomEndsSchema = cameraSpecificationFields.pick({ fMinMm: true, fMaxMm: true });
+
+const FIELD_KEYS = [
+  'cameraType',
+  'lensType',
+  'fMm',
+  'fMinMm',
+  'fMaxMm',
+  'statedHfovDeg',
+  'estimatedValues',
+] as const;
+
+export const LensCard = memoizeSection(FIELD_KEYS, function LensCard({ form }) {
   const { camera, applyEdit, getNumberProps } = form;
   if (camera.cameraType === 'fisheye') {
     return (
@@ -29,7 +42,12 @@ export function LensCard({ form }: { form: CameraFormState }) {
   }
 
   const range = getZoomRange(camera);
-  const { fMinMm, fMaxMm } = range ?? FIXED_RANGE;
+  const wideProps = getNumberProps('fMinMm');
+  const teleProps = getNumberProps('fMaxMm');
+  // A new range is still a draft while the current focal length lies outside it.
+  const typedEnds = zoomEndsSchema.safeParse({ fMinMm: wideProps.value, fMaxMm: teleProps.value });
+  const typedRange = getZoomRange({ lensType: camera.lensType, ...typedEnds.data });
+  const { fMinMm, fMaxMm } = typedRange ?? range ?? FIXED_RANGE;
   const statedHint =
     camera.statedHfovDeg && !range ? 'Changing the lens clears its datasheet angles.' : undefined;
   return (
@@ -58,10 +76,10 @@ export function LensCard({ form }: { form: CameraFormState }) {
       />
       {range && (
         <FieldRow>
-          <NumberField {...getNumberProps('fMinMm')} label="Wide end" unit="mm" />
-          <NumberField {...getNumberProps('fMaxMm')} label="Tele end" unit="mm" />
+          <NumberField {...wideProps} label="Wide end" unit="mm" />
+          <NumberField {...teleProps} label="Tele end" unit="mm" />
         </FieldRow>
       )}
     </Card>
   );
-}
+});

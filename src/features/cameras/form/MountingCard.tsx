@@ -1,13 +1,18 @@
-import { useMemo } from 'react';
 import { Banner } from '../../../core/ui/Banner';
 import { Card } from '../../../core/ui/Card';
 import { SliderField } from '../../../core/ui/SliderField';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
+import { METRES_PER_FOOT } from '../../../core/units/length';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { findCutShortHint } from '../results/cutShortHint';
+import { memoizeSection } from './formSection';
 import type { CameraFormState } from './useCameraForm';
 
-const MAX_SLIDER_HEIGHT_M = 12;
+/** In metres. Any other valid height can be typed. */
+const HEIGHT_SLIDER_RANGES = {
+  metric: { min: 0, max: 12, step: 0.1 },
+  imperial: { min: 0, max: 40 * METRES_PER_FOOT, step: 0.5 * METRES_PER_FOOT },
+};
 
 interface MountingCardProps {
   form: CameraFormState;
@@ -15,41 +20,58 @@ interface MountingCardProps {
 }
 
 export function MountingCard({ form, targetHeightM }: MountingCardProps) {
-  const { camera, applyEdit, getNumberProps, hasValidOptics } = form;
-  const formatter = useFormatter();
-  const hint = useMemo(
-    () => findCutShortHint(camera, targetHeightM, formatter),
-    [camera, targetHeightM, formatter],
-  );
-  const bestTiltDeg = hint?.tiltDeg;
-
   return (
     <Card title="Mounting">
-      <SliderField
-        {...getNumberProps('mountHeightM')}
-        label="Mounting height"
-        isLength
-        min={0}
-        max={MAX_SLIDER_HEIGHT_M}
-        step={0.1}
-        maxDecimals={1}
-      />
-      <SliderField {...getNumberProps('tiltDeg')} label="Tilt" unit="°" min={0} max={90} step={1} />
-      {hint && hasValidOptics && (
-        <Banner
-          message={hint.message}
-          {...(bestTiltDeg !== undefined && {
-            actionLabel: `Tilt ${bestTiltDeg}°`,
-            onPress: () => applyEdit({ tiltDeg: bestTiltDeg }),
-          })}
-        />
-      )}
-      <SwitchRow
-        label="Tilt follows the lens"
-        isFlush
-        value={camera.isTiltAutomatic ?? false}
-        onChange={(isTiltAutomatic) => applyEdit({ isTiltAutomatic })}
-      />
+      <HeightField form={form} />
+      <TiltField form={form} />
+      {form.hasValidOptics && <CutShortBanner form={form} targetHeightM={targetHeightM} />}
+      <AutomaticTiltSwitch form={form} />
     </Card>
   );
 }
+
+const HeightField = memoizeSection(['mountHeightM'], function HeightField({ form }) {
+  const { units } = useFormatter();
+  return (
+    <SliderField
+      {...form.getNumberProps('mountHeightM')}
+      {...HEIGHT_SLIDER_RANGES[units]}
+      label="Mounting height"
+      isLength
+    />
+  );
+});
+
+const TiltField = memoizeSection(['tiltDeg'], function TiltField({ form }) {
+  const numberProps = form.getNumberProps('tiltDeg');
+  return <SliderField {...numberProps} label="Tilt" unit="°" min={0} max={90} step={1} />;
+});
+
+function CutShortBanner({ form, targetHeightM }: MountingCardProps) {
+  const hint = findCutShortHint(form.camera, targetHeightM, useFormatter());
+  if (!hint) return null;
+  const { message, tiltDeg } = hint;
+  return tiltDeg === undefined ? (
+    <Banner message={message} />
+  ) : (
+    <Banner
+      message={message}
+      actionLabel={`Tilt ${tiltDeg}°`}
+      onPress={() => form.applyEdit({ tiltDeg })}
+    />
+  );
+}
+
+const AutomaticTiltSwitch = memoizeSection(
+  ['isTiltAutomatic'],
+  function AutomaticTiltSwitch({ form }) {
+    return (
+      <SwitchRow
+        label="Tilt follows the lens"
+        isFlush
+        value={form.camera.isTiltAutomatic ?? false}
+        onChange={(isTiltAutomatic) => form.applyEdit({ isTiltAutomatic })}
+      />
+    );
+  },
+);

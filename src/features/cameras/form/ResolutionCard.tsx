@@ -6,11 +6,13 @@ import { NumberField } from '../../../core/ui/NumberField';
 import { Text } from '../../../core/ui/Text';
 import { describeEstimate } from './estimateText';
 import { findResolutionName, RESOLUTIONS, RESOLUTION_OPTIONS } from './resolutions';
-import type { CameraFormState } from './useCameraForm';
+import { memoizeSection } from './formSection';
 
 const OPTIONS = [...RESOLUTION_OPTIONS, { label: 'Other', value: null }];
 
-export function ResolutionCard({ form }: { form: CameraFormState }) {
+const FIELD_KEYS = ['resW', 'resH', 'estimatedValues'] as const;
+
+export const ResolutionCard = memoizeSection(FIELD_KEYS, function ResolutionCard({ form }) {
   const { camera, applyEdit, getNumberProps } = form;
   const [isCustomChosen, setIsCustomChosen] = useState(false);
   const resolution = findResolutionName(camera);
@@ -45,4 +47,4 @@ export function ResolutionCard({ form }: { form: CameraFormState }) {
       )}
     </Card>
   );
-}
+});

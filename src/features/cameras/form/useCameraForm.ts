@@ -1,10 +1,7 @@
-import { useRef, useState } from 'react';
-import {
-  cameraSpecificationFields,
-  checkLensRange,
-  type CameraSpecification,
-} from '../../../core/model/camera';
-import { applyCameraEdit, computeCameraEdit, type CameraEdit } from '../cameraEdit';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { cameraSpecificationFields, type CameraSpecification } from '../../../core/model/camera';
+import { applyCameraEdit, computeCameraEdit, isSameCamera, type CameraEdit } from '../cameraEdit';
+import { isLensKey, lensSchema } from './lensSchema';
 
 export type FormCamera = CameraSpecification & CameraEdit;
 
@@ -24,7 +21,6 @@ interface EditRun {
   readonly latest: FormCamera;
 }
 
-const LENS_KEYS: readonly string[] = ['fMm', 'fMinMm', 'fMaxMm'];
 const SENSOR_KEYS: readonly string[] = ['sensorWidthMm', 'sensorHeightMm'];
 const NON_OPTICAL_KEYS: readonly string[] = [
   'poeW',
@@ -34,12 +30,13 @@ const NON_OPTICAL_KEYS: readonly string[] = [
   'nightRangeM',
 ];
 
-const lensSchema = cameraSpecificationFields
-  .pick({ lensType: true, fMm: true, fMinMm: true, fMaxMm: true })
-  .superRefine(checkLensRange);
-
 function filterDraft(draft: Draft, isKept: (key: string) => boolean): Draft {
   return Object.fromEntries(Object.entries(draft).filter(([key]) => isKept(key)));
+}
+
+/** Undoes a run together with what followed from it, such as cleared datasheet angles. */
+function createRestoringEdit(current: FormCamera, initial: FormCamera): CameraEdit {
+  return { ...computeCameraEdit(current, initial), isTiltAutomatic: initial.isTiltAutomatic };
 }
 
 export type CameraFormState = ReturnType<typeof useCameraForm>;
@@ -48,79 +45,78 @@ export type CameraFormState = ReturnType<typeof useCameraForm>;
 export function useCameraForm(camera: FormCamera, onEdit: (edit: CameraEdit) => void) {
   const [draft, setDraft] = useState<Draft>({});
   const runRef = useRef<EditRun>(undefined);
-  const values = { ...camera, ...draft };
-  const draftKeys = Object.keys(draft);
-  const lensIssues = draftKeys.length > 0 ? lensSchema.safeParse(values).error?.issues : undefined;
+  // A memoized section keeps the handlers of an earlier render, so they read the state from here.
+  const latestRef = useRef({ camera, draft, onEdit });
+  useLayoutEffect(() => {
+    latestRef.current = { camera, draft, onEdit };
+  });
 
   function applyEdit(edit: CameraEdit) {
     const hidesFields = 'lensType' in edit || 'cameraType' in edit;
     setDraft((current) => filterDraft(current, (key) => !hidesFields && !(key in edit)));
-    onEdit(edit);
+    latestRef.current.onEdit(edit);
   }
 
   function refuseValue(key: NumberKey, value: number | undefined) {
     setDraft((current) => ({ ...current, [key]: value }));
   }
 
-  /** The camera before the current run on `key`, unless something else has changed it since. */
-  function getInitialCamera(key: NumberKey): FormCamera {
-    const run = runRef.current;
-    const isContinued =
-      run?.key === key && Object.keys(computeCameraEdit(run.latest, camera)).length === 0;
-    return isContinued ? run.initial : camera;
-  }
-
-  /** Undoes a run together with what followed from it, such as cleared datasheet angles. */
-  function createRestoringEdit(initial: FormCamera): CameraEdit {
-    return { ...computeCameraEdit(camera, initial), isTiltAutomatic: initial.isTiltAutomatic };
-  }
-
   function changeNumber(key: NumberKey, value: number | undefined) {
-    const initial = getInitialCamera(key);
-    const isLensKey = LENS_KEYS.includes(key);
+    const current = latestRef.current.camera;
+    const run = runRef.current;
+    const initial = run?.key === key && isSameCamera(run.latest, current) ? run.initial : current;
     const typed: CameraEdit = {
-      ...filterDraft(draft, (draftKey) => isLensKey && LENS_KEYS.includes(draftKey)),
+      ...(isLensKey(key) && filterDraft(latestRef.current.draft, isLensKey)),
       [key]: value,
     };
 
-    if (isLensKey && !lensSchema.safeParse({ ...camera, ...typed }).success) {
+    if (isLensKey(key) && !lensSchema.safeParse({ ...current, ...typed }).success) {
       // Typing 12 passes through 1, which was valid and must not stay stored.
-      if (initial !== camera) onEdit(createRestoringEdit(initial));
+      if (initial !== current) latestRef.current.onEdit(createRestoringEdit(current, initial));
       runRef.current = undefined;
       refuseValue(key, value);
       return;
     }
 
-    const isRestored =
-      Object.keys(computeCameraEdit(initial, { ...initial, ...typed })).length === 0;
-    const edit = isRestored
-      ? { ...createRestoringEdit(initial), ...typed }
+    const edit = isSameCamera(initial, { ...initial, ...typed })
+      ? { ...createRestoringEdit(current, initial), ...typed }
       : { ...typed, ...(SENSOR_KEYS.includes(key) && { sensorPresetId: undefined }) };
-    runRef.current = { key, initial, latest: applyCameraEdit(camera, edit) };
+    runRef.current = { key, initial, latest: applyCameraEdit(current, edit) };
     applyEdit(edit);
   }
 
+  function endRun() {
+    runRef.current = undefined;
+  }
+
+  const shownValues = { ...camera, ...draft };
+  const draftKeys = Object.keys(draft);
+  const lensIssues = draftKeys.some(isLensKey)
+    ? lensSchema.safeParse(shownValues).error?.issues
+    : undefined;
+  const findLensError = (key: string) => lensIssues?.find(({ path }) => path[0] === key)?.message;
+
   return {
     camera,
-    /** What the fields show: `camera`, with any refused entries in place. */
-    values,
     applyEdit,
     isValid: draftKeys.length === 0,
     hasValidOptics: draftKeys.every((key) => NON_OPTICAL_KEYS.includes(key)),
     hasError: (...keys: NumberKey[]) => keys.some((key) => key in draft),
-    getNumberProps(key: NumberKey) {
-      const endRun = () => {
-        runRef.current = undefined;
-      };
-      return {
-        value: values[key],
-        schema: cameraSpecificationFields.shape[key],
-        error: lensIssues?.find(({ path }) => path[0] === key)?.message,
-        onChange: (value: number | undefined) => changeNumber(key, value),
-        onInvalid: (value: number | undefined) => refuseValue(key, value),
-        onEditEnd: endRun,
-        onChangeEnd: endRun,
-      };
-    },
+    /** Everything about one field that decides how it is rendered. */
+    getFieldState: (key: keyof FormCamera) => ({
+      storedValue: camera[key],
+      shownValue: shownValues[key],
+      isRefused: key in draft,
+      error: findLensError(key),
+    }),
+    getNumberProps: (key: NumberKey) => ({
+      value: shownValues[key],
+      schema: cameraSpecificationFields.shape[key],
+      error: findLensError(key),
+      onChange: (value: number | undefined) => changeNumber(key, value),
+      onInvalid: (value: number | undefined) => refuseValue(key, value),
+      onEditEnd: endRun,
+      onChangeEnd: endRun,
+    }),
   };
 }

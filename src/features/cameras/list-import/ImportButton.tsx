@@ -5,6 +5,7 @@ import { DownloadIcon } from '../../../core/ui/icons';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { useToast } from '../../../core/ui/useToast';
 import { useFormatter } from '../../../core/units/useFormatter';
+import { formatCameraCount } from '../templates/cameraCountText';
 import type { TemplateDraft } from './importPlan';
 import { saveImport } from './saveImport';
 
@@ -20,7 +21,7 @@ export function ImportButton({ fileName, drafts, onImported }: ImportButtonProps
   const showToast = useToast();
   const formatter = useFormatter();
   const [isSaving, setIsSaving] = useState(false);
-  const countText = `${formatter.formatNumber(drafts.length, 0)} ${drafts.length === 1 ? 'camera' : 'cameras'}`;
+  const countText = formatCameraCount(drafts.length, formatter);
 
   async function importDrafts() {
     setIsSaving(true);

@@ -10,7 +10,14 @@ import type { SkippedRow } from './importPlan';
 import { shortenText } from './shortenText';
 import { SKIP_REASONS, type SkipReason } from './skipReasons';
 
-const QUOTED_FIELD_NAMES = ['resolution', 'megapixels', 'sensor', 'focalLength', 'angle'] as const;
+const QUOTED_FIELD_NAMES = [
+  'resolution',
+  'megapixels',
+  'sensor',
+  'sensorWidth',
+  'focalLength',
+  'angle',
+] as const;
 
 interface SkippedSectionProps {
   skippedRows: readonly SkippedRow[];

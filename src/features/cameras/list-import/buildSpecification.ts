@@ -22,6 +22,7 @@ export interface StatedCamera {
   readonly sensor: Sensor | undefined;
   readonly powerW: number | undefined;
   readonly typeText: string;
+  readonly angleText: string;
 }
 
 const MIN_FISHEYE_ANGLE_DEG = 170;
@@ -42,9 +43,15 @@ export function isPtzType(typeText: string): boolean {
   return /ptz|speed.?dome/i.test(typeText);
 }
 
-function getCameraType({ lens, typeText }: StatedCamera): CameraSpecification['cameraType'] {
+function getCameraType({
+  lens,
+  typeText,
+  angleText,
+}: StatedCamera): CameraSpecification['cameraType'] {
   const isHemispheric = (angleDeg: ValueRange) => angleDeg.min >= MIN_FISHEYE_ANGLE_DEG;
-  const isRound = lens.verticalDeg ? isHemispheric(lens.verticalDeg) : /fish.?eye/i.test(typeText);
+  const isRound = lens.verticalDeg
+    ? isHemispheric(lens.verticalDeg)
+    : /fish.?eye/i.test(`${typeText} ${angleText}`);
   if (isRound && (!lens.horizontalDeg || isHemispheric(lens.horizontalDeg))) return 'fisheye';
   return isPtzType(typeText) ? 'ptz' : undefined;
 }
@@ -117,6 +124,7 @@ export function buildSpecification(camera: StatedCamera): CameraSpecification {
   if (resolution.isEstimated) estimatedValues.push('resolution');
   if (!lens.focalLengthMm) estimatedValues.push('focalLength');
   if (powerW === undefined) estimatedValues.push('power');
+  estimatedValues.push('bitrate');
 
   const megapixels = Math.round((resolution.resW * resolution.resH) / 1e6);
   const specification = {

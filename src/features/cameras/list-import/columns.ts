@@ -43,7 +43,17 @@ export const FIELDS = {
     label: 'Resolution',
     patterns: [/resolution|aufl(?:ö|oe)sung/, /^(?:res|(?:effective )?pixels|image size)$/],
   },
-  sensor: { label: 'Sensor', patterns: [/sensor (?:size|format)|optical format/, /sensor|imager/] },
+  sensorWidth: {
+    label: 'Sensor width in mm',
+    patterns: [/^(?:sensor|imager) (?:width|w|breite)\b|^sensorbreite\b/],
+  },
+  sensor: {
+    label: 'Sensor',
+    patterns: [
+      /sensor (?:size|format)|optical format/,
+      /^(?!.*(?:height|höhe)).*(?:sensor|imager)/,
+    ],
+  },
   focalLength: {
     label: 'Focal length',
     patterns: [
@@ -124,7 +134,8 @@ export function describeMissingColumn(mapping: ColumnMapping): string | undefine
   if (!hasFields('resolution') && !hasFields('megapixels') && !hasFields('widthPx', 'heightPx')) {
     return 'Choose the column that holds the resolution or the megapixels.';
   }
-  if (!hasFields('angle') && !hasFields('sensor', 'focalLength')) {
+  const hasSensor = hasFields('sensor') || hasFields('sensorWidth');
+  if (!hasFields('angle') && !(hasSensor && hasFields('focalLength'))) {
     return 'Choose the column that holds the angle of view, or those for sensor and focal length.';
   }
   return undefined;

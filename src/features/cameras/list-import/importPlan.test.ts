@@ -16,7 +16,7 @@ async function readSpecification(row) {
 }
 
 describe('a usable row', () => {
-  it('keeps every stated value and marks none as estimated', async () => {
+  it('keeps every stated value and marks only the bitrate as estimated', async () => {
     const specification = await readSpecification(
       'A;2688x1520;1/3" CMOS;2.8mm;H: 103, V: 55;12 VDC 5 W, PoE 6.5 W',
     );
@@ -30,7 +30,7 @@ describe('a usable row', () => {
       statedHfovDeg: 103,
       statedVfovDeg: 55,
       poeW: 6.5,
-      estimatedValues: [],
+      estimatedValues: ['bitrate'],
     });
   });
 
@@ -40,8 +40,45 @@ describe('a usable row', () => {
   ])('estimates $fMm mm from $angleDeg°', async ({ angleDeg, fMm, recognitionM }) => {
     const specification = await readSpecification(`A;2688x1520;5.376 x 3.04 mm;;${angleDeg};6`);
 
-    expect(specification).toMatchObject({ fMm, estimatedValues: ['focalLength'] });
+    expect(specification).toMatchObject({ fMm, estimatedValues: ['focalLength', 'bitrate'] });
     expect(computeMaxDistanceM(specification, 125)).toBeCloseTo(recognitionM, 1);
+  });
+
+  it('reads two angles beside one varifocal lens as its ends', async () => {
+    const { drafts } = await planRows('A;4MP;1/3";2.8-12mm;98 / 28');
+
+    expect(drafts).toMatchObject([{ specification: { statedHfovDeg: 98, statedTeleHfovDeg: 28 } }]);
+  });
+
+  it('reads three digits after a decimal comma', async () => {
+    const specification = await readSpecification('A;4MP;5,376 x 3,024 mm;2,800;103,125;12,950');
+
+    expect(specification).toMatchObject({
+      sensorWidthMm: 5.376,
+      fMm: 2.8,
+      statedHfovDeg: 103.125,
+      poeW: 12.95,
+    });
+  });
+
+  it('reads the sensor from a column of widths', async () => {
+    const { drafts } = await planListImport(
+      'Model,MP,Sensor height,Sensor width (mm),Lens\nA,2,3.15,5.6,4',
+    );
+
+    expect(drafts[0].specification.sensorWidthMm).toBe(5.6);
+  });
+
+  it("gives a very wide zoom lens of a multi-sensor camera one sensor's pixels", async () => {
+    const specification = await readSpecification('A;4x2MP;;;152-113 per sensor');
+
+    expect(specification.resW).toBe(1920);
+  });
+
+  it('takes a fisheye from the angle cell', async () => {
+    const specification = await readSpecification('A;12MP;;;360 fisheye;;dome');
+
+    expect(specification.cameraType).toBe('fisheye');
   });
 
   it('needs no angle beside a sensor and a focal length', async () => {
@@ -184,4 +221,10 @@ describe('arbitrary input', () => {
         },
       ),
     ));
+});
+
+it("skips a PTZ camera's pan and tilt range that is labelled as its view", async () => {
+  const { skippedRows } = await planRows('A;1080p;;;360 horizontal / 113 vertical;;PTZ');
+
+  expect(skippedRows).toMatchObject([{ reason: 'panRange' }]);
 });

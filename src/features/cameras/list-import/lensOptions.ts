@@ -1,9 +1,25 @@
 import type { LensOption } from './cells/angleCell';
-import { isSingleValue, type ValueRange } from './cells/cellText';
+import { isSingleValue, joinRanges, type ValueRange } from './cells/cellText';
 
 /** A range of angles needs a varifocal lens. One angle may be the wide end of any lens. */
 function canPair({ horizontalDeg }: LensOption, focalLengthMm: ValueRange): boolean {
   return !horizontalDeg || isSingleValue(horizontalDeg) || !isSingleValue(focalLengthMm);
+}
+
+/** Beside a single varifocal lens, `98 / 28` is its two ends and not two lenses. */
+function joinZoomEnds(
+  options: readonly LensOption[],
+  focalLengthsMm: readonly ValueRange[],
+): readonly LensOption[] {
+  const [wide, tele, ...others] = options;
+  const isOneZoomLens = focalLengthsMm.length === 1 && !focalLengthsMm.every(isSingleValue);
+  const isBareAngle = ({ horizontalDeg, focalLengthMm }: LensOption) =>
+    horizontalDeg && isSingleValue(horizontalDeg) && !focalLengthMm;
+  if (!isOneZoomLens || !wide || !tele || others.length > 0 || !options.every(isBareAngle))
+    return options;
+  const joinAxis = (axis: 'horizontalDeg' | 'verticalDeg') =>
+    wide[axis] && tele[axis] && joinRanges(wide[axis], tele[axis]);
+  return [{ horizontalDeg: joinAxis('horizontalDeg'), verticalDeg: joinAxis('verticalDeg') }];
 }
 
 /**
@@ -12,10 +28,11 @@ function canPair({ horizontalDeg }: LensOption, focalLengthMm: ValueRange): bool
  * lens of its own when `hasSensor`, since its angle can then be computed.
  */
 export function combineLensOptions(
-  angleOptions: readonly LensOption[],
+  statedOptions: readonly LensOption[],
   focalLengthsMm: readonly ValueRange[],
   hasSensor: boolean,
 ): LensOption[] {
+  const angleOptions = joinZoomEnds(statedOptions, focalLengthsMm);
   const statedMinimaMm = new Set(angleOptions.map(({ focalLengthMm }) => focalLengthMm?.min));
   const unusedFocalLengthsMm = focalLengthsMm
     .filter(({ min }) => !statedMinimaMm.has(min))

@@ -6,7 +6,7 @@ import type { Axis } from './cells/angleTokens';
 import { readFocalLengths } from './cells/lensCell';
 import { readPowerW } from './cells/powerCell';
 import { readResolution, type Resolution } from './cells/resolutionCell';
-import { readSensor } from './cells/sensorCell';
+import { readSensor, readSensorWidth } from './cells/sensorCell';
 import type { FieldName } from './columns';
 import { combineLensOptions } from './lensOptions';
 import { memoizeByValues } from './memoizeByValues';
@@ -18,16 +18,17 @@ export type CameraReading =
   { readonly specifications: readonly CameraSpecification[] } | { readonly skipReason: SkipReason };
 
 const MIN_PAN_RANGE_DEG = 270;
+const MIN_PANORAMA_PIXEL_COUNT = 6_000_000;
 const PER_SENSOR = /\b(?:per|each) (?:sensor|imager|lens|channel|head|module)/i;
 /** A resolution above this, beside an angle per sensor, is the sum over all sensors. */
 const MAX_SINGLE_SENSOR_PIXEL_COUNT = 8_500_000;
 
-/** A stitched panorama spans all sensors; a narrower lens covers one. A tall view is portrait. */
+/** A stitched panorama spans all sensors; a narrower or zoom lens covers one. A tall view is portrait. */
 function getLensResolution(resolution: Resolution, lens: LensOption): Resolution {
-  const horizontalDeg = lens.horizontalDeg?.max ?? 0;
-  if (horizontalDeg > MAX_RECTILINEAR_ANGLE_DEG) return resolution;
+  const { min: teleDeg, max: wideDeg } = lens.horizontalDeg ?? { min: 0, max: 0 };
+  if (teleDeg > MAX_RECTILINEAR_ANGLE_DEG) return resolution;
   const { resW, resH, isEstimated } = resolution.perSensor ?? resolution;
-  const isPortrait = isEstimated && (lens.verticalDeg?.max ?? 0) > horizontalDeg;
+  const isPortrait = isEstimated && (lens.verticalDeg?.max ?? 0) > wideDeg;
   return isPortrait ? { resW: resH, resH: resW, isEstimated } : { resW, resH, isEstimated };
 }
 
@@ -35,9 +36,17 @@ function isCombinedResolution({ resW, resH, perSensor }: Resolution, angleCell: 
   return !perSensor && resW * resH > MAX_SINGLE_SENSOR_PIXEL_COUNT && PER_SENSOR.test(angleCell);
 }
 
-/** Lists put a PTZ camera's range of movement in the angle column, too. */
-function isPanRange({ horizontalDeg, verticalDeg }: LensOption, typeText: string): boolean {
-  return !verticalDeg && (horizontalDeg?.max ?? 0) >= MIN_PAN_RANGE_DEG && isPtzType(typeText);
+/**
+ * Lists put a PTZ camera's range of movement in the angle column, too. A real view that wide takes
+ * several sensors.
+ */
+function isPanRange(
+  { horizontalDeg, verticalDeg }: LensOption,
+  { resW, resH }: Resolution,
+  typeText: string,
+): boolean {
+  const isPanorama = verticalDeg !== undefined && resW * resH > MIN_PANORAMA_PIXEL_COUNT;
+  return !isPanorama && (horizontalDeg?.max ?? 0) >= MIN_PAN_RANGE_DEG && isPtzType(typeText);
 }
 
 function addVerticalAngles(options: readonly LensOption[], cell: string, resolution: Resolution) {
@@ -64,6 +73,7 @@ function findRangeProblem(specification: CameraSpecification): SkipReason | unde
 export function createCameraReader(angleAxis: Axis): (cells: TechnicalCells) => CameraReading {
   const getResolution = memoizeByValues(readResolution);
   const getSensor = memoizeByValues(readSensor);
+  const getSensorWidth = memoizeByValues(readSensorWidth);
   const getFocalLengths = memoizeByValues(readFocalLengths);
   const getPowerW = memoizeByValues(readPowerW);
   const getAngles = memoizeByValues((cell: string, resW: number, resH: number) =>
@@ -78,7 +88,9 @@ export function createCameraReader(angleAxis: Axis): (cells: TechnicalCells) => 
     if (!resolution) return { skipReason: 'noResolution' };
     if (isCombinedResolution(resolution, cells.angle)) return { skipReason: 'combinedResolution' };
 
-    const sensor = getSensor(cells.sensor, resolution.resW / resolution.resH);
+    const sensor =
+      getSensorWidth(cells.sensorWidth) ??
+      getSensor(cells.sensor, resolution.resW / resolution.resH);
     const angles = getAngles(cells.angle, resolution.resW, resolution.resH);
     const lenses = combineLensOptions(
       addVerticalAngles(angles.lensOptions, cells.verticalAngle, resolution),
@@ -86,7 +98,8 @@ export function createCameraReader(angleAxis: Axis): (cells: TechnicalCells) => 
       sensor !== undefined,
     );
     if (lenses.length === 0) return { skipReason: angles.problem ?? 'noOptics' };
-    if (lenses.some((lens) => isPanRange(lens, cells.type))) return { skipReason: 'panRange' };
+    if (lenses.some((lens) => isPanRange(lens, resolution, cells.type)))
+      return { skipReason: 'panRange' };
 
     const powerW = getPowerW(cells.power);
     const specifications = lenses.map((lens) =>
@@ -96,6 +109,7 @@ export function createCameraReader(angleAxis: Axis): (cells: TechnicalCells) => 
         sensor,
         powerW,
         typeText: cells.type,
+        angleText: cells.angle,
       }),
     );
     const skipReason = specifications.map(findRangeProblem).find(Boolean);

@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
 import type { Camera } from '../../../core/model/camera';
+import { formatCameraTitle } from '../../../core/model/cameraTitle';
 import { EmptyState } from '../../../core/ui/EmptyState';
 import { IconButton } from '../../../core/ui/IconButton';
 import { PencilIcon, SearchIcon } from '../../../core/ui/icons';
@@ -12,7 +14,6 @@ import { useFormatter } from '../../../core/units/useFormatter';
 import { formatCameraSummary } from '../../optics/cameraSummary';
 import { CameraGlyph } from '../CameraGlyph';
 import type { ListedCamera } from './cameraIndex';
-import { StyleSheet } from 'react-native';
 
 interface CameraListProps {
   rows: readonly ListedCamera[];
@@ -26,7 +27,7 @@ export function CameraList({ rows, onShowOnPlan, onEdit }: CameraListProps) {
 
   function renderRow({ item: { camera, planName }, index }: { item: ListedCamera; index: number }) {
     const isFirst = rows[index - 1]?.camera.planId !== camera.planId;
-    const title = [camera.label, camera.purpose].filter(Boolean).join(' · ');
+    const title = formatCameraTitle(camera);
     const subtitle = formatCameraSummary(camera, formatter);
     return (
       <>

@@ -1,20 +1,20 @@
+import { useMemo } from 'react';
 import { z } from 'zod';
 import { normalizeBearing } from '../../../core/geometry/angle';
 import type { Point } from '../../../core/geometry/point';
 import type { Camera } from '../../../core/model/camera';
+import type { Plan } from '../../../core/model/plan';
 import { Card } from '../../../core/ui/Card';
 import { FieldRow } from '../../../core/ui/FieldRow';
 import { NumberField } from '../../../core/ui/NumberField';
 import { SliderField } from '../../../core/ui/SliderField';
 
 const bearingSchema = z.number().min(0).max(360);
-const MAX_COORDINATE = 10_000;
-const coordinateSchema = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
 
 interface PositionCardProps {
   camera: Camera;
-  /** Absent on an uncalibrated plan, where the position is typed in pixels. */
-  pxPerMetre?: number;
+  /** On an uncalibrated plan the position is typed in pixels. */
+  plan: Pick<Plan, 'widthPx' | 'heightPx' | 'pxPerMetre'>;
   onRotate: (bearingDeg: number) => void;
   onMove: (position: Point) => void;
 }
@@ -22,15 +22,28 @@ interface PositionCardProps {
 /** What the canvas does by dragging, as fields that a screen reader can reach. */
 export function PositionCard({
   camera: { x, y, bearingDeg },
-  pxPerMetre,
+  plan: { widthPx, heightPx, pxPerMetre },
   onRotate,
   onMove,
 }: PositionCardProps) {
   const pxPerUnit = pxPerMetre ?? 1;
-  const unitProps = {
-    schema: coordinateSchema,
-    ...(pxPerMetre ? { isLength: true } : { unit: 'px' }),
-  };
+  const unitProps = pxPerMetre ? { isLength: true } : { unit: 'px' };
+  const xSchema = useMemo(
+    () =>
+      z
+        .number()
+        .min(0)
+        .max(widthPx / pxPerUnit),
+    [widthPx, pxPerUnit],
+  );
+  const ySchema = useMemo(
+    () =>
+      z
+        .number()
+        .min(0)
+        .max(heightPx / pxPerUnit),
+    [heightPx, pxPerUnit],
+  );
 
   return (
     <Card title="Position">
@@ -49,12 +62,14 @@ export function PositionCard({
         <NumberField
           {...unitProps}
           label="From the left"
+          schema={xSchema}
           value={x / pxPerUnit}
           onChange={(value) => onMove({ x: value * pxPerUnit, y })}
         />
         <NumberField
           {...unitProps}
           label="From the top"
+          schema={ySchema}
           value={y / pxPerUnit}
           onChange={(value) => onMove({ x, y: value * pxPerUnit })}
         />

@@ -69,17 +69,7 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
             aria-label={`${row.name}: ${spokenCells.join(', ')}`}
             style={[styles.row, styles.bodyRow]}
           >
-            <View style={nameStyle}>
-              {row.level && <LevelBadge level={row.level} />}
-              <View style={styles.nameTexts}>
-                <Text numberOfLines={1}>{row.name}</Text>
-                {row.detail && (
-                  <Text variant="micro" color="textMuted">
-                    {row.detail}
-                  </Text>
-                )}
-              </View>
-            </View>
+            <RowName row={row} />
             {cells.map(({ column, text }, index) => (
               <Text
                 key={index}
@@ -93,6 +83,23 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
           </View>
         );
       })}
+    </View>
+  );
+});
+
+const RowName = memo(function RowName({ row }: { row: ResultRow }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.name, useIsLargeText() && styles.fullWidthName]}>
+      {row.level && <LevelBadge level={row.level} />}
+      <View style={styles.nameTexts}>
+        <Text numberOfLines={1}>{row.name}</Text>
+        {row.detail && (
+          <Text variant="micro" color="textMuted">
+            {row.detail}
+          </Text>
+        )}
+      </View>
     </View>
   );
 });

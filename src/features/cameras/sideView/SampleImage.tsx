@@ -8,12 +8,14 @@ import { renderSample } from './renderSample';
 interface SampleImageProps {
   sample: DensitySample;
   rowCount: number;
+  isDimmed: boolean;
   accessibilityLabel: string;
 }
 
 export const SampleImage = memo(function SampleImage({
   sample,
   rowCount,
+  isDimmed,
   accessibilityLabel,
 }: SampleImageProps) {
   const { skia } = useServices();
@@ -27,6 +29,7 @@ export const SampleImage = memo(function SampleImage({
     <View
       style={[
         styles.frame,
+        isDimmed && styles.dimmed,
         { flex: aspectRatio, aspectRatio, backgroundColor: sample.backgroundColor },
       ]}
     >
@@ -44,5 +47,6 @@ export const SampleImage = memo(function SampleImage({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.chip, overflow: 'hidden' },
+  dimmed: { opacity: 0.15 },
   image: { width: '100%', height: '100%' },
 });

@@ -19,7 +19,8 @@ import { describeTargetPlane } from './targetPlane';
 const LABEL_SIZE = 11;
 /** A shorter pole leaves no room for its label under the camera marker. */
 const LOW_MOUNT_PX = 28;
-const BLIND_LABEL_WIDTH = 30;
+/** The distance that a tick's label keeps from the centre of the blind zone's label. */
+const BLIND_LABEL_CLEARANCE = 32;
 const HALF_TICK_WIDTH = 18;
 
 interface SideViewDrawingProps {
@@ -47,7 +48,10 @@ export const SideViewDrawing = memo(function SideViewDrawing({
   const isMountLow = groundY - cameraPoint.y < LOW_MOUNT_PX;
   const rightX = widthPx - spacing.sm;
   const tickY = groundY + BAND_THICKNESS_PX + 16;
-  const shownTicks = ticks.filter(({ x }) => x > cameraPoint.x + BLIND_LABEL_WIDTH || !blindZone);
+  const blindLabelX = blindZone && (blindZone.startX + blindZone.endX) / 2;
+  const shownTicks = ticks.filter(
+    ({ x }) => x > (blindLabelX ?? -Infinity) + BLIND_LABEL_CLEARANCE,
+  );
 
   return (
     <G>
@@ -114,7 +118,7 @@ export const SideViewDrawing = memo(function SideViewDrawing({
       ))}
 
       {blindZone && (
-        <Label x={cameraPoint.x + 6} y={tickY} textAnchor="end">
+        <Label x={blindLabelX} y={tickY} textAnchor="middle">
           Blind
         </Label>
       )}

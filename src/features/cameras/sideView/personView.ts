@@ -11,11 +11,18 @@ const NEGLIGIBLE_DENSITY_PX_PER_M = 1e-3;
 export const MIN_PERSON_DISTANCE_M = 0.3;
 
 export interface PersonView {
+  /** At the target height. */
   readonly isInView: boolean;
+  readonly isFaceInView: boolean;
   readonly densityPxPerM: number;
   /** Undefined outside the view and below Detection. */
   readonly level?: DoriLevel;
   readonly faceAngleDeg: number;
+}
+
+function isPointInView(camera: FootprintCamera, heightM: number, forwardM: number): boolean {
+  const range = computeCentreLineRange(camera, heightM, NEGLIGIBLE_DENSITY_PX_PER_M);
+  return range !== undefined && forwardM >= range.nearM && forwardM <= range.farM;
 }
 
 /** What the camera gets of a person who stands `forwardM` ahead on the centre line. */
@@ -24,12 +31,12 @@ export function computePersonView(
   targetHeightM: number,
   forwardM: number,
 ): PersonView {
-  const range = computeCentreLineRange(camera, targetHeightM, NEGLIGIBLE_DENSITY_PX_PER_M);
-  const isInView = range !== undefined && forwardM >= range.nearM && forwardM <= range.farM;
+  const isInView = isPointInView(camera, targetHeightM, forwardM);
   const lineOfSightM = Math.hypot(forwardM, camera.mountHeightM - targetHeightM);
   const densityPxPerM = computeDensityPxPerM(camera, lineOfSightM);
   return {
     isInView,
+    isFaceInView: isPointInView(camera, FACE_HEIGHT_M, forwardM),
     densityPxPerM,
     level: isInView ? findDoriLevel(densityPxPerM) : undefined,
     faceAngleDeg: computeFaceAngleDeg(camera.mountHeightM - FACE_HEIGHT_M, forwardM),

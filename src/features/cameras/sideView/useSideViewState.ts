@@ -10,14 +10,15 @@ const INITIAL_BAND_FRACTION = 0.85;
 export type SideViewState = ReturnType<typeof useSideViewState>;
 
 /** What the user explores in the side view. None of it is stored. */
-export function useSideViewState(camera: FootprintCamera, projectHeightM: number) {
-  const [targetHeightM, setTargetHeightM] = useState(projectHeightM);
+export function useSideViewState(camera: FootprintCamera, initialHeightM: number) {
+  const [targetHeightM, setTargetHeightM] = useState(initialHeightM);
   const [chosenDistanceM, setChosenDistanceM] = useState<number>();
   const [isSampleVisible, setIsSampleVisible] = useState(false);
   const distanceM = chosenDistanceM ?? computeInitialDistanceM(camera, targetHeightM);
+  // With the picture shown the person stays put, so that another lens gives another picture.
+  if (isSampleVisible && chosenDistanceM === undefined) setChosenDistanceM(distanceM);
 
   return {
-    projectHeightM,
     targetHeightM,
     setTargetHeightM,
     distanceM,

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { cameraSpecificationFields, type CameraSpecification } from '../../../core/model/camera';
 import { doriLevelSchema } from '../../../core/model/fields';
+import { FACE_HEIGHT_M } from '../../../core/model/project';
 import { Banner } from '../../../core/ui/Banner';
 import { Button } from '../../../core/ui/Button';
 import { FieldRow } from '../../../core/ui/FieldRow';
 import { FormChipGroup, FormLengthField } from '../../../core/ui/form/FormFields';
 import { useSchemaForm, useValidValues } from '../../../core/ui/form/useSchemaForm';
 import { Sheet } from '../../../core/ui/Sheet';
+import { METRES_PER_FOOT } from '../../../core/units/length';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatMegapixels } from '../../optics/cameraSummary';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
@@ -14,11 +16,11 @@ import { computeFaceAngleDeg, rateFaceAngle } from '../../optics/faceAngle';
 import { computeLensSizing } from '../../optics/lensSizing';
 import type { CameraEdit } from '../cameraEdit';
 import { describeFaceAngle } from '../sideView/personText';
+import { describeTargetPlane } from '../sideView/targetPlane';
 import { createTemplateEdit } from '../templates/templateEdit';
 import { createLensEdit } from './sizingEdit';
 import { SizingResults } from './SizingResults';
 import { TemplateMatchList } from './TemplateMatchList';
-import { FACE_HEIGHT_M } from '../../../core/model/project';
 
 const sizingSchema = z.object({
   forwardM: z.number().positive().max(2000),
@@ -26,7 +28,7 @@ const sizingSchema = z.object({
   level: doriLevelSchema,
 });
 
-const INITIAL_DISTANCE_M = 10;
+const INITIAL_DISTANCES_M = { metric: 10, imperial: 30 * METRES_PER_FOOT };
 const LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((value) => ({
   value,
   label: DORI_LEVELS[value].name,
@@ -43,7 +45,11 @@ export function LensSizingSheet({ camera, targetHeightM, onApply, onClose }: Len
   const formatter = useFormatter();
   const form = useSchemaForm({
     schema: sizingSchema,
-    defaultValues: { forwardM: INITIAL_DISTANCE_M, mountHeightM: camera.mountHeightM, level: 'I' },
+    defaultValues: {
+      forwardM: INITIAL_DISTANCES_M[formatter.units],
+      mountHeightM: camera.mountHeightM,
+      level: 'I',
+    },
   });
   const values = useValidValues(form);
   const result = values && sizeLens(camera, targetHeightM, values);
@@ -52,7 +58,11 @@ export function LensSizingSheet({ camera, targetHeightM, onApply, onClose }: Len
   return (
     <Sheet
       title="Size a lens"
-      subtitle={`For ${formatMegapixels(camera, formatter)} on a sensor ${formatter.formatCompactNumber(camera.sensorWidthMm, 2)} mm wide`}
+      subtitle={[
+        formatMegapixels(camera, formatter),
+        `${formatter.formatCompactNumber(camera.sensorWidthMm, 2)} mm sensor`,
+        describeTargetPlane(targetHeightM, formatter),
+      ].join(' · ')}
       isFullHeight
       onClose={onClose}
       pinned={<SizingResults sizing={result?.sizing} />}

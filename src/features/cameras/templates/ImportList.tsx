@@ -9,6 +9,7 @@ import { ListRow } from '../../../core/ui/ListRow';
 import { spacing } from '../../../core/ui/tokens';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { useFormatter } from '../../../core/units/useFormatter';
+import { formatCameraCount } from './cameraCountText';
 import { deleteImport, listImportSummaries, type ImportSummary } from './templateImports';
 
 /** The supplier lists that were imported. Renders nothing when there are none. */
@@ -20,13 +21,10 @@ export function ImportList() {
   const imports = useDatabaseQuery(loadImports, ['template_imports', 'camera_templates']).data;
   if (!imports?.length) return null;
 
-  const formatCameraCount = (count: number) =>
-    `${formatter.formatNumber(count, 0)} ${count === 1 ? 'camera' : 'cameras'}`;
-
   async function removeImport({ id, fileName, templateCount }: ImportSummary) {
     const isConfirmed = await dialogs.confirm({
       title: `Remove ${fileName}?`,
-      message: `This removes ${formatCameraCount(templateCount)} from My cameras, with any edits you made to them. Cameras on your plans stay.`,
+      message: `This removes ${formatCameraCount(templateCount, formatter)} from My cameras, with any edits you made to them. Cameras on your plans stay.`,
       confirmLabel: 'Remove list',
       isDestructive: true,
     });
@@ -47,7 +45,7 @@ export function ImportList() {
           key={entry.id}
           icon={FileSpreadsheetIcon}
           title={entry.fileName}
-          subtitle={`${formatCameraCount(entry.templateCount)} · ${formatter.formatDate(entry.importedAt)}`}
+          subtitle={`${formatCameraCount(entry.templateCount, formatter)} · ${formatter.formatDate(entry.importedAt)}`}
           trailing={
             <Button
               label="Remove"

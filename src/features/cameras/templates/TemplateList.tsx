@@ -28,16 +28,22 @@ export function TemplateList({ sideMargin, onSelect, header }: TemplateListProps
   const formatter = useFormatter();
   const [query, setQuery] = useState('');
   const [isShowingAll, setIsShowingAll] = useState(false);
+  const [wasSearchFocused, setWasSearchFocused] = useState(false);
   const hasQuery = query.trim() !== '';
   const saved = useSavedTemplates();
   const importedCount = saved.data?.importedCount ?? 0;
-  const imported = useImportedTemplates(importedCount > 0 && (hasQuery || isShowingAll));
+  const includesImported = importedCount > 0 && (hasQuery || isShowingAll);
+  // Reading starts while the keyboard opens, so that the first keystroke rarely waits for it.
+  const imported = useImportedTemplates(
+    includesImported || (importedCount > 0 && wasSearchFocused),
+  );
+  const importedIndex = includesImported ? imported.data : undefined;
   const templates = useMemo(
     () =>
-      [saved.data?.index ?? [], imported.data ?? []].flatMap((index) =>
+      [saved.data?.index ?? [], importedIndex ?? []].flatMap((index) =>
         searchEntries(index, query),
       ),
-    [saved.data, imported.data, query],
+    [saved.data, importedIndex, query],
   );
 
   const failedQuery = [saved, imported].find(({ status }) => status === 'error');
@@ -46,9 +52,9 @@ export function TemplateList({ sideMargin, onSelect, header }: TemplateListProps
   if (!saved.data) return <LoadingState />;
 
   function renderFooter() {
-    if (imported.status === 'loading' && importedCount > 0)
+    if (includesImported && !importedIndex)
       return <LoadingState label="Reading imported cameras" />;
-    if (importedCount > 0 && !hasQuery && !isShowingAll) {
+    if (importedCount > 0 && !includesImported) {
       const label = `Show ${formatter.formatNumber(importedCount, 0)} imported`;
       return <Button label={label} variant="plain" onPress={() => setIsShowingAll(true)} />;
     }
@@ -70,7 +76,7 @@ export function TemplateList({ sideMargin, onSelect, header }: TemplateListProps
 
   return (
     <Stack style={styles.fill}>
-      <View style={{ paddingHorizontal: sideMargin }}>
+      <View style={{ paddingHorizontal: sideMargin }} onFocus={() => setWasSearchFocused(true)}>
         <SearchField value={query} onChangeText={setQuery} placeholder="Search cameras" />
       </View>
       <FlashList

@@ -3,6 +3,7 @@ import { ListRow } from '../../../core/ui/ListRow';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatOpticsSummary } from '../../optics/cameraSummary';
 import { CameraGlyph } from '../CameraGlyph';
+import { summarizeEstimates } from '../form/estimateText';
 
 interface TemplateRowProps {
   name: string;
@@ -12,24 +13,15 @@ interface TemplateRowProps {
   onPress?: () => void;
 }
 
-export function TemplateRow({
-  name,
-  specification,
-  subtitle,
-
-  onPress,
-}: TemplateRowProps) {
+export function TemplateRow({ name, specification, subtitle, onPress }: TemplateRowProps) {
   const formatter = useFormatter();
-  const figures = [
-    formatOpticsSummary(specification, formatter),
-    formatter.formatPower(specification.poeW),
-  ];
-  if (specification.estimatedValues?.length) figures.push('estimated');
+  const figures = `${formatOpticsSummary(specification, formatter)} · ${formatter.formatPower(specification.poeW)}`;
+  const lines = [subtitle ?? figures, summarizeEstimates(specification)];
 
   return (
     <ListRow
       title={name}
-      subtitle={subtitle ?? figures.join(' · ')}
+      subtitle={lines.filter(Boolean).join('\n')}
       leading={<CameraGlyph camera={specification} />}
       hasChevron={false}
       onPress={onPress}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useRepositories } from '../../../core/database/useRepositories';
 import { cameraTemplateSchema, type CameraTemplate } from '../../../core/model/cameraTemplate';
 import { createId } from '../../../core/model/createId';
-import { FACE_HEIGHT_M } from '../../../core/model/project';
 import { Button } from '../../../core/ui/Button';
 import { FormTextField } from '../../../core/ui/form/FormFields';
 import { useSchemaForm } from '../../../core/ui/form/useSchemaForm';
@@ -94,7 +93,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps) {
         </>
       }
     >
-      <CameraForm form={cameraForm} targetHeightM={FACE_HEIGHT_M} />
+      <CameraForm form={cameraForm} />
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ function createTemplateEntry(template: CameraTemplate): SearchEntry<CameraTempla
   return createSearchEntry(template, template.name, template.specification);
 }
 
-/** Orders by search text: natural order would cost more than the whole index on a long list. */
+/** Keeps the order of `templates`, which for an import is the supplier's. */
 export function* buildTemplateIndex(
   templates: readonly CameraTemplate[],
 ): Generator<number, TemplateIndex> {
@@ -21,7 +21,7 @@ export function* buildTemplateIndex(
     entries.push(...templates.slice(start, start + TEMPLATES_PER_STEP).map(createTemplateEntry));
     yield entries.length / templates.length;
   }
-  return entries.sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+  return entries;
 }
 
 /** The starters and the templates that the user saved. It reads no imported row. */

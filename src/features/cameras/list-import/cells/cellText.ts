@@ -8,17 +8,18 @@ const MAX_CELL_LENGTH = 500;
 export function normalizeCell(cell: string): string {
   const text = cell
     .slice(0, MAX_CELL_LENGTH)
+    .replace(/[\uff01-\uff5e]+/g, (fullWidthText) => fullWidthText.normalize('NFKC'))
     .toLowerCase()
     .replace(/[×*]/g, 'x')
     .replace(/[”″“]|''/g, '"')
     .replace(/[°˚º]|deg(?:rees?)?\b|\s+/g, ' ')
-    .replace(/[–—−~～…]|\.{3}|\bto\b|\bbis\b/g, '-')
+    .replace(/[–—−~…]|\.{3}|\bto\b|\bbis\b/g, '-')
     .replace(/ {2,}/g, ' ')
     .trim();
   // A spreadsheet may write any number with an exponent.
   if (/^\d(?:[.,]\d+)?e[+-]?\d+$/.test(text)) return String(Number(text.replace(',', '.')));
   // Beside a decimal point, a comma separates values.
-  return /\d\.\d/.test(text) ? text : text.replace(/(\d),(\d{1,2})(?!\d|,\d)/g, '$1.$2');
+  return /\d\.\d/.test(text) ? text : text.replace(/(\d),(\d{1,3})(?!\d|,\d)/g, '$1.$2');
 }
 
 /** The value of a cell that holds only a number. */

@@ -20,9 +20,17 @@ describe('readResolution', () => {
     '4MP (2688 × 1520)',
     '2688 (H) x 1520 (V)',
     '2,688 x 1,520',
+    '2 688 x 1 520',
+    '4MP (2.688 × 1.520)',
+    '2688.0x1520.0',
+    '２６８８ｘ１５２０',
     '2688*1520 @ 25 fps',
   ])('reads the pixels of %s', (cell) => {
     expect(readResolution(cell)).toEqual({ resW: 2688, resH: 1520, isEstimated: false });
+  });
+
+  it('does not join a channel number to the width', () => {
+    expect(readResolution('channel 2 640x480').resW).toBe(640);
   });
 
   it('prefers a named format to megapixels that agree with it', () => {

@@ -38,7 +38,9 @@ const SENSOR_ARRAY = new RegExp(
   `\\b([2-8]) ?x ?(${NUMBER}) ?${MEGAPIXEL_UNIT}|(${NUMBER}) ?mp ?x ?([2-8])\\b`,
 );
 const PIXEL_SIZE = /(\d{2,5}) ?(?:\(?h\)?|px)? ?x ?(\d{2,5})(?! ?mp|\d)/;
-const GROUPED_THOUSANDS = /\b(\d{1,2})[,.](\d{3})\b(?= ?x|$)/g;
+/** `2,688`, `2.688` or `2'688` anywhere; `2 688` only where no word can be what the 2 counts. */
+const GROUPED_THOUSANDS = /(\b\d{1,2}(?=[,.'’])|(?:^|[(x] ?|mp )\d{1,2})[,.'’ ](\d{3})(?!\d)/g;
+const ZERO_DECIMALS = /(\d{3})[.,]0+\b/g;
 const MAX_BARE_MEGAPIXELS = 200;
 /** A named format is exact when it is this close to the stated megapixels. Else the lower counts. */
 const MEGAPIXEL_TOLERANCE = 0.15;
@@ -75,7 +77,9 @@ function readMegapixels(text: string): number | undefined {
 export function readResolution(cell: string): Resolution | undefined {
   const text = normalizeCell(cell);
   const pixelSize = PIXEL_SIZE.exec(
-    text.includes('x') ? text.replace(GROUPED_THOUSANDS, '$1$2') : text,
+    text.includes('x')
+      ? text.replace(ZERO_DECIMALS, '$1').replace(GROUPED_THOUSANDS, '$1$2')
+      : text,
   );
   if (pixelSize)
     return { resW: Number(pixelSize[1]), resH: Number(pixelSize[2]), isEstimated: false };

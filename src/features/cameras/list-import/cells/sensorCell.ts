@@ -1,5 +1,5 @@
 import { SENSOR_FORMATS, type SensorFormat } from '../../../optics/sensorFormats';
-import { NUMBER, normalizeCell } from './cellText';
+import { NUMBER, normalizeCell, readBareNumber } from './cellText';
 
 export interface Sensor {
   readonly widthMm: number;
@@ -50,4 +50,10 @@ export function readSensor(cell: string, aspectRatio: number): Sensor | undefine
   return nearest.sizeInches === sizeInches
     ? { widthMm: format.widthMm, format, isEstimated: false }
     : { widthMm: (format.widthMm * sizeInches) / nearest.sizeInches, isEstimated: true };
+}
+
+/** Reads `5.376` or `5.376 mm` from a column that holds the sensor's width. */
+export function readSensorWidth(cell: string): Sensor | undefined {
+  const widthMm = readBareNumber(normalizeCell(cell).replace(/ ?mm$/, ''));
+  return widthMm ? { widthMm, isEstimated: false } : undefined;
 }

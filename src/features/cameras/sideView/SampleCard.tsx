@@ -1,12 +1,9 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '../../../core/ui/Button';
 import { Card } from '../../../core/ui/Card';
-import { EyeIcon, EyeOffIcon } from '../../../core/ui/icons';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { LengthField } from '../../../core/ui/LengthField';
-import { SegmentedControl } from '../../../core/ui/SegmentedControl';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
 import { useFormatter } from '../../../core/units/useFormatter';
@@ -16,39 +13,13 @@ import { describeFaceAngle, describePersonLevel, formatPersonDensity } from './p
 import { MIN_PERSON_DISTANCE_M } from './personView';
 import { countSampleRows } from './renderSample';
 import { SampleImage } from './SampleImage';
-import { listTargetPlanes } from './targetPlane';
 import type { SideViewState } from './useSideViewState';
 
 const distanceSchema = z.number().min(MIN_PERSON_DISTANCE_M).max(10_000);
 const FACE_ANGLE_COLORS = { good: 'success', fair: 'textMuted', steep: 'warning' } as const;
 
-/** The side view's controls, and what the camera records of the person. */
-export function PersonPanel({ state, isValid }: { state: SideViewState; isValid: boolean }) {
-  const formatter = useFormatter();
-  const { isSampleVisible, setIsSampleVisible } = state;
-  return (
-    <>
-      <Stack direction="row" justify="space-between" gap="sm" wrap>
-        <SegmentedControl
-          label="Height of the bands"
-          options={listTargetPlanes(state.projectHeightM, formatter)}
-          value={state.targetHeightM}
-          onChange={state.setTargetHeightM}
-        />
-        <Button
-          label={isSampleVisible ? 'Hide picture' : 'Show picture'}
-          icon={isSampleVisible ? EyeOffIcon : EyeIcon}
-          variant="plain"
-          size="compact"
-          onPress={() => setIsSampleVisible(!isSampleVisible)}
-        />
-      </Stack>
-      {isSampleVisible && <SampleCard state={state} isValid={isValid} />}
-    </>
-  );
-}
-
-function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean }) {
+/** What the camera records of the person in the side view. */
+export function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean }) {
   const formatter = useFormatter();
   const { person } = state;
   const sampleDensityPxPerM = useDeferredValue(person.densityPxPerM);
@@ -59,15 +30,17 @@ function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean
 
   return (
     <Card>
-      <Stack direction="row" gap="sm" style={!(isValid && person.isInView) && styles.unseen}>
+      <Stack direction="row" gap="sm">
         <SampleImage
           sample={FACE_SAMPLE}
           rowCount={countSampleRows(FACE_SAMPLE, sampleDensityPxPerM)}
+          isDimmed={!isValid || !person.isInView || !person.isFaceInView}
           accessibilityLabel={`Face, ${density}`}
         />
         <SampleImage
           sample={PLATE_SAMPLE}
           rowCount={countSampleRows(PLATE_SAMPLE, sampleDensityPxPerM)}
+          isDimmed={!isValid || !person.isInView}
           accessibilityLabel={`Number plate, ${density}`}
         />
       </Stack>
@@ -92,13 +65,17 @@ function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean
           />
         </View>
       </Stack>
-      {isValid && (
+      {isValid && person.isInView && (
         <Text
           variant="caption"
           weight="medium"
-          color={FACE_ANGLE_COLORS[rateFaceAngle(person.faceAngleDeg)]}
+          color={
+            person.isFaceInView ? FACE_ANGLE_COLORS[rateFaceAngle(person.faceAngleDeg)] : 'warning'
+          }
         >
-          {describeFaceAngle(person.faceAngleDeg, formatter)}
+          {person.isFaceInView
+            ? describeFaceAngle(person.faceAngleDeg, formatter)
+            : 'The face is out of view here'}
         </Text>
       )}
     </Card>
@@ -106,7 +83,6 @@ function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean
 }
 
 const styles = StyleSheet.create({
-  unseen: { opacity: 0.15 },
   level: { flex: 1, minWidth: 160 },
   distance: { width: 104 },
 });
