@@ -40,7 +40,7 @@ const SENSOR_ARRAY = new RegExp(
 const PIXEL_SIZE = /(\d{2,5}) ?(?:\(?h\)?|px)? ?x ?(\d{2,5})(?! ?mp|\d)/;
 /** `2,688`, `2.688` or `2'688` anywhere; `2 688` only where no word can be what the 2 counts. */
 const GROUPED_THOUSANDS = /(\b\d{1,2}(?=[,.'’])|(?:^|[(x] ?|mp )\d{1,2})[,.'’ ](\d{3})(?!\d)/g;
-const ZERO_DECIMALS = /(\d{3})[.,]0+\b/g;
+const ZERO_DECIMALS = /(\d{3})[.,]0+(?!\d)/g;
 const MAX_BARE_MEGAPIXELS = 200;
 /** A named format is exact when it is this close to the stated megapixels. Else the lower counts. */
 const MEGAPIXEL_TOLERANCE = 0.15;
