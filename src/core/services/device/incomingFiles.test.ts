@@ -20,15 +20,25 @@ async function launchWithUri(uri: string | null) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('delivers the file that launched the app to the first subscription only', async () => {
+it('delivers the file that launched the app', async () => {
   setPlatform('android');
   disk.files.set('content://mail/42', Buffer.from('plan'));
-  const incomingFiles = await launchWithUri('content://mail/42');
+
+  await launchWithUri('content://mail/42');
+
+  expect(onFile.mock.calls).toMatchObject([[{ name: 'Document', sizeBytes: 4 }]]);
+});
+
+it('delivers the file that starts a second Android activity in the same process', async () => {
+  setPlatform('android');
+  disk.files.set('content://mail/42', Buffer.from('plan'));
+  const incomingFiles = await launchWithUri(null);
+  Linking.getInitialURL.mockResolvedValue('content://mail/42');
 
   incomingFiles.subscribe(onFile, onError);
   await yieldToEventLoop();
 
-  expect(onFile.mock.calls).toMatchObject([[{ name: 'Document', sizeBytes: 4 }]]);
+  expect(onFile).toHaveBeenCalledTimes(1);
 });
 
 it('delivers a file that arrives while the app runs', async () => {

@@ -12,7 +12,6 @@ function getDisplayName(uri: string): string {
 export function createIncomingFiles(fileStore: DeviceFileStore): IncomingFiles {
   // On Android a `file:` URI from another app could name one of this app's private files.
   const acceptedScheme = Platform.OS === 'ios' ? 'file://' : 'content://';
-  let isLaunchUriRead = false;
 
   return {
     subscribe(onFile, onError) {
@@ -20,8 +19,8 @@ export function createIncomingFiles(fileStore: DeviceFileStore): IncomingFiles {
         if (!uri?.startsWith(acceptedScheme)) return;
         onFile(await receiveDocument(fileStore, uri, getDisplayName(uri)));
       };
-      if (!isLaunchUriRead) Linking.getInitialURL().then(openUri).catch(onError);
-      isLaunchUriRead = true;
+      // On Android JavaScript outlives the activity, and each new activity has its own initial URL.
+      Linking.getInitialURL().then(openUri).catch(onError);
       const subscription = Linking.addEventListener('url', ({ url }) =>
         openUri(url).catch(onError),
       );
