@@ -1,6 +1,8 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import watermelonLogger from '@nozbe/watermelondb/utils/common/logger';
 import { toPromise } from '@nozbe/watermelondb/utils/fp/Result';
+import Sqlite from 'better-sqlite3';
+import { existsSync } from 'node:fs';
 import { migrations } from '../src/core/database/migrations';
 import { schema, TABLE_NAMES } from '../src/core/database/schema';
 import type { DatabaseSource } from '../src/core/services/services';
@@ -19,7 +21,11 @@ export class SqliteDatabaseSource implements DatabaseSource {
   constructor(private readonly path = ':memory:') {}
 
   async readStoredVersion(): Promise<number | null> {
-    return this.storedVersion;
+    if (!existsSync(this.path)) return this.storedVersion;
+    const database = new Sqlite(this.path);
+    const userVersion = database.pragma('user_version', { simple: true }) as number;
+    database.close();
+    return userVersion || null;
   }
 
   async openAdapter(): Promise<SQLiteAdapter> {

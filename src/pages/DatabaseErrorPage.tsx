@@ -1,6 +1,7 @@
-import { NewerDatabaseError } from '../core/database/repositories';
+import { MissingDatabaseError, NewerDatabaseError } from '../core/database/repositories';
 import { ErrorState } from '../core/ui/ErrorState';
 import { Screen } from '../core/ui/Screen';
+import { MissingDatabasePage } from './MissingDatabasePage';
 
 interface DatabaseErrorPageProps {
   error: unknown;
@@ -8,6 +9,7 @@ interface DatabaseErrorPageProps {
 }
 
 export function DatabaseErrorPage({ error, onRetry }: DatabaseErrorPageProps) {
+  if (error instanceof MissingDatabaseError) return <MissingDatabasePage onRetry={onRetry} />;
   return (
     <Screen>
       {error instanceof NewerDatabaseError ? (

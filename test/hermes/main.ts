@@ -1,5 +1,6 @@
 // The entry point on the Hermes VM. Prints one line of JSON per scenario.
 import './arrayAt';
+import './base64';
 import { runScenario, SCENARIOS } from './scenarios';
 
 async function printResults() {

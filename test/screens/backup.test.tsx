@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 import { DiskFullError } from '../../src/core/services/fileStore';
 import { createBackupJson } from '../backupJson';
@@ -55,6 +55,27 @@ describe('export', () => {
     await waitFor(() => expect(shareFile).toHaveBeenCalled());
 
     expect((await loadStoredProject()).project.lastExportedAt).toBeUndefined();
+  });
+
+  it('keeps the file after a share that is reported as cancelled', async () => {
+    const { services } = await openOverview();
+    const shareFile = jest.spyOn(services.sharer, 'shareFile').mockResolvedValue('cancelled');
+
+    await pressButton('Export');
+    await waitFor(() => expect(shareFile).toHaveBeenCalled());
+
+    expect(services.fileStore.listPaths()).toEqual([shareFile.mock.lastCall[0].path]);
+  });
+
+  it('shares once after a double tap', async () => {
+    const { services } = await openOverview();
+    const button = await screen.findByRole('button', { name: 'Export' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await waitFor(() => expect(services.sharer.sharedFiles).not.toEqual([]));
+    expect(services.fileStore.listPaths()).toHaveLength(1);
   });
 
   it('says when the disk is full', async () => {

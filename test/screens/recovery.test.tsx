@@ -1,9 +1,11 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 import { AppState } from 'react-native';
 import { App } from '../../src/App';
 import { findCanvas } from '../canvasDriver';
 import { createTestServices } from '../createTestServices';
 import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
+import { createPngBytes } from '../pngBytes';
 import { pressButton, renderApp } from '../renderApp';
 
 describe('launch', () => {
@@ -14,6 +16,15 @@ describe('launch', () => {
     render(<App services={services} />);
 
     expect(await screen.findByText('Update Sightcone to continue')).toBeOnTheScreen();
+  });
+
+  it('starts with no projects, once confirmed, when images remain without a database', async () => {
+    await renderApp({ files: { 'images/plan.png': createPngBytes() } });
+    await pressButton('Start with no projects');
+
+    await pressButton('Delete and start');
+
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   });
 
   it('opens the database on a second try after a failure', async () => {
@@ -70,12 +81,47 @@ describe('an edit that could not be saved', () => {
     return app;
   }
 
-  it('asks before leaving the screen', async () => {
+  async function leaveProject() {
+    await pressButton('Back');
+    await screen.findByRole('button', { name: 'Add plan' });
+    await pressButton('Back');
+  }
+
+  it('asks before leaving the project', async () => {
     await placeCameraWhileWritesFail();
 
-    await pressButton('Back');
+    await leaveProject();
 
     expect(await screen.findByText('Your last changes are not saved')).toBeOnTheScreen();
+  });
+
+  it('lets the user leave after asking', async () => {
+    await placeCameraWhileWritesFail();
+    await leaveProject();
+
+    await pressButton('Leave anyway');
+
+    expect(await screen.findByRole('button', { name: 'New project' })).toBeOnTheScreen();
+  });
+
+  it('is in the backup that the question offers', async () => {
+    const { services } = await placeCameraWhileWritesFail();
+    await leaveProject();
+
+    await pressButton('Export backup');
+
+    await waitFor(() => expect(services.sharer.sharedFiles).toHaveLength(1));
+    const entries = unzipSync(services.sharer.sharedFiles[0].bytes);
+    expect(JSON.parse(strFromU8(entries['project.json'])).cameras).toHaveLength(2);
+  });
+
+  it('is saved when Android destroys the activity', async () => {
+    const app = await placeCameraWhileWritesFail();
+    await app.services.databaseSource.restoreWrites();
+
+    await app.restart();
+
+    expect((await app.loadStoredProject()).plans[0].cameras).toHaveLength(2);
   });
 
   it('is saved when the app goes to the background', async () => {

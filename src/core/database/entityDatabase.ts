@@ -16,7 +16,11 @@ export type RowFilter = Partial<Record<'id' | keyof LookupColumns, string | null
 
 type ChangeListener = (changedTables: ReadonlySet<TableName>) => void;
 
-const SQLITE_FULL_MESSAGE = /disk is full|SQLITE_FULL/i;
+/**
+ * On a full disk SQLite may roll the transaction back by itself. WatermelonDB's own rollback then
+ * fails, on both platforms, and it reports that error instead.
+ */
+const SQLITE_FULL_MESSAGE = /disk is full|SQLITE_FULL|cannot rollback - no transaction/i;
 
 const modelClasses = TABLE_NAMES.map(
   (tableName) =>

@@ -4,6 +4,7 @@ import { listFilePaths, mapFilePaths, type ProjectDocument } from '../model/proj
 import { createImagePath, getFileExtension, type FileStore } from '../services/fileStore';
 import type { EntityDatabase } from './entityDatabase';
 import { discardFiles } from './fileCleanup';
+import { assertDataFitsInBackup } from './projectCapacity';
 import { computeProjectChanges } from './projectChanges';
 import { readProjectSummary, type ProjectSummary } from './projectQueries';
 import type { ProjectTransform } from './projectSession';
@@ -57,6 +58,7 @@ export function createProjectRepository(
 
   async function createProject(document: ProjectDocument) {
     try {
+      assertDataFitsInBackup(document);
       await database.writeChanges(computeProjectChanges(null, document));
     } catch (error) {
       await discardFiles(fileStore, listFilePaths(document.plans));

@@ -2,6 +2,7 @@ import { createCamera, createPlanDocument, createProjectDocument } from '../../.
 import { createPngBytes } from '../../../test/pngBytes';
 import { createStorage, type Storage } from '../../../test/storage';
 import type { Camera } from '../model/camera';
+import { LIMITS } from '../model/limits';
 import { updatePlanDocument } from '../model/projectDocument';
 import { DiskFullError } from '../services/fileStore';
 
@@ -110,14 +111,15 @@ describe('update', () => {
     expect(await readStoredCameras()).toMatchObject([{ x: 7 }]);
   });
 
-  it("reports SQLite's full disk as DiskFullError", async () => {
+  it.each([
+    'database or disk is full (code 13 SQLITE_FULL)',
+    'cannot rollback - no transaction is active (code 1 SQLITE_ERROR)',
+  ])('reports "%s" as DiskFullError', async (message) => {
     const session = await storage.openSession(document);
     const adapter = await storage.services.databaseSource.openAdapter();
     jest
       .spyOn(adapter, 'batch')
-      .mockImplementation((_, callback) =>
-        callback({ error: new Error('database or disk is full (code 13 SQLITE_FULL)') }),
-      );
+      .mockImplementation((_, callback) => callback({ error: new Error(message) }));
 
     session.update(setCameras([]));
     await session.save();
@@ -179,4 +181,47 @@ it('keeps unsaved edits after the last screen of the project has closed', async 
   await storage.sessions.saveAll();
 
   expect((await storage.projects.loadProject('project-1')).plans[0].cameras).toEqual([]);
+});
+
+describe('a project whose data would not fit in a backup', () => {
+  const note = 'é'.repeat(LIMITS.notesLength);
+  const oversizeCameras = Array.from({ length: 1250 }, () => createCamera({ note }));
+
+  it('is not saved, and the error names the limit', async () => {
+    const session = await storage.openSession(document);
+
+    session.update(setCameras(oversizeCameras));
+    await session.save();
+
+    expect(session.store.getState().saveError.userMessage).toContain('up to 50 MB');
+    expect(await readStoredCameras()).toEqual([camera]);
+  });
+
+  it('is not created', async () => {
+    const creation = storage.projects.createProject(setCameras(oversizeCameras)(document));
+
+    await expect(creation).rejects.toThrow('above the limit');
+  });
+});
+
+describe('deleting an open project', () => {
+  it('leaves no row when an edit arrives during the deletion', async () => {
+    const session = await storage.openSession(document);
+    const deletion = session.deleteProject();
+
+    session.update(setCameras([camera, createCamera()]));
+    await deletion;
+    await session.save();
+
+    expect(await storage.database.countRows('cameras')).toBe(0);
+  });
+
+  it('reports a later edit as not saved', async () => {
+    const session = await storage.openSession(document);
+    await storage.projects.deleteProject('project-1');
+
+    session.update(setCameras([]));
+
+    expect(await session.save()).toBe(false);
+  });
 });

@@ -4,7 +4,7 @@ import type { FileStore } from '../services/fileStore';
 import { createSerialQueue } from '../services/serialQueue';
 import type { EntityDatabase } from './entityDatabase';
 import { discardFiles, excludePaths } from './fileCleanup';
-import { assertImagesFitInBackup } from './projectCapacity';
+import { assertDataFitsInBackup, assertImagesFitInBackup } from './projectCapacity';
 import { computeProjectChanges } from './projectChanges';
 
 const RETRY_DELAY_MS = 3000;
@@ -87,7 +87,6 @@ export class ProjectSession {
   /** Writes whatever is unsaved. Resolves to false if that fails; never rejects. */
   save(): Promise<boolean> {
     return this.enqueue(async () => {
-      if (this.isClosed) return true;
       clearTimeout(this.retryTimer);
       const document = this.getDocument();
       try {
@@ -105,10 +104,13 @@ export class ProjectSession {
   /** Deletes the project's rows in one batch, and then its files. */
   deleteProject(): Promise<void> {
     return this.enqueue(async () => {
+      const paths = listFilePaths([...this.storedDocument.plans, ...this.getDocument().plans]);
       await this.database.writeChanges(computeProjectChanges(this.storedDocument, null));
       this.close();
+      // Unsaved edits are deleted with the project, so nothing remains to be saved.
+      this.storedDocument = this.getDocument();
       this.store.setState({ saveStatus: 'saved' });
-      await discardFiles(this.fileStore, listFilePaths(this.storedDocument.plans));
+      await discardFiles(this.fileStore, paths);
     });
   }
 
@@ -126,7 +128,9 @@ export class ProjectSession {
   }
 
   private async writeDocument(document: ProjectDocument): Promise<void> {
+    if (document === this.storedDocument) return;
     if (this.isClosed) throw new Error(`The session of project ${document.project.id} is closed`);
+    assertDataFitsInBackup(document);
     await this.database.writeChanges(computeProjectChanges(this.storedDocument, document));
     this.storedDocument = document;
   }

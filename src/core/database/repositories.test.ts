@@ -5,7 +5,7 @@ import {
 } from '../../../test/durability/populatedProject';
 import { createPngBytes } from '../../../test/pngBytes';
 import { createStorage } from '../../../test/storage';
-import { NewerDatabaseError, openRepositories } from './repositories';
+import { MissingDatabaseError, NewerDatabaseError, openRepositories } from './repositories';
 
 describe('openRepositories', () => {
   it('deletes temporary and unreferenced files, and keeps images, photos and the logo', async () => {
@@ -37,8 +37,19 @@ describe('openRepositories', () => {
     expect(openAdapter).not.toHaveBeenCalled();
   });
 
+  it('deletes no image when the database is missing, at any later launch', async () => {
+    const services = createTestServices();
+    services.fileStore.files.set('images/plan.png', createPngBytes());
+    await openRepositories(services).catch(() => {});
+
+    await expect(openRepositories(services)).rejects.toBeInstanceOf(MissingDatabaseError);
+
+    expect(services.fileStore.listPaths()).toEqual(['images/plan.png']);
+  });
+
   it('deletes no file when the database cannot be opened', async () => {
     const services = createTestServices();
+    services.databaseSource.storedVersion = 1;
     services.fileStore.files.set('images/plan.png', createPngBytes());
     jest.spyOn(services.databaseSource, 'openAdapter').mockRejectedValue(new Error('malformed'));
 

@@ -1,6 +1,7 @@
 import type { CameraTemplate, TemplateImport } from '../model/cameraTemplate';
 import { SCHEMA_VERSION } from '../model/project';
 import type { SensorPreset } from '../model/sensorPreset';
+import { IMAGE_DIRECTORY } from '../services/fileStore';
 import type { Services } from '../services/services';
 import { createDefaultSettings } from '../units/defaultSettings';
 import { EntityDatabase } from './entityDatabase';
@@ -27,14 +28,25 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** Rejects, with the database and the files untouched, if the database is newer or unreadable. */
+/** Images exist only after the database does, so it was lost. A new one would have them deleted. */
+export class MissingDatabaseError extends Error {
+  constructor(imageCount: number) {
+    super(`There is no database, but imageCount is ${imageCount}`);
+    this.name = 'MissingDatabaseError';
+  }
+}
+
+/** Rejects, with the database and the files untouched, if the database is newer, lost or unreadable. */
 export async function openRepositories({
   databaseSource,
   fileStore,
   locale,
 }: Pick<Services, 'databaseSource' | 'fileStore' | 'locale'>): Promise<Repositories> {
   const storedVersion = await databaseSource.readStoredVersion();
-  if (storedVersion !== null && storedVersion > SCHEMA_VERSION) {
+  if (storedVersion === null) {
+    const imageCount = (await fileStore.listFiles(IMAGE_DIRECTORY)).length;
+    if (imageCount > 0) throw new MissingDatabaseError(imageCount);
+  } else if (storedVersion > SCHEMA_VERSION) {
     throw new NewerDatabaseError(storedVersion);
   }
 

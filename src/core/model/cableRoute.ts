@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, pointSchema } from './fields';
+import { idSchema, nameSchema, pointListSchema } from './fields';
 
 export const cableAllowancesSchema = z.object({
   verticalDropM: z.number().min(0).max(200),
@@ -18,7 +18,7 @@ export const cableRouteSchema = cableAllowancesSchema.extend({
   cameraId: idSchema.nullable().default(null),
   headEndId: idSchema.nullable().default(null),
   sourceHeadEndId: idSchema.optional(),
-  points: z.array(pointSchema).min(2).readonly(),
+  points: pointListSchema.min(2).readonly(),
   /** Replaces the drawn horizontal length. */
   measuredLengthM: z.number().positive().max(10_000).optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { doriLevelSchema, idSchema, nameSchema, pointSchema } from './fields';
+import { doriLevelSchema, idSchema, nameSchema, pointListSchema } from './fields';
 
 /** `points` form a ring that does not repeat its first point. */
 export const coverageAreaSchema = z.object({
@@ -7,7 +7,7 @@ export const coverageAreaSchema = z.object({
   planId: idSchema,
   name: nameSchema,
   requiredLevel: doriLevelSchema,
-  points: z.array(pointSchema).min(3).readonly(),
+  points: pointListSchema.min(3).readonly(),
 });
 
 export type CoverageArea = Readonly<z.infer<typeof coverageAreaSchema>>;

@@ -15,5 +15,7 @@ const coordinateSchema = z.number().min(-MAX_COORDINATE_PX).max(MAX_COORDINATE_P
 /** A position in plan pixels. */
 export const pointSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 
+export const pointListSchema = z.array(pointSchema).max(LIMITS.pointCount);
+
 export const doriLevelSchema = z.enum(['D', 'O', 'R', 'I']);
 export type DoriLevel = z.infer<typeof doriLevelSchema>;

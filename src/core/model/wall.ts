@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { idSchema, pointSchema } from './fields';
+import { idSchema, pointListSchema } from './fields';
 
 /** An opaque polyline. A closed wall repeats its first point. */
 export const wallSchema = z.object({
   id: idSchema,
   planId: idSchema,
-  points: z.array(pointSchema).min(2).readonly(),
+  points: pointListSchema.min(2).readonly(),
 });
 
 export type Wall = Readonly<z.infer<typeof wallSchema>>;

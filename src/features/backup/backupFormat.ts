@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy } from '../../core/collections/groupBy';
 import { cableRouteSchema } from '../../core/model/cableRoute';
 import { cameraSchema } from '../../core/model/camera';
 import { coverageAreaSchema } from '../../core/model/coverageArea';
@@ -52,12 +53,7 @@ export function convertToBackup({
 }
 
 function groupByPlan<Entity extends { planId: string }>(entities: readonly Entity[]) {
-  const groups = new Map<string, Entity[]>();
-  for (const entity of entities) {
-    const group = groups.get(entity.planId);
-    if (group) group.push(entity);
-    else groups.set(entity.planId, [entity]);
-  }
+  const groups = groupBy(entities, ({ planId }) => planId);
   return (planId: string) => groups.get(planId) ?? [];
 }
 

@@ -1,7 +1,5 @@
-import { LIMITS } from '../../core/model/limits';
+import { LIMITS, MEGABYTE } from '../../core/model/limits';
 import { createLimitError } from './backupError';
-
-const MEGABYTE = 1_000_000;
 
 const LIMIT_MESSAGES = {
   backupBytes: `A backup can be up to ${LIMITS.backupBytes / MEGABYTE} MB.`,

@@ -1,11 +1,11 @@
 import { strToU8 } from 'fflate';
-import { discardFiles } from '../../core/database/fileCleanup';
+import { discardFiles, excludePaths } from '../../core/database/fileCleanup';
 import {
   listFilePaths,
   mapFilePaths,
   type ProjectDocument,
 } from '../../core/model/projectDocument';
-import { readBytes } from '../../core/services/fileBytes';
+import { convertToBinaryString, readBinaryString } from '../../core/services/fileBytes';
 import {
   createTemporaryPath,
   getFileExtension,
@@ -13,22 +13,23 @@ import {
 } from '../../core/services/fileStore';
 import type { TaskOptions } from '../../core/services/timeSlicing';
 import { createFileName } from '../../core/units/fileName';
-import { convertToBackup, PROJECT_ENTRY_NAME } from './backupFormat';
+import { convertToBackup, PROJECT_ENTRY_NAME, type Backup } from './backupFormat';
 import { assertWithinLimit } from './backupLimits';
+import { describeInvalidFields } from './invalidFields';
 import { describeMissingImages } from './missingImages';
 import { repairReferences } from './repairReferences';
-import { writeZip, type ZipSource } from './zip/writeZip';
+import { computeZipBytes, writeZip, type ZipSource } from './zip/writeZip';
 
 export interface PreparedExport {
   readonly fileName: string;
   readonly sources: readonly ZipSource[];
-  /** Sentences about the referenced images that no longer exist, and so are not in `sources`. */
-  readonly missingImages: readonly string[];
+  /** Sentences about whatever an import of this backup would not restore. */
+  readonly warnings: readonly string[];
 }
 
 function createEntryNames({ plans }: ProjectDocument): Map<string, string> {
   const planImagePaths = plans.flatMap(({ plan }) => plan.imageUri ?? []);
-  const photoPaths = listFilePaths(plans).filter((path) => !planImagePaths.includes(path));
+  const photoPaths = excludePaths(listFilePaths(plans), planImagePaths);
   const nameEntries = (paths: string[], prefix: string) =>
     paths.map((path, index) => {
       return [path, `images/${prefix}-${index + 1}.${getFileExtension(path)}`] as const;
@@ -36,14 +37,14 @@ function createEntryNames({ plans }: ProjectDocument): Map<string, string> {
   return new Map([...nameEntries(planImagePaths, 'plan'), ...nameEntries(photoPaths, 'photo')]);
 }
 
-function createJsonSource(document: ProjectDocument): ZipSource {
-  const bytes = strToU8(JSON.stringify(repairReferences(convertToBackup(document)).value));
+function createJsonSource(backup: Backup): ZipSource {
+  const bytes = strToU8(JSON.stringify(backup));
   assertWithinLimit('backupJsonBytes', bytes.length);
   return {
     name: PROJECT_ENTRY_NAME,
     sizeBytes: bytes.length,
-    isCompressible: true,
-    readChunk: async (offset, length) => bytes.subarray(offset, offset + length),
+    readChunk: async ({ offset, length }) =>
+      convertToBinaryString(bytes.subarray(offset, offset + length)),
   };
 }
 
@@ -60,19 +61,22 @@ export async function prepareExport(
     imageSources.set(path, {
       name,
       sizeBytes,
-      isCompressible: false,
-      readChunk: (offset, length) => readBytes(fileStore, path, { offset, length }),
+      readChunk: (range) => readBinaryString(fileStore, path, range),
     });
   }
 
-  const jsonSource = createJsonSource(mapFilePaths(document, (path) => entryNames.get(path)));
-  const sources = [jsonSource, ...imageSources.values()];
-  const totalBytes = sources.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  assertWithinLimit('backupBytes', totalBytes);
+  const backup = repairReferences(
+    convertToBackup(mapFilePaths(document, (path) => entryNames.get(path))),
+  ).value;
+  const sources = [createJsonSource(backup), ...imageSources.values()];
+  assertWithinLimit('backupBytes', computeZipBytes(sources));
   return {
     fileName: createFileName(document.project.name, 'sightcone.zip'),
     sources,
-    missingImages: describeMissingImages(document, (path) => imageSources.has(path)),
+    warnings: [
+      ...describeInvalidFields(backup),
+      ...describeMissingImages(document, (path) => imageSources.has(path)),
+    ],
   };
 }
 

@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate';
 import { discardFiles } from '../../core/database/fileCleanup';
 import {
   DamagedImageError,
@@ -13,7 +12,7 @@ import {
 } from '../../core/images/imageSource';
 import { storePickedImage } from '../../core/images/storePickedImage';
 import { LIMITS } from '../../core/model/limits';
-import { appendBytes, writeBytes } from '../../core/services/fileBytes';
+import { appendBinaryString, convertToBinaryString } from '../../core/services/fileBytes';
 import { createImagePath, createTemporaryPath } from '../../core/services/fileStore';
 import { createLimitError } from './backupError';
 import type { ArchiveFile } from './zip/byteReader';
@@ -29,7 +28,7 @@ function isNormalized({ format, widthPx, heightPx, headBytes }: ImageSource): bo
   return (
     (format === 'jpeg' || format === 'png') &&
     Math.max(widthPx, heightPx) <= LIMITS.planImageSidePx &&
-    !METADATA_PATTERN.test(strFromU8(headBytes, true))
+    !METADATA_PATTERN.test(convertToBinaryString(headBytes))
   );
 }
 
@@ -54,9 +53,9 @@ export async function extractImage(
   const { fileStore } = services;
   const temporaryPath = createTemporaryPath('image');
   try {
-    await writeBytes(fileStore, temporaryPath, new Uint8Array());
+    await fileStore.writeBase64(temporaryPath, '');
     await readEntry(archive, entry, async (chunk) => {
-      await appendBytes(fileStore, temporaryPath, chunk);
+      await appendBinaryString(fileStore, temporaryPath, chunk);
       onBytesRead(chunk.length);
     });
     return await storeImage(services, temporaryPath);

@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { createCipheriv } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createBackupJson } from '../../../test/backupJson';
 import { createHeadEnd } from '../../../test/factories';
@@ -6,6 +7,7 @@ import { createPngBytes } from '../../../test/pngBytes';
 import { createBlankImage, loadSkia } from '../../../test/skia';
 import { createBackupZip, createStorage } from '../../../test/storage';
 
+const ZEROS = Buffer.alloc(16);
 const IMAGES = { 'images/plan-1.png': createPngBytes() };
 const JSON_TEXT = JSON.stringify(createBackupJson(), null, 2);
 const ENTRIES = { 'project.json': strToU8(JSON_TEXT), ...IMAGES };
@@ -44,6 +46,20 @@ describe('backups from other tools', () => {
     expect(plans).toMatchObject([
       { plan: { source: 'image' }, routes: [{ cameraId: plans[0].cameras[0].id }] },
     ]);
+  });
+
+  it.each([
+    ['compresses well', Buffer.alloc(3_000_000, 'plan')],
+    ['does not compress', createCipheriv('aes-128-ctr', ZEROS, ZEROS).update(Buffer.alloc(2e6))],
+  ])('restores a deflated image of several chunks that %s', async (_, body) => {
+    const storage = await createStorage();
+    const image = createPngBytes({ body });
+
+    const { plans } = await storage.importDocument(
+      createBackupZip(createBackupJson(), { 'images/plan-1.png': [image, { level: 1 }] }),
+    );
+
+    expect(Buffer.compare(storage.fileStore.getBytes(plans[0].plan.imageUri), image)).toBe(0);
   });
 
   it('strips the metadata of an image', async () => {

@@ -43,6 +43,7 @@ async function extractImages(
   entryNames: ReadonlySet<string>,
   services: ImageServices,
   onBytesRead: (byteCount: number) => void,
+  signal: AbortSignal | undefined,
 ): Promise<Map<string, string>> {
   const storedPaths = new Map<string, string>();
   try {
@@ -51,6 +52,7 @@ async function extractImages(
       const path = entry && (await extractImage(archive.file, entry, services, onBytesRead));
       if (path !== undefined) storedPaths.set(name, path);
     }
+    throwIfAborted(signal);
     return storedPaths;
   } catch (error) {
     await discardFiles(services.fileStore, [...storedPaths.values()]);
@@ -77,7 +79,7 @@ export async function importBackup(
   const document = assignIds(convertToDocument(backup.value), await projects.listProjects());
 
   const entryNames = new Set(listFilePaths(document.plans));
-  const storedPaths = await extractImages(archive, entryNames, services, reportBytesRead);
+  const storedPaths = await extractImages(archive, entryNames, services, reportBytesRead, signal);
   await projects.createProject(
     convertImagelessPlansToGrids(mapFilePaths(document, (name) => storedPaths.get(name))),
   );

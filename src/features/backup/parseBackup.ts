@@ -1,10 +1,11 @@
-import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import { PLAN_COLLECTION_NAMES } from '../../core/model/planDocument';
 import { SCHEMA_VERSION } from '../../core/model/project';
+import type { BinaryString } from '../../core/services/fileBytes';
 import { BackupError, createInvalidBackupError } from './backupError';
 import { backupSchema, type Backup } from './backupFormat';
 import { assertWithinLimit } from './backupLimits';
+import { describeInvalidField } from './invalidFields';
 
 const BYTE_ORDER_MARK = /^\ufeff/;
 
@@ -15,13 +16,18 @@ function omitNull(_key: string, value: unknown): unknown {
   return value ?? undefined;
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+/** Hermes has no `TextDecoder`. These two functions are native too, and refuse invalid UTF-8. */
+function decodeUtf8(content: BinaryString): string {
+  return decodeURIComponent(escape(content));
+}
+
+function parseJson(content: BinaryString): unknown {
   try {
-    return JSON.parse(strFromU8(bytes).replace(BYTE_ORDER_MARK, ''), omitNull);
+    return JSON.parse(decodeUtf8(content).replace(BYTE_ORDER_MARK, ''), omitNull);
   } catch (error) {
     throw createInvalidBackupError(
       `project.json is not JSON: ${String(error)}`,
-      'The project data in it, project.json, cannot be read.',
+      'The project data in it, project.json, cannot be read. It must be JSON, saved as UTF-8.',
     );
   }
 }
@@ -30,10 +36,10 @@ function parseFields<Output>(schema: z.ZodType<Output>, json: unknown): Output {
   const result = schema.safeParse(json);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  const fieldPath = issue?.path.join('.') || 'schemaVersion';
+  const path = issue?.path.length ? issue.path : ['schemaVersion'];
   throw createInvalidBackupError(
-    `project.json has an invalid ${fieldPath}: ${issue?.message}`,
-    `The project data has a missing or invalid value at ${fieldPath}.`,
+    `project.json has an invalid ${path.join('.')}: ${issue?.message}`,
+    describeInvalidField(json, path),
   );
 }
 
@@ -50,8 +56,8 @@ function assertUniqueIds(backup: Backup): void {
 }
 
 /** Checks the JSON, the version, the counts and then the fields, in that order. */
-export function parseBackup(bytes: Uint8Array): Backup {
-  const envelope = parseFields(envelopeSchema, parseJson(bytes));
+export function parseBackup(content: BinaryString): Backup {
+  const envelope = parseFields(envelopeSchema, parseJson(content));
   if (envelope.schemaVersion > SCHEMA_VERSION) {
     throw new BackupError(
       `schemaVersion ${envelope.schemaVersion} is above the supported ${SCHEMA_VERSION}`,

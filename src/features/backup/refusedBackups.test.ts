@@ -42,7 +42,20 @@ it.each([
   [
     'a value out of range',
     createBackupZip({ ...json, cameras: [{ ...json.cameras[0], fMm: 0 }] }),
-    'cameras.0.fMm',
+    '“C01” has a missing or invalid value (cameras.0.fMm)',
+  ],
+  [
+    'JSON saved as Windows-1252',
+    zipSync({ 'project.json': Buffer.from(JSON.stringify(json), 'latin1') }),
+    'UTF-8',
+  ],
+  [
+    'a wall too long for a database row',
+    createBackupZip({
+      ...json,
+      walls: [{ id: '1', planId: '1', points: Array(20_001).fill({ x: 0, y: 0 }) }],
+    }),
+    'walls.0.points',
   ],
   [
     'a repeated id',

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, Unzip, unzipSync } from 'fflate';
 import { anonymizeDocument } from '../../../test/anonymizeDocument';
 import {
   createPopulatedProject,
   storeProjectFiles,
 } from '../../../test/durability/populatedProject';
+import { createCamera, createPlanDocument, createProjectDocument } from '../../../test/factories';
 import { createPngBytes } from '../../../test/pngBytes';
 import { projectDocumentArbitrary } from '../../../test/projectArbitrary';
 import { createStorage, type Storage } from '../../../test/storage';
 import { listFilePaths } from '../../core/model/projectDocument';
 import { prepareExport, writeBackup } from './exportBackup';
+import { computeZipBytes } from './zip/writeZip';
 
 const document = createPopulatedProject();
 let storage: Storage;
@@ -76,9 +78,9 @@ it('adds a copy when the project id is taken', async () => {
 it('names a missing image before exporting', async () => {
   storage.fileStore.files.delete('images/ground-floor.png');
 
-  const { missingImages } = await prepareExport(document, storage.fileStore);
+  const { warnings } = await prepareExport(document, storage.fileStore);
 
-  expect(missingImages).toEqual([expect.stringContaining('“Ground floor”')]);
+  expect(warnings).toEqual([expect.stringContaining('“Ground floor”')]);
 });
 
 it('leaves no file when an export is cancelled', async () => {
@@ -89,4 +91,41 @@ it('leaves no file when an export is cancelled', async () => {
   await expect(writeBackup(prepared, storage.fileStore, options)).rejects.toThrow('aborted');
 
   expect(storage.fileStore.listPaths()).toEqual(listFilePaths(document.plans).sort());
+});
+
+it('names a value that an import would refuse before exporting', async () => {
+  const plans = [createPlanDocument({ cameras: [createCamera({ label: 'C07', tiltDeg: 91 })] })];
+
+  const { warnings } = await prepareExport({ ...document, plans }, storage.fileStore);
+
+  expect(warnings).toEqual([expect.stringMatching(/“C07” .*tiltDeg/)]);
+});
+
+it('writes local headers that are complete without a data descriptor', async () => {
+  const zip = await storage.exportBytes(document);
+  const sizes = {};
+  const streamingReader = new Unzip(({ name, originalSize }) => (sizes[name] = originalSize));
+
+  streamingReader.push(zip, true);
+
+  expect(sizes['images/plan-1.png']).toBe(readImages(document)[0].length);
+});
+
+it('checks the size limit against the size of the file that it writes', async () => {
+  const { sources } = await prepareExport(document, storage.fileStore);
+
+  expect(computeZipBytes(sources)).toBe((await storage.exportBytes(document)).length);
+});
+
+it('adds no project when the import is cancelled after its last read', async () => {
+  const zip = await storage.exportBytes(createProjectDocument());
+  const controller = new AbortController();
+  jest.spyOn(storage.projects, 'listProjects').mockImplementation(async () => {
+    controller.abort();
+    return [];
+  });
+
+  await expect(storage.importBytes(zip, controller.signal)).rejects.toThrow('aborted');
+
+  expect(await storage.database.countRows('projects')).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { discardFiles } from '../../core/database/fileCleanup';
 import { useRepositories } from '../../core/database/useRepositories';
 import type { PickedFile } from '../../core/services/services';
+import { useExclusiveAction } from '../../core/services/useExclusiveAction';
 import { useServices } from '../../core/services/useServices';
 import { useDialogs } from '../../core/ui/useDialogs';
 import { useToast } from '../../core/ui/useToast';
@@ -46,7 +47,7 @@ export function useBackupImport(onImported?: (projectId: string) => void): Backu
   }
 
   return {
-    pickAndImportBackup: () => void pickAndImportFile().catch(showFailure),
+    pickAndImportBackup: useExclusiveAction(() => pickAndImportFile().catch(showFailure)),
     importBackupFile: (file) => void importFile(file).catch(showFailure),
   };
 }

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { strFromU8 } from 'fflate';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { discardFiles } from '../../core/database/fileCleanup';
-import { readBytes } from '../../core/services/fileBytes';
+import { readBinaryString } from '../../core/services/fileBytes';
 import type { FileStore } from '../../core/services/fileStore';
 import type { PickedFile } from '../../core/services/services';
 import { useServices } from '../../core/services/useServices';
@@ -15,7 +14,7 @@ const PDF_HEADER_RANGE_BYTES = 1024;
 async function isPdfFile(fileStore: FileStore, { path, sizeBytes }: PickedFile) {
   if (sizeBytes === 0) return false;
   const range = { offset: 0, length: Math.min(sizeBytes, PDF_HEADER_RANGE_BYTES) };
-  const head = strFromU8(await readBytes(fileStore, path, range), true);
+  const head = await readBinaryString(fileStore, path, range);
   return !head.startsWith('PK') && head.includes('%PDF-');
 }
 

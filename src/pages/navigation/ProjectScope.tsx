@@ -34,7 +34,7 @@ export function ProjectScope({ projectId, children }: ProjectScopeProps) {
   return (
     <ProjectSessionContext value={session}>
       {children}
-      <UnsavedEditsGuard />
+      <UnsavedEditsGuard projectId={projectId} />
     </ProjectSessionContext>
   );
 }

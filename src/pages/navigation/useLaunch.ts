@@ -38,7 +38,8 @@ export function useLaunch(): LaunchState & { retry: () => void } {
     });
     return () => {
       subscription.remove();
-      sessions.closeAll();
+      // Android unmounts the app when it destroys the activity, and keeps JavaScript running.
+      void sessions.saveAll().then(() => sessions.closeAll());
     };
   }, [state]);
 

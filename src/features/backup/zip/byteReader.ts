@@ -1,9 +1,10 @@
-import { readBytes } from '../../../core/services/fileBytes';
+import {
+  convertToBytes,
+  readBinaryString,
+  type BinaryString,
+} from '../../../core/services/fileBytes';
 import type { FileStore } from '../../../core/services/fileStore';
 import { createDamagedArchiveError } from '../backupError';
-
-/** The size of one read or write; it bounds the memory that a transfer needs. */
-export const CHUNK_BYTES = 768 * 1024;
 
 export interface ArchiveFile {
   readonly fileStore: FileStore;
@@ -46,12 +47,19 @@ function assertRange(offset: number, length: number, sizeBytes: number): void {
   throw createDamagedArchiveError(`Range ${offset}+${length} is outside ${sizeBytes} bytes`);
 }
 
-export async function readArchiveRange(
+export async function readArchiveChunk(
   { fileStore, path, sizeBytes }: ArchiveFile,
   offset: number,
   length: number,
-): Promise<ByteReader> {
+): Promise<BinaryString> {
   assertRange(offset, length, sizeBytes);
-  if (length === 0) return new ByteReader(new Uint8Array());
-  return new ByteReader(await readBytes(fileStore, path, { offset, length }));
+  return length === 0 ? '' : readBinaryString(fileStore, path, { offset, length });
+}
+
+export async function readArchiveRecord(
+  archive: ArchiveFile,
+  offset: number,
+  length: number,
+): Promise<ByteReader> {
+  return new ByteReader(convertToBytes(await readArchiveChunk(archive, offset, length)));
 }

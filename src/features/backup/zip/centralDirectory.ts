@@ -1,10 +1,13 @@
 import { strFromU8 } from 'fflate';
 import { createDamagedArchiveError, createInvalidBackupError } from '../backupError';
-import { ByteReader, readArchiveRange, type ArchiveFile } from './byteReader';
+import { ByteReader, readArchiveRecord, type ArchiveFile } from './byteReader';
+import {
+  DIRECTORY_HEADER_BYTES,
+  DIRECTORY_HEADER_SIGNATURE,
+  END_RECORD_BYTES,
+  END_RECORD_SIGNATURE,
+} from './zipFormat';
 
-// Signatures and field offsets are those of PKWARE's .ZIP File Format Specification, section 4.3.
-const END_RECORD_SIGNATURE = 0x06054b50;
-const END_RECORD_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;
 const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
 const ZIP64_LOCATOR_BYTES = 20;
@@ -12,8 +15,6 @@ const ZIP64_END_RECORD_BYTES = 56;
 const ZIP64_EXTRA_FIELD_ID = 1;
 /** A 32-bit field with this value is stored in the Zip64 extra field instead. */
 const ZIP64_MARKER = 0xffffffff;
-const ENTRY_SIGNATURE = 0x02014b50;
-const ENTRY_HEADER_BYTES = 46;
 const ENCRYPTED_FLAG = 1;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 
@@ -50,13 +51,13 @@ function findEndRecord(tail: ByteReader): number {
 async function locateDirectory(archive: ArchiveFile) {
   const maxTailBytes = ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + MAX_COMMENT_BYTES;
   const tailBytes = Math.min(archive.sizeBytes, maxTailBytes);
-  const tail = await readArchiveRange(archive, archive.sizeBytes - tailBytes, tailBytes);
+  const tail = await readArchiveRecord(archive, archive.sizeBytes - tailBytes, tailBytes);
   const endOffset = findEndRecord(tail);
 
   const locatorOffset = endOffset - ZIP64_LOCATOR_BYTES;
   if (locatorOffset >= 0 && tail.readUint32(locatorOffset) === ZIP64_LOCATOR_SIGNATURE) {
     const recordOffset = tail.readUint64(locatorOffset + 8);
-    const record = await readArchiveRange(archive, recordOffset, ZIP64_END_RECORD_BYTES);
+    const record = await readArchiveRecord(archive, recordOffset, ZIP64_END_RECORD_BYTES);
     return {
       entryCount: record.readUint64(32),
       length: record.readUint64(40),
@@ -84,10 +85,10 @@ function createZip64Resolver(extraFields: ByteReader): (value: number) => number
 }
 
 function parseEntry(directory: ByteReader, offset: number) {
-  if (directory.readUint32(offset) !== ENTRY_SIGNATURE) {
+  if (directory.readUint32(offset) !== DIRECTORY_HEADER_SIGNATURE) {
     throw createDamagedArchiveError(`No directory entry at offset ${offset}`);
   }
-  const nameOffset = offset + ENTRY_HEADER_BYTES;
+  const nameOffset = offset + DIRECTORY_HEADER_BYTES;
   const nameByteCount = directory.readUint16(offset + 28);
   const extraByteCount = directory.readUint16(offset + 30);
   const commentByteCount = directory.readUint16(offset + 32);
@@ -116,7 +117,7 @@ export async function readCentralDirectory(archive: ArchiveFile): Promise<ZipEnt
   if (length > MAX_DIRECTORY_BYTES) {
     throw createDamagedArchiveError(`The directory length is ${length} bytes`);
   }
-  const directory = await readArchiveRange(archive, offset, length);
+  const directory = await readArchiveRecord(archive, offset, length);
   const entries: ZipEntry[] = [];
   for (let entryOffset = 0; entryOffset < length;) {
     const { entry, nextOffset } = parseEntry(directory, entryOffset);

@@ -1,23 +1,31 @@
-import { buf as updateCrc32 } from 'crc-32';
+import { bstr as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
+import {
+  convertToBinaryString,
+  convertToBytes,
+  type BinaryString,
+} from '../../../core/services/fileBytes';
 import { createDamagedArchiveError, createInvalidBackupError } from '../backupError';
-import { CHUNK_BYTES, readArchiveRange, type ArchiveFile } from './byteReader';
+import { readArchiveChunk, readArchiveRecord, type ArchiveFile } from './byteReader';
 import { decodeEntryName, type ZipEntry } from './centralDirectory';
+import { CHUNK_BYTES, listChunkRanges } from './chunkRanges';
+import {
+  DEFLATED_METHOD,
+  LOCAL_HEADER_BYTES,
+  LOCAL_HEADER_SIGNATURE,
+  STORED_METHOD,
+} from './zipFormat';
 
-const LOCAL_HEADER_SIGNATURE = 0x04034b50;
-const LOCAL_HEADER_BYTES = 30;
-const STORED_METHOD = 0;
-const DEFLATED_METHOD = 8;
 /** Deflate expands up to 1,032 times, so this bounds one step's output to about 17 MB. */
 const INFLATE_STEP_BYTES = 16 * 1024;
 
-type ChunkConsumer = (chunk: Uint8Array) => Promise<void> | void;
-type ChunkDecoder = (input: Uint8Array, isLast: boolean) => Iterable<Uint8Array>;
+type ChunkConsumer = (chunk: BinaryString) => Promise<void> | void;
+type ChunkDecoder = (input: BinaryString, isLast: boolean) => Iterable<BinaryString>;
 
 /** Returns the offset of the entry's data, after checking its local header against the directory. */
 export async function verifyLocalHeader(archive: ArchiveFile, entry: ZipEntry): Promise<number> {
   const headerBytes = LOCAL_HEADER_BYTES + entry.nameByteCount;
-  const header = await readArchiveRange(archive, entry.localHeaderOffset, headerBytes);
+  const header = await readArchiveRecord(archive, entry.localHeaderOffset, headerBytes);
   const name = decodeEntryName(header.readSlice(LOCAL_HEADER_BYTES, header.readUint16(26)));
   if (header.readUint32(0) !== LOCAL_HEADER_SIGNATURE || name !== entry.name) {
     throw createDamagedArchiveError(`The local header of ${entry.name} differs from the directory`);
@@ -26,17 +34,21 @@ export async function verifyLocalHeader(archive: ArchiveFile, entry: ZipEntry): 
 }
 
 function createInflateDecoder(entry: ZipEntry): ChunkDecoder {
-  const outputs: Uint8Array[] = [];
-  const inflate = new Inflate((output) => outputs.push(output));
+  let output = '';
+  const inflate = new Inflate((bytes) => (output += convertToBinaryString(bytes)));
   return function* inflateChunk(input, isLast) {
     for (let start = 0; start < input.length; start += INFLATE_STEP_BYTES) {
       const end = start + INFLATE_STEP_BYTES;
+      const isLastStep = end >= input.length;
       try {
-        inflate.push(input.subarray(start, end), isLast && end >= input.length);
+        inflate.push(convertToBytes(input.slice(start, end)), isLast && isLastStep);
       } catch (error) {
         throw createDamagedArchiveError(`Inflating ${entry.name} failed: ${String(error)}`);
       }
-      yield* outputs.splice(0);
+      if (isLastStep || output.length >= CHUNK_BYTES) {
+        yield output;
+        output = '';
+      }
     }
   };
 }
@@ -64,12 +76,14 @@ export async function readEntry(
 ): Promise<void> {
   const decodeChunk = createDecoder(entry);
   const dataOffset = await verifyLocalHeader(archive, entry);
+  if (dataOffset + entry.compressedBytes > archive.sizeBytes) {
+    throw createDamagedArchiveError(`${entry.name} extends past the end of the archive`);
+  }
   let byteCount = 0;
   let crc32 = 0;
-  for (let offset = 0; offset < entry.compressedBytes; offset += CHUNK_BYTES) {
-    const length = Math.min(CHUNK_BYTES, entry.compressedBytes - offset);
-    const input = await readArchiveRange(archive, dataOffset + offset, length);
-    for (const chunk of decodeChunk(input.bytes, offset + length === entry.compressedBytes)) {
+  for (const { offset, length } of listChunkRanges(entry.compressedBytes)) {
+    const input = await readArchiveChunk(archive, dataOffset + offset, length);
+    for (const chunk of decodeChunk(input, offset + length === entry.compressedBytes)) {
       byteCount += chunk.length;
       if (byteCount > entry.uncompressedBytes) {
         throw createDamagedArchiveError(`${entry.name} exceeds ${entry.uncompressedBytes} bytes`);
@@ -87,13 +101,11 @@ export async function readWholeEntry(
   archive: ArchiveFile,
   entry: ZipEntry,
   onProgress: (byteCount: number) => void,
-): Promise<Uint8Array> {
-  const bytes = new Uint8Array(entry.uncompressedBytes);
-  let offset = 0;
+): Promise<BinaryString> {
+  const chunks: BinaryString[] = [];
   await readEntry(archive, entry, (chunk) => {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
+    chunks.push(chunk);
     onProgress(chunk.length);
   });
-  return bytes;
+  return chunks.join('');
 }
