@@ -40,7 +40,11 @@ export function fill(label: Name, text: string): Step {
 }
 
 export function search(text: string): Step {
-  return (app) => app.getByRole('searchbox', /^Search/).last().fill(text);
+  return (app) =>
+    app
+      .getByRole('searchbox', /^Search/)
+      .last()
+      .fill(text);
 }
 
 export function chooseFile(buttonName: Name, createFile: () => Promise<ChosenFile>): Step {

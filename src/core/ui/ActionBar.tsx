@@ -1,38 +1,38 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LimitedFontScale } from './fontScale';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
+import { usePageMargin } from './useContentStyle';
 
 interface ActionBarProps {
-  sideMargin: number;
   bottomInset: number;
+  /** Keeps the buttons under the second of two `Columns`, instead of stretching them. */
+  isHalfWidth?: boolean;
   children: ReactNode;
 }
 
-/** The row of buttons at the bottom of a screen or sheet. It wraps at large text sizes. */
-export function ActionBar({ sideMargin, bottomInset, children }: ActionBarProps) {
+/** The row of buttons at the bottom of a screen or sheet. */
+export function ActionBar({ bottomInset, isHalfWidth, children }: ActionBarProps) {
   const styles = useStyles();
+  const paddingHorizontal = usePageMargin();
+  const paddingBottom = Math.max(spacing.md, spacing.xs + bottomInset);
   return (
-    <View
-      style={[
-        styles.bar,
-        { paddingHorizontal: sideMargin, paddingBottom: spacing.md + bottomInset },
-      ]}
-    >
-      {children}
+    <View style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
+      <View style={[styles.buttons, isHalfWidth && styles.halfWidth]}>
+        <LimitedFontScale>{children}</LimitedFontScale>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 10,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  halfWidth: { alignSelf: 'flex-end', width: '50%', paddingLeft: spacing.sm },
 }));

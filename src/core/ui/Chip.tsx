@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface Option<Value> {
   readonly value: Value;
@@ -21,9 +22,18 @@ interface ChipProps {
   icon?: IconComponent;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, isSelected, icon, role = 'button', disabled }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  role = 'button',
+  disabled,
+  style,
+}: ChipProps) {
   const styles = useStyles();
   const contentColor = isSelected ? 'onAccent' : 'text';
   const state =
@@ -36,7 +46,7 @@ export function Chip({ label, onPress, isSelected, icon, role = 'button', disabl
       {...state}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} size={16} color={contentColor} />}
@@ -54,6 +64,8 @@ export interface ChipGroupProps<Value> extends FieldFrameProps {
   onChange: (value: Value) => void;
   /** Keeps the chips on one line that scrolls sideways. */
   isScrollable?: boolean;
+  /** Two chips of equal width to a line, for labels that would wrap unevenly. */
+  isGrid?: boolean;
 }
 
 export function ChipGroup<Value>({
@@ -61,9 +73,11 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
+  isGrid,
   ...frameProps
 }: ChipGroupProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const chips = (
     <View
       role="radiogroup"
@@ -78,6 +92,7 @@ export function ChipGroup<Value>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={isGrid && !isLargeText && styles.gridCell}
         />
       ))}
     </View>
@@ -109,6 +124,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingVertical: 3,
   },
+  gridCell: { flexGrow: 1, flexBasis: '40%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

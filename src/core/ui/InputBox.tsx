@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import {
   Pressable,
   TextInput,
@@ -7,8 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { MaxFontScaleContext } from './fontScale';
 import { createThemedStyles, useTheme } from './theme';
-import { fontFamilies, MAX_FONT_SCALE, radii, spacing, typography } from './tokens';
+import { fontFamilies, radii, spacing, typography } from './tokens';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
@@ -35,6 +36,7 @@ export function InputBox({
 }: InputBoxProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   useEffect(() => {
@@ -65,7 +67,7 @@ export function InputBox({
       <TextInput
         ref={inputRef}
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...(hasReturnKey && returnKeyProps)}

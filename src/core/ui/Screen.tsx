@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
+import { LimitedFontScale } from './fontScale';
 import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
 import { useContentStyle, usePageMargin } from './useContentStyle';
+import { useIsWideLayout } from './useIsWideLayout';
 
 /** The scroll offset at which a large title has left the screen. */
 const SCROLLED_OFFSET = 32;
@@ -39,13 +41,18 @@ export function Screen({
   const pageMargin = usePageMargin();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} title={hasLargeTitle && !isScrolled ? undefined : title} />
-      {!!banner && <View style={{ paddingHorizontal: pageMargin }}>{banner}</View>}
-      {!!pinned && <View style={[styles.pinned, { paddingHorizontal: pageMargin }]}>{pinned}</View>}
+      <LimitedFontScale>
+        {!!banner && <View style={{ paddingHorizontal: pageMargin }}>{banner}</View>}
+        {!!pinned && (
+          <View style={[styles.pinned, { paddingHorizontal: pageMargin }]}>{pinned}</View>
+        )}
+      </LimitedFontScale>
       {isScrolled && <View style={styles.scrollEdge} />}
       {isScrollable ? (
         <FormScrollView
@@ -61,7 +68,7 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {!!footer && (
-        <ActionBar sideMargin={pageMargin} bottomInset={insets.bottom}>
+        <ActionBar bottomInset={insets.bottom} isHalfWidth={isWide}>
           {footer}
         </ActionBar>
       )}
@@ -71,7 +78,7 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  pinned: { gap: spacing.sm, paddingBottom: spacing.sm },
+  pinned: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   scrollEdge: { height: 1, marginBottom: -1, zIndex: 1, backgroundColor: colors.border },
   body: { flex: 1 },
   content: { flexGrow: 1 },

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LimitedFontScale } from './fontScale';
 import { IconButton } from './IconButton';
 import { ChevronLeftIcon } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { MAX_HEADER_FONT_SCALE, spacing } from './tokens';
+import { spacing } from './tokens';
 import { usePageMargin } from './useContentStyle';
 
 export interface ScreenHeaderProps {
@@ -35,40 +36,32 @@ export function ScreenHeader({
 
   return (
     <View style={[{ paddingTop: insets.top, paddingHorizontal: margin }, isBar && styles.bar]}>
-      <View style={styles.row}>
-        {onBack && (
-          <IconButton
-            icon={ChevronLeftIcon}
-            accessibilityLabel="Back"
-            onPress={onBack}
-            style={styles.back}
-          />
-        )}
-        {leading}
-        <View style={styles.titles}>
-          {!!title && (
-            <Text
-              variant="heading"
-              role="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {title}
-            </Text>
+      <LimitedFontScale>
+        <View style={styles.row}>
+          {onBack && (
+            <IconButton
+              icon={ChevronLeftIcon}
+              accessibilityLabel="Back"
+              onPress={onBack}
+              style={styles.back}
+            />
           )}
-          {!!subtitle && (
-            <Text
-              variant="caption"
-              color="textMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          )}
+          {leading}
+          <View style={styles.titles}>
+            {!!title && (
+              <Text variant="heading" role="heading" numberOfLines={1}>
+                {title}
+              </Text>
+            )}
+            {!!subtitle && (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {!!actions && <View style={styles.actions}>{actions}</View>}
         </View>
-        {!!actions && <View style={styles.actions}>{actions}</View>}
-      </View>
+      </LimitedFontScale>
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function SectionHeader({ title, description, action, style }: SectionHead
   return (
     <Stack direction="row" style={[styles.header, style]}>
       <View style={styles.texts}>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" numberOfLines={3}>
           {title}
         </Text>
         {!!description && (

@@ -1,22 +1,15 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionBar } from './ActionBar';
+import { LimitedFontScale } from './fontScale';
 import { useIsTypingInShortWindow } from './KeyboardBar';
 import { BottomPanel, type BottomPanelProps } from './overlay/BottomPanel';
 import { useExitAnimation } from './overlay/exitAnimation';
-import { OverlayHost } from './overlay/OverlayHost';
-import { dismissTopDialog, registerSheet, useOverlayStore } from './overlay/overlayStore';
+import { SheetModal } from './overlay/SheetModal';
 import { SheetScrollView } from './overlay/SheetScrollView';
 import { usePanelPlacement } from './overlay/usePanelPlacement';
 import { spacing } from './tokens';
 import { useDialogs } from './useDialogs';
-
-const ORIENTATIONS: ModalProps['supportedOrientations'] = [
-  'portrait',
-  'portrait-upside-down',
-  'landscape',
-];
 
 interface SheetProps extends Omit<BottomPanelProps, 'exitAnimation' | 'onDismiss'> {
   title: string;
@@ -44,60 +37,40 @@ export function Sheet({
   children,
   ...panelProps
 }: SheetProps) {
-  const store = useOverlayStore();
   const dialogs = useDialogs();
-  const sheetId = useId();
   const exitAnimation = useExitAnimation();
   const { bottomInset } = usePanelPlacement();
   const isFooterHidden = useIsTypingInShortWindow();
   const contentInset = footer ? 0 : bottomInset;
 
-  useEffect(() => registerSheet(store, sheetId), [store, sheetId]);
-
   async function requestClose() {
     if (!hasUnsavedChanges || (await dialogs.confirmDiscard())) onClose();
   }
 
-  function handleBackButton() {
-    if (!dismissTopDialog(store)) void requestClose();
-  }
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={handleBackButton}
-    >
-      {/* An Android modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.root}>
-        <OverlayHost sheetId={sheetId}>
-          <BottomPanel
-            {...panelProps}
-            exitAnimation={exitAnimation}
-            onDismiss={() => void requestClose()}
-          >
-            {!!pinned && <View style={styles.pinned}>{pinned}</View>}
-            {isScrollable ? (
-              <SheetScrollView bottomInset={contentInset}>{children}</SheetScrollView>
-            ) : (
-              <View style={[styles.body, { paddingBottom: contentInset }]}>{children}</View>
-            )}
-            {!!footer && !isFooterHidden && (
-              <ActionBar sideMargin={spacing.lg} bottomInset={bottomInset}>
-                {footer}
-              </ActionBar>
-            )}
-          </BottomPanel>
-        </OverlayHost>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetModal onBackButton={() => void requestClose()}>
+      <BottomPanel
+        {...panelProps}
+        exitAnimation={exitAnimation}
+        onDismiss={() => void requestClose()}
+      >
+        {!!pinned && (
+          <View style={styles.pinned}>
+            <LimitedFontScale>{pinned}</LimitedFontScale>
+          </View>
+        )}
+        {isScrollable ? (
+          <SheetScrollView bottomInset={contentInset}>{children}</SheetScrollView>
+        ) : (
+          <View style={[styles.body, { paddingBottom: contentInset }]}>{children}</View>
+        )}
+        {!!footer && !isFooterHidden && <ActionBar bottomInset={bottomInset}>{footer}</ActionBar>}
+      </BottomPanel>
+    </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
   pinned: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   body: { flexGrow: 1, flexShrink: 1 },
 });

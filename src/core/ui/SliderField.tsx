@@ -1,13 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { useFontScale } from './fontScale';
 import { useNumberInput, type NumberInputOptions } from './form/useNumberInput';
 import { InputBox } from './InputBox';
 import { Slider } from './Slider';
 import type { SliderRange } from './sliderScale';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { MAX_FONT_SCALE } from './tokens';
 import { useIsLargeText } from './useIsLargeText';
 
 const INPUT_WIDTH = 96;
@@ -30,7 +30,7 @@ export interface SliderFieldProps
 export function SliderField(props: SliderFieldProps) {
   const { label, isLabelHidden, hint, style, value, min, max, step, scale, onChange, onChangeEnd } =
     props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isLargeText = useIsLargeText();
   const { rules, inputProps, typingError } = useNumberInput({
     ...props,
@@ -69,10 +69,7 @@ export function SliderField(props: SliderFieldProps) {
           label={label}
           isInvalid={!!error}
           accessibilityHint={error ?? rules.unit}
-          style={[
-            styles.input,
-            { width: INPUT_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) },
-          ]}
+          style={[styles.input, { width: INPUT_WIDTH * Math.max(fontScale, 1) }]}
           {...inputProps}
         />
       </Stack>

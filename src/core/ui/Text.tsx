@@ -1,9 +1,9 @@
-import { Children } from 'react';
+import { Children, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MaxFontScaleContext } from './fontScale';
 import { useTheme } from './theme';
 import {
   fontFamilies,
-  MAX_FONT_SCALE,
   typography,
   type ColorName,
   type FontWeight,
@@ -11,7 +11,11 @@ import {
 } from './tokens';
 
 /** The system scales large titles less than body text; at 200% a long word would not fit. */
-const MAX_DISPLAY_FONT_SCALE = 1.5;
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.7,
+  heading: 1.85,
+};
 
 /** Inter's tabular forms widen the hyphen too, which pulls "DS-2CD" and "head-end" apart. */
 function hasHyphen(content: NativeTextProps['children']): boolean {
@@ -36,9 +40,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_TITLE_FONT_SCALES[variant] ?? Infinity)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -74,8 +74,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 772;
 export const MAX_SHEET_WIDTH = 560;
 export const MAX_FONT_SCALE = 2;
-/** A header does not scroll, so its text grows less than the content below it. */
-export const MAX_HEADER_FONT_SCALE = 1.4;
+/** For text that does not scroll. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
 export const MOTION_DURATION_MS = 200;
 export const floatingShadow = '0px 4px 16px rgba(15, 23, 40, 0.16)';
 

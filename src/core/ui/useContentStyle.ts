@@ -1,25 +1,31 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
+
+/** A sheet is narrower than the window, and clears the safe area itself. */
+export const IsInSheetContext = createContext(false);
 
 /** The page margin, widened to clear a notch in landscape and to centre content on a tablet. */
 export function usePageMargin(): number {
   const { left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isInSheet = useContext(IsInSheetContext);
+  if (isInSheet) return spacing.lg;
   return Math.max(spacing.lg + Math.max(left, right), (width - MAX_CONTENT_WIDTH) / 2);
 }
 
-/** The `contentContainerStyle` of a list or scroll view that fills a screen. */
+/** The `contentContainerStyle` of a list or scroll view that fills a screen or a sheet. */
 export function useContentStyle() {
   const pageMargin = usePageMargin();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(IsInSheetContext) ? 0 : insets.bottom;
   return useMemo(
     () => ({
       paddingHorizontal: pageMargin,
       paddingTop: spacing.xs,
-      paddingBottom: spacing.xl + bottom,
+      paddingBottom: spacing.xl + bottomInset,
     }),
-    [pageMargin, bottom],
+    [pageMargin, bottomInset],
   );
 }

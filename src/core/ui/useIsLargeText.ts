@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './fontScale';
 
 const LARGE_FONT_SCALE = 1.4;
 
-/** True when the system text size is too large for side-by-side layouts. */
+/** True when text is too large for side-by-side layouts. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  return useFontScale() >= LARGE_FONT_SCALE;
 }

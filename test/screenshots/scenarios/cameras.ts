@@ -1,5 +1,14 @@
 import { BLANK_PLAN_PROJECT, createCameraList } from '../fixtures';
-import { chooseFile, fill, scrollTo, search, tap, tapRadio, waitForText, type Scenario } from '../scenario';
+import {
+  chooseFile,
+  fill,
+  scrollTo,
+  search,
+  tap,
+  tapRadio,
+  waitForText,
+  type Scenario,
+} from '../scenario';
 
 export const CAMERA_SCENARIOS: Scenario[] = [
   {

@@ -5,18 +5,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { LimitedFontScale } from '../fontScale';
 import { IconButton } from '../IconButton';
 import { XIcon } from '../icons';
 import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import {
-  MAX_HEADER_FONT_SCALE,
-  MAX_SHEET_WIDTH,
-  MOTION_DURATION_MS,
-  radii,
-  spacing,
-} from '../tokens';
+import { MAX_SHEET_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
 import { playExit, type ExitAnimation } from './exitAnimation';
 import { Scrim } from './Scrim';
 import { useEntranceProgress } from './useEntranceProgress';
@@ -116,37 +111,29 @@ export function BottomPanel({
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={styles.handle} />
-              <View style={styles.header}>
-                <View style={styles.titles}>
-                  {!!title && (
-                    <Text
-                      variant="heading"
-                      role="heading"
-                      numberOfLines={2}
-                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                    >
-                      {title}
-                    </Text>
-                  )}
-                  {!!subtitle && (
-                    <Text
-                      variant="caption"
-                      color="textMuted"
-                      numberOfLines={3}
-                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                    >
-                      {subtitle}
-                    </Text>
-                  )}
+              <LimitedFontScale>
+                <View style={styles.header}>
+                  <View style={styles.titles}>
+                    {!!title && (
+                      <Text variant="heading" role="heading" numberOfLines={2}>
+                        {title}
+                      </Text>
+                    )}
+                    {!!subtitle && (
+                      <Text variant="caption" color="textMuted" numberOfLines={2}>
+                        {subtitle}
+                      </Text>
+                    )}
+                  </View>
+                  {actions}
+                  <IconButton
+                    icon={XIcon}
+                    accessibilityLabel="Close"
+                    color="textMuted"
+                    onPress={onDismiss}
+                  />
                 </View>
-                {actions}
-                <IconButton
-                  icon={XIcon}
-                  accessibilityLabel="Close"
-                  color="textMuted"
-                  onPress={onDismiss}
-                />
-              </View>
+              </LimitedFontScale>
             </View>
           </GestureDetector>
           {children}

@@ -7,7 +7,7 @@ import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { MAX_HEADER_FONT_SCALE, radii, spacing } from '../tokens';
+import { radii, spacing } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
 import { playExit, useExitAnimation } from './exitAnimation';
 import { Scrim } from './Scrim';
@@ -59,12 +59,7 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Stack gap="sm">
-              <Text
-                variant="heading"
-                role="heading"
-                numberOfLines={4}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              >
+              <Text variant="heading" role="heading" numberOfLines={4}>
                 {title}
               </Text>
               {!!message && <Text color="textMuted">{message}</Text>}

@@ -45,7 +45,7 @@ export function Menu({ title, tiles, items, onClose }: MenuOptions & { onClose: 
                 title={item.label}
                 subtitle={item.description}
                 icon={item.icon}
-                tone={item.isDestructive ? 'danger' : 'default'}
+                tone={item.isDestructive ? 'danger' : item.isSelected ? 'accent' : 'default'}
                 isSelected={item.isSelected}
                 disabled={item.disabled}
                 onPress={() => {

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { LimitedFontScale } from '../fontScale';
 import { KeyboardBar } from '../KeyboardBar';
 import { ExitAnimationContext, useNewExitAnimation } from './exitAnimation';
 import { ExitLayer } from './ExitLayer';
@@ -46,8 +47,10 @@ export function OverlayHost({ sheetId, children }: OverlayHostProps) {
             {dialog.element}
           </View>
         ))}
-        {isTopmost && toast && !hasDialog && <Toast toast={toast} />}
-        {isTopmost && <KeyboardBar />}
+        <LimitedFontScale>
+          {isTopmost && toast && !hasDialog && <Toast toast={toast} />}
+          {isTopmost && <KeyboardBar />}
+        </LimitedFontScale>
       </View>
     </ExitAnimationContext>
   );
