@@ -10,7 +10,7 @@ import { spacing } from '../ui/tokens';
 import { usePageMargin } from '../ui/useContentStyle';
 
 const SIDE_PANEL_WIDTH_DP = 340;
-const MAX_PANEL_HEIGHT_FRACTION = 0.45;
+const MAX_PANEL_HEIGHT_FRACTION = 0.58;
 
 interface CanvasScreenProps extends ScreenHeaderProps {
   readonly canvas: ReactNode;
@@ -30,6 +30,10 @@ export function CanvasScreen({ canvas, footer, children, ...headerProps }: Canva
   const sidePanelLayout = {
     width: SIDE_PANEL_WIDTH_DP + insets.right,
     paddingRight: spacing.lg + insets.right,
+  };
+  const bottomPanelLayout = {
+    maxHeight: window.height * MAX_PANEL_HEIGHT_FRACTION,
+    paddingHorizontal: pageMargin,
   };
   const buttons = (
     <View style={[styles.buttons, { paddingBottom: spacing.md + insets.bottom }]}>{footer}</View>
@@ -54,11 +58,10 @@ export function CanvasScreen({ canvas, footer, children, ...headerProps }: Canva
           </View>
         ) : (
           <KeyboardStickyView offset={{ opened: insets.bottom - KEYBOARD_BAR_HEIGHT }}>
-            <View style={[styles.bottomPanel, { paddingHorizontal: pageMargin }]}>
+            <View style={[styles.bottomPanel, bottomPanelLayout]}>
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
-                style={{ maxHeight: window.height * MAX_PANEL_HEIGHT_FRACTION }}
                 contentContainerStyle={styles.controls}
               >
                 {children}
@@ -72,8 +75,8 @@ export function CanvasScreen({ canvas, footer, children, ...headerProps }: Canva
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  body: { flex: 1, backgroundColor: colors.surfaceMuted },
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  body: { flex: 1, backgroundColor: isDark ? colors.background : colors.surfaceMuted },
   landscapeBody: { flexDirection: 'row' },
   bottomPanel: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   sidePanel: {

@@ -114,9 +114,7 @@ export function DrawingScaleStep({
         />
       )}
       {pxPerMetre === undefined ? (
-        <Text variant="caption" color="textMuted">
-          Look in the title block or under the drawing’s name.
-        </Text>
+        <Text color="textMuted">Look in the title block or under the drawing’s name.</Text>
       ) : (
         <PlanSizeCaption plan={plan} horizontal={pxPerMetre} />
       )}

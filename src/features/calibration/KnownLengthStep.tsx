@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { CanvasScreen } from '../../core/canvas/CanvasScreen';
 import { PointPairCanvas } from '../../core/canvas/PointPairCanvas';
 import { usePointPair, type PointPair } from '../../core/canvas/usePointPair';
@@ -22,6 +22,9 @@ import {
   type KnownLength,
 } from './knownLength';
 import { PlanSizeCaption } from './PlanSizeCaption';
+
+/** Two lines of text, so that the panel keeps its height while a length is typed. */
+const MESSAGE_MIN_HEIGHT_DP = 44;
 
 interface KnownLengthStepProps {
   readonly plan: Plan;
@@ -130,9 +133,16 @@ export function KnownLengthStep({
       }
     >
       {methodControl}
-      <Text color={shownProblem ? 'danger' : 'text'} aria-live="polite">
-        {shownProblem ?? instruction}
-      </Text>
+      {/* One slot above the field, so that a small screen or the keyboard hides no message. */}
+      <View style={styles.message}>
+        {usableLength ? (
+          describeResult(usableLength)
+        ) : (
+          <Text color={shownProblem ? 'danger' : 'text'} aria-live="polite">
+            {shownProblem ?? instruction}
+          </Text>
+        )}
+      </View>
       <FormLengthField
         form={form}
         name="lengthM"
@@ -143,7 +153,10 @@ export function KnownLengthStep({
             : `Such as 12' 6"`
         }
       />
-      {usableLength && describeResult(usableLength)}
     </CanvasScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { minHeight: MESSAGE_MIN_HEIGHT_DP, justifyContent: 'center' },
+});

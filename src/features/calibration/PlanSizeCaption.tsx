@@ -14,9 +14,5 @@ export function PlanSizeCaption({ plan, horizontal, vertical = horizontal }: Pla
   const { formatLength, formatLengthValue } = useFormatter();
   const width = formatLengthValue(plan.widthPx / horizontal);
   const height = formatLength(plan.heightPx / vertical);
-  return (
-    <Text variant="caption" color="textMuted" aria-live="polite">
-      {`That makes the whole plan ${width} × ${height}.`}
-    </Text>
-  );
+  return <Text aria-live="polite">{`That makes the whole plan ${width} × ${height}.`}</Text>;
 }

@@ -1,6 +1,6 @@
 import { PageSwitcher } from './pdfPages/PageSwitcher';
 import { PdfPagesStep } from './pdfPages/PdfPagesStep';
-import { findCornerProblem } from './preparation/framing';
+import { findCornerProblem, type Framing } from './preparation/framing';
 import { PreparationStep } from './preparation/PreparationStep';
 import type { PlanFileImport } from './usePlanFileImport';
 
@@ -31,7 +31,7 @@ export function OpenedFileStep({ fileImport, maxPageCount, onBack }: OpenedFileS
   const stepProps = {
     draft,
     framing,
-    onChange: (changed: typeof framing) => setFraming([draft.pageIndex], changed),
+    onChange: (changed: Framing) => setFraming([draft.pageIndex], changed),
     onBack,
   };
   if (!pdf || pageIndexes.length === 1) {
@@ -43,6 +43,7 @@ export function OpenedFileStep({ fileImport, maxPageCount, onBack }: OpenedFileS
       />
     );
   }
+  const isSameForAll = pageIndexes.every((pageIndex) => getFraming(pageIndex) === framing);
   return (
     <PreparationStep
       {...stepProps}
@@ -51,9 +52,8 @@ export function OpenedFileStep({ fileImport, maxPageCount, onBack }: OpenedFileS
           pageIndexes={pageIndexes}
           pageIndex={draft.pageIndex}
           disabled={findCornerProblem(framing.corners) !== undefined}
-          isSameForAll={pageIndexes.every((pageIndex) => getFraming(pageIndex) === framing)}
           onShowPage={(pageIndex) => showPage(pdf, pageIndexes, pageIndex)}
-          onUseForAll={() => setFraming(pageIndexes, framing)}
+          onUseForAll={isSameForAll ? undefined : () => setFraming(pageIndexes, framing)}
         />
       }
       confirmLabel={`Add ${pageIndexes.length} plans`}

@@ -65,7 +65,11 @@ export function usePlanFileImport({ incomingFile, onPrepared }: PlanFileImportOp
 
   const stepBack = async () => {
     const hasEdits = ![...framings.values()].every(isWholeImage);
-    if (hasEdits && !(await dialogs.confirmDiscard('Your crop and rotation will be lost.'))) return;
+    if (
+      hasEdits &&
+      !(await dialogs.confirmDiscard('Your cropping, straightening and rotation will be lost.'))
+    )
+      return;
     setFramings(new Map());
     if (pageChoice.draft) {
       setPageChoice({ pageIndexes: pageChoice.pageIndexes });

@@ -52,8 +52,10 @@ export const PLAN_SCENARIOS: Scenario[] = [
     options: { projects: [EMPTY_PROJECT] },
     states: {
       pages: [...OPEN_ADD_PLAN, chooseFile(FILE_BUTTON, createPlanPdf), tap('Select all')],
+      'crop-pages': [tap('Crop first'), tap('Rotate')],
       'drawing-scale': [tap('Add 4 plans'), tapRadio('1:100')],
       'check-length': [tap('Check a length')],
+      'check-result': [tapPlan(2, 2), tapPlan(16, 2), fill('Real length', '18')],
     },
   },
   {

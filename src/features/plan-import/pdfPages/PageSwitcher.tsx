@@ -4,16 +4,14 @@ import { IconButton } from '../../../core/ui/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../../core/ui/icons';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
-import { useToast } from '../../../core/ui/useToast';
 
 interface PageSwitcherProps {
   readonly pageIndexes: readonly number[];
   readonly pageIndex: number;
   readonly disabled: boolean;
-  /** Whether every page already has the shown page's framing. */
-  readonly isSameForAll: boolean;
   readonly onShowPage: (pageIndex: number) => void;
-  readonly onUseForAll: () => void;
+  /** Omit while every page has the shown page's framing. */
+  readonly onUseForAll?: () => void;
 }
 
 /** Steps through the pages that are cropped together. */
@@ -21,11 +19,9 @@ export function PageSwitcher({
   pageIndexes,
   pageIndex,
   disabled,
-  isSameForAll,
   onShowPage,
   onUseForAll,
 }: PageSwitcherProps) {
-  const showToast = useToast();
   const position = pageIndexes.indexOf(pageIndex);
 
   const getStepProps = (step: number) => {
@@ -35,11 +31,6 @@ export function PageSwitcher({
       disabled: disabled || target === undefined,
       onPress: () => onShowPage(target ?? pageIndex),
     };
-  };
-
-  const copyFraming = () => {
-    onUseForAll();
-    showToast({ message: `Applied to all ${pageIndexes.length} pages` });
   };
 
   return (
@@ -53,13 +44,15 @@ export function PageSwitcher({
           color="textMuted"
         >{`${position + 1} of ${pageIndexes.length} chosen`}</Text>
       </View>
-      <Button
-        variant="plain"
-        size="compact"
-        label="Use for all"
-        disabled={disabled || isSameForAll}
-        onPress={copyFraming}
-      />
+      {onUseForAll && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label="Use for all"
+          disabled={disabled}
+          onPress={onUseForAll}
+        />
+      )}
     </Stack>
   );
 }

@@ -36,7 +36,7 @@ const TOOL_OPTIONS = [
 ] as const;
 
 const HINTS = {
-  crop: 'Drag the corners to cut away the title block and margins, or continue with all of it.',
+  crop: 'Drag the corners in to keep only the plan. If its scale is printed outside them, note it first.',
   straighten: 'Taken at an angle? Drag each corner onto a corner of the sheet or its frame.',
   crossed: 'The corners are crossed. Drag them apart so they follow the edge of the plan.',
   collapsed: 'The corners are too close or in a line. Drag them out to the plan’s corners.',
