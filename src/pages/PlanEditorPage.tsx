@@ -9,6 +9,7 @@ export function PlanEditorPage({ navigation, route }: PageProps<'PlanEditor'>) {
       planId={planId}
       focusedEntityId={focusedEntityId}
       onBack={navigation.goBack}
+      onOpenReport={() => navigation.navigate('Report', { projectId })}
       onCalibrate={() => navigation.navigate('Calibration', { projectId, planId })}
       onReplaceImage={() => navigation.navigate('ReplacePlanImage', { projectId, planId })}
     />

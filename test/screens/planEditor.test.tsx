@@ -135,6 +135,20 @@ it('says why a tool does nothing on a locked layer', async () => {
   expect(screen.getByText('Unlock cameras in Layers to use this tool')).toBeOnTheScreen();
 });
 
+it('fades the background with the plan in view', async () => {
+  const { loadStoredPlan } = await openEditor({
+    plan: { source: 'image', imageUri: 'images/plan.png' },
+  });
+  await pressButton('Layers');
+  await pressButton(/^Background fade/);
+
+  await fireEventAsync(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  await waitFor(async () => expect((await loadStoredPlan()).plan.backgroundOpacity).toBe(0.9));
+});
+
 it('offers calibration on a plan without a scale', async () => {
   await openEditor({ plan: { pxPerMetre: undefined } });
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { LimitedFontScale } from '../../core/ui/fontScale';
 import { useTheme } from '../../core/ui/theme';
 import { EditorHeader } from './layout/EditorHeader';
 import { EditorWorkspace, type EditorWorkspaceProps } from './layout/EditorWorkspace';
@@ -17,7 +18,9 @@ export function PlanEditor({ planId, onBack, ...workspaceProps }: PlanEditorProp
     <EditorContext value={editor}>
       <View style={{ flex: 1, backgroundColor: colors.surfaceMuted }}>
         <EditorHeader onBack={onBack} />
-        <EditorWorkspace {...workspaceProps} />
+        <LimitedFontScale>
+          <EditorWorkspace {...workspaceProps} />
+        </LimitedFontScale>
       </View>
     </EditorContext>
   );

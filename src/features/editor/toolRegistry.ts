@@ -8,6 +8,7 @@ import {
   MousePointer2Icon,
   RulerIcon,
   ServerIcon,
+  SlidersHorizontalIcon,
   SquareDashedIcon,
   TypeIcon,
   type IconComponent,
@@ -27,10 +28,12 @@ import { HeadEndControls } from './controls/HeadEndControls';
 import { LabelPrompt } from './controls/LabelPrompt';
 import { MultiSelectControls, SelectControls } from './controls/SelectControls';
 import { CoveragePanel } from './coverage/CoveragePanel';
+import { FadePanel } from './panels/FadePanel';
 import { useEditorState } from './store/useEditor';
 import { cableTool } from './tools/cableTool';
 import { cameraTool } from './tools/cameraTool';
 import { deleteTool } from './tools/deleteTool';
+import { fadeTool } from './tools/fadeTool';
 import { headEndTool } from './tools/headEndTool';
 import { labelTool } from './tools/labelTool';
 import { measureTool } from './tools/measureTool';
@@ -46,6 +49,8 @@ export interface ToolEntry {
   readonly tool: Tool;
   readonly label: string;
   readonly icon: IconComponent;
+  /** True for a tool that is opened from elsewhere than the toolbar or More. */
+  readonly isUnlisted?: boolean;
   /** Buttons that float above the sheet, and the tool's dialogs. */
   readonly Controls?: ComponentType;
   /** Fills the sheet while nothing is selected. */
@@ -96,12 +101,21 @@ const TOOL_ENTRIES: readonly ToolEntry[] = [
     Overlay: LassoOverlay,
   },
   { tool: deleteTool, label: 'Erase', icon: EraserIcon },
+  {
+    tool: fadeTool,
+    label: 'Fade',
+    icon: SlidersHorizontalIcon,
+    Panel: FadePanel,
+    isUnlisted: true,
+  },
 ];
 
 /** The sixth toolbar item is More. */
 const TOOLBAR_TOOL_COUNT = 5;
 export const TOOLBAR_ENTRIES = TOOL_ENTRIES.slice(0, TOOLBAR_TOOL_COUNT);
-export const MORE_ENTRIES = TOOL_ENTRIES.slice(TOOLBAR_TOOL_COUNT);
+export const MORE_ENTRIES = TOOL_ENTRIES.slice(TOOLBAR_TOOL_COUNT).filter(
+  ({ isUnlisted }) => !isUnlisted,
+);
 
 export function useActiveToolEntry(): ToolEntry {
   const activeTool = useEditorState((state) => state.tool);

@@ -6,9 +6,6 @@ import { useTheme } from '../../../core/ui/theme';
 import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../../../core/ui/tokens';
 import { Touchable } from '../../../core/ui/Touchable';
 
-/** The row floats over the plan, so its text grows less than the text in sheets. */
-const MAX_FONT_SCALE = 1.3;
-
 interface FloatingButtonProps {
   readonly label: string;
   readonly onPress: () => void;
@@ -51,7 +48,7 @@ export function FloatingButton({
           variant="label"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+
           style={styles.label}
         >
           {label}

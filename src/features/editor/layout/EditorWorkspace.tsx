@@ -24,6 +24,7 @@ const MIN_SIDE_LAYOUT_WIDTH = 640;
 export interface EditorWorkspaceProps {
   /** Selected and centred when the editor opens. */
   readonly focusedEntityId?: string;
+  readonly onOpenReport: () => void;
   readonly onCalibrate: () => void;
   readonly onReplaceImage: () => void;
 }

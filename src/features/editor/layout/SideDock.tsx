@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from '../../../core/ui/fontScale';
 import { IconButton } from '../../../core/ui/IconButton';
 import { XIcon } from '../../../core/ui/icons';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { floatingShadow, radii, spacing } from '../../../core/ui/tokens';
+import { floatingShadow, MAX_FONT_SCALE, radii, spacing } from '../../../core/ui/tokens';
 import { DetailsContent, getDetailsTitle } from '../panels/DetailsContent';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { Toolbar } from './Toolbar';
@@ -34,7 +35,9 @@ function DetailsPane() {
           }
         />
       </View>
-      <DetailsContent />
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <DetailsContent />
+      </MaxFontScaleContext>
     </View>
   );
 }

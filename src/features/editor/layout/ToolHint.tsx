@@ -4,8 +4,6 @@ import type { Editor } from '../store/editor';
 import { getToolState, isToolBlocked } from '../store/editorState';
 import { useEditor, useEditorState } from '../store/useEditor';
 
-const MAX_HINT_FONT_SCALE = 1.3;
-
 function getHint(editor: Editor): string {
   const state = editor.getState();
   const { tool, document } = state;
@@ -27,7 +25,6 @@ export function ToolHint() {
       color={isBlocked ? 'warning' : 'textMuted'}
       align="center"
       aria-live="polite"
-      maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
     >
       {hint}
     </Text>

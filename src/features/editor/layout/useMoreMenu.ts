@@ -1,4 +1,5 @@
 import {
+  FileTextIcon,
   ImageIcon,
   ListIcon,
   ScalingIcon,
@@ -16,6 +17,7 @@ import { MORE_ENTRIES } from '../toolRegistry';
 
 interface MoreMenuActions {
   readonly onOpenCameraList: () => void;
+  readonly onOpenReport: () => void;
   readonly onShareView: () => void;
   readonly onCalibrate: () => void;
   readonly onReplaceImage: () => void;
@@ -51,6 +53,7 @@ export function useMoreMenu(actions: MoreMenuActions): () => void {
           disabled: document.cameras.length === 0,
           onPress: actions.onOpenCameraList,
         },
+        { label: 'Report', icon: FileTextIcon, onPress: actions.onOpenReport },
         { label: 'Share picture', icon: ShareIcon, onPress: actions.onShareView },
         document.plan.imageUri !== undefined && {
           label: 'Calibrate',

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LayerName, Plan } from '../../../core/model/plan';
 import { ChipGroup } from '../../../core/ui/Chip';
@@ -14,19 +13,21 @@ import {
   LockIcon,
   LockOpenIcon,
   MagnetIcon,
+  SlidersHorizontalIcon,
   SquareDashedIcon,
   TypeIcon,
   type IconComponent,
 } from '../../../core/ui/icons';
 import { Icon } from '../../../core/ui/Icon';
-import { FieldFrame } from '../../../core/ui/FieldFrame';
+import { Button } from '../../../core/ui/Button';
 import { Sheet } from '../../../core/ui/Sheet';
-import { Slider } from '../../../core/ui/Slider';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import { Text } from '../../../core/ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../core/ui/tokens';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { useEditor, useEditorState } from '../store/useEditor';
+import { fadeTool } from '../tools/fadeTool';
+import { getFadePct } from './FadePanel';
 
 const LAYERS: readonly { name: LayerName; label: string; icon: IconComponent }[] = [
   { name: 'cameras', label: 'Cameras', icon: CctvIcon },
@@ -41,7 +42,6 @@ const CONE_LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
   value: level,
   label: DORI_LEVELS[level].name,
 }));
-const MAX_FADE_PCT = 90;
 
 function LayerRow({
   layer: { name, label, icon },
@@ -89,26 +89,6 @@ function LayerRow({
   );
 }
 
-/** Saves when the finger lifts, so that a drag is one write. */
-function BackgroundFadeSlider({ plan }: { plan: Plan }) {
-  const editor = useEditor();
-  const [fadePct, setFadePct] = useState(Math.round((1 - plan.backgroundOpacity) * 100));
-  return (
-    <FieldFrame label={`Background fade: ${fadePct}%`}>
-      <Slider
-        label="Background fade"
-        value={fadePct}
-        valueText={`${fadePct}%`}
-        min={0}
-        max={MAX_FADE_PCT}
-        step={5}
-        onChange={setFadePct}
-        onChangeEnd={(value) => editor.updatePlan({ backgroundOpacity: (100 - value) / 100 })}
-      />
-    </FieldFrame>
-  );
-}
-
 export function LayersSheet({ onClose }: { onClose: () => void }) {
   const editor = useEditor();
   const plan = useEditorState(({ document }) => document.plan);
@@ -121,7 +101,18 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
           <LayerRow key={layer.name} layer={layer} plan={plan} />
         ))}
       </View>
-      {plan.imageUri !== undefined && <BackgroundFadeSlider plan={plan} />}
+      {plan.imageUri !== undefined && (
+        <Button
+          label={`Background fade: ${getFadePct(plan)}%`}
+          icon={SlidersHorizontalIcon}
+          variant="secondary"
+          size="compact"
+          onPress={() => {
+            editor.activateTool(fadeTool);
+            onClose();
+          }}
+        />
+      )}
       <Divider />
       <ChipGroup
         label="Draw cones to"

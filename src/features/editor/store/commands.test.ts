@@ -132,6 +132,17 @@ describe('connectAllCameras', () => {
     expect(driver.editor.getState().history.past).toHaveLength(1);
   });
 
+  it('returns to Select, so that the next tap places no second recorder', () => {
+    const driver = createEditorDriver(
+      { cameras: [first], headEnds: [recorder] },
+      { tool: headEndTool },
+    );
+
+    connectAllCameras(driver.editor);
+
+    expect(driver.editor.getState().tool).toBe(selectTool);
+  });
+
   it('switches to the head-end tool when the plan has no head-end', () => {
     const driver = createEditorDriver({ cameras: [first] });
 

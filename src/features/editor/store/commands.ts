@@ -110,6 +110,7 @@ export function connectAllCameras(editor: Editor): void {
   }
   const result = connectAll(project, document.plan.id, getRouteDefaults(project.project, settings));
   editor.commitEdit((current) => addEntities(current, { routes: result.routes }));
+  editor.activateTool(selectTool);
   editor.selectEntities(NO_IDS);
   editor.environment.showNotice(describeConnectResult(result));
 }
