@@ -20,7 +20,7 @@ export function DatabaseErrorPage({ error, onRetry }: DatabaseErrorPageProps) {
       ) : (
         <ErrorState
           title="Your projects could not be opened"
-          message="Nothing has been changed or deleted. Free some storage or restart the phone, then try again. Do not uninstall the app: that deletes your projects."
+          message="Nothing has been changed or deleted. Free some storage or restart the phone, then try again. Reinstalling deletes your projects, so do that only if you have backups to import."
           onRetry={onRetry}
         />
       )}

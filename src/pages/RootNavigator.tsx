@@ -25,12 +25,15 @@ import { SettingsPage } from './SettingsPage';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** From iOS 26 a back swipe may start anywhere by default, which takes drags from the sliders. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         initialRouteName="Projects"
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       >
         <Stack.Screen name="Projects" component={ProjectsPage} />

@@ -44,6 +44,18 @@ describe('import', () => {
 
     expect(await screen.findByText('Add this plan to a project')).toBeOnTheScreen();
   });
+
+  it('holds a file from another app until the open sheet is closed', async () => {
+    const { services } = await renderApp({ projects: [createProjectDocument()] });
+    await pressButton('New project');
+    await act(() => services.incomingFiles.openFile({ name: 'Plan.pdf', bytes: strToU8('%PDF-') }));
+    await screen.findByText('Finish here to open “Plan.pdf”');
+    expect(screen.queryByText('Add this plan to a project')).toBeNull();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Add this plan to a project')).toBeOnTheScreen();
+  });
 });
 
 describe('export', () => {

@@ -27,8 +27,11 @@ async function captureRefusal(bytes: Uint8Array) {
 
 function setDeclaredSize(zip: Uint8Array, entryIndex: number, sizeBytes: number): Uint8Array {
   const bytes = Buffer.from(zip);
-  const entryOffsets = [...bytes.toString('latin1').matchAll(new RegExp('PK\x01\x02', 'g'))];
-  bytes.writeUInt32LE(sizeBytes, entryOffsets[entryIndex].index + 24);
+  let headerOffset = -1;
+  for (let index = 0; index <= entryIndex; index += 1) {
+    headerOffset = bytes.indexOf('PK\x01\x02', headerOffset + 1);
+  }
+  bytes.writeUInt32LE(sizeBytes, headerOffset + 24);
   return bytes;
 }
 

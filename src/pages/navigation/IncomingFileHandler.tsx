@@ -1,11 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
 import { discardFiles } from '../../core/database/fileCleanup';
 import { readBinaryString } from '../../core/services/fileBytes';
 import type { FileStore } from '../../core/services/fileStore';
 import type { PickedFile } from '../../core/services/services';
 import { useServices } from '../../core/services/useServices';
+import { useOverlayStore } from '../../core/ui/overlay/overlayStore';
 import { useDialogs } from '../../core/ui/useDialogs';
+import { useToast } from '../../core/ui/useToast';
 import { useBackupImport } from '../../features/backup/useBackupImport';
 import { ProjectPickerSheet } from '../../features/projects/ProjectPickerSheet';
 
@@ -23,21 +26,36 @@ export function IncomingFileHandler() {
   const navigation = useNavigation();
   const { incomingFiles, fileStore } = useServices();
   const dialogs = useDialogs();
+  const showToast = useToast();
+  const hasOpenSheet = useStore(useOverlayStore(), ({ sheetIds }) => sheetIds.length > 0);
+  const [pendingFile, setPendingFile] = useState<PickedFile>();
   const [pdfFile, setPdfFile] = useState<PickedFile>();
 
   const openProject = (projectId: string) =>
     navigation.dispatch(StackActions.push('ProjectOverview', { projectId }));
   const { importBackupFile } = useBackupImport(openProject);
 
+  const showFailure = useEffectEvent((error: unknown) =>
+    dialogs.showError('Could not open the file', error),
+  );
+
+  const receiveFile = useEffectEvent((file: PickedFile) => {
+    setPendingFile(file);
+    if (hasOpenSheet) showToast({ message: `Finish here to open “${file.name}”` });
+  });
+
   const openFile = useEffectEvent(async (file: PickedFile) => {
+    setPendingFile(undefined);
     if (await isPdfFile(fileStore, file)) setPdfFile(file);
     else importBackupFile(file);
   });
 
+  useEffect(() => incomingFiles.subscribe(receiveFile, showFailure), [incomingFiles]);
+
+  // An open sheet would cover the next screen, and iOS cannot present a second one beside it.
   useEffect(() => {
-    const showFailure = (error: unknown) => dialogs.showError('Could not open the file', error);
-    return incomingFiles.subscribe((file) => void openFile(file).catch(showFailure), showFailure);
-  }, [incomingFiles, dialogs]);
+    if (pendingFile && !hasOpenSheet) openFile(pendingFile).catch(showFailure);
+  }, [pendingFile, hasOpenSheet]);
 
   if (!pdfFile) return null;
   return (
