@@ -15,12 +15,14 @@ export function computeCoverageGrid(
   scene: CoverageScene,
 ): Uint8Array {
   const ranks = createCells(grid);
+  const conesByCamera = cameras.map((camera) =>
+    DORI_LEVELS_FAR_TO_NEAR.map((level) => getCone(camera, scene, level)),
+  );
   // Better levels are painted later, so no cell needs a comparison.
   DORI_LEVELS_FAR_TO_NEAR.forEach((level, index) => {
-    const betterLevel = DORI_LEVELS_FAR_TO_NEAR[index + 1];
-    for (const camera of cameras) {
-      const cone = getCone(camera, scene, level);
-      if (betterLevel && cone === getCone(camera, scene, betterLevel)) continue;
+    for (const cones of conesByCamera) {
+      const cone = cones[index]!;
+      if (cone === cones[index + 1]) continue;
       for (const ring of cone) fillRing(grid, ranks, ring, LEVEL_RANKS[level]);
     }
   });

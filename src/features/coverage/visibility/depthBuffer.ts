@@ -4,8 +4,8 @@ import type { Segment } from '../../../core/geometry/polyline';
 import { getQuadrantAxis } from './quadrant';
 import type { WallSegment } from './wallSegments';
 
-/** An occluder must be nearer by this factor to replace another, so duplicates change nothing. */
-const MIN_DEPTH_RATIO = 1 + 1e-9;
+/** The lead in inverse depth that an occluder needs to replace another. Duplicates have less. */
+const MIN_LEAD_PER_PX = 1e-14;
 
 /** A segment as one quadrant sees it: `1 / depth = intercept + gradient * direction`. */
 export interface Occluder {
@@ -126,10 +126,10 @@ export function insertOccluder(
     let overlapEnd = span.end < end ? span.end : end;
 
     // The lead is positive where the new occluder is nearer, and is linear in the direction.
-    const leadIntercept = intercept - span.occluder.intercept * MIN_DEPTH_RATIO;
-    const leadGradient = gradient - span.occluder.gradient * MIN_DEPTH_RATIO;
-    const isNearerAtStart = leadIntercept + leadGradient * overlapStart > 0;
-    const isNearerAtEnd = leadIntercept + leadGradient * overlapEnd > 0;
+    const leadIntercept = intercept - span.occluder.intercept;
+    const leadGradient = gradient - span.occluder.gradient;
+    const isNearerAtStart = leadIntercept + leadGradient * overlapStart > MIN_LEAD_PER_PX;
+    const isNearerAtEnd = leadIntercept + leadGradient * overlapEnd > MIN_LEAD_PER_PX;
     if (!isNearerAtStart && !isNearerAtEnd) continue;
     if (!isNearerAtStart) overlapStart = Math.max(overlapStart, -leadIntercept / leadGradient);
     if (!isNearerAtEnd) overlapEnd = Math.min(overlapEnd, -leadIntercept / leadGradient);
