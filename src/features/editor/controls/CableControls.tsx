@@ -1,8 +1,9 @@
 import { ServerIcon } from '../../../core/ui/icons';
+import { suggestFirstHeadEndKind } from '../document/headEndDefaults';
+import { startHeadEndPlacement } from '../store/commands';
 import { getToolState } from '../store/editorState';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { cableTool, completeCable, finishCable } from '../tools/cableTool';
-import { headEndTool } from '../tools/headEndTool';
 import { removeLastPoint } from '../tools/polylineSketch';
 import { ConnectAllButton } from './ConnectAllButton';
 import { FloatingButton } from './FloatingButton';
@@ -13,15 +14,17 @@ export function CableControls() {
   const editor = useEditor();
   const pointCount = useEditorState((state) => getToolState(state, cableTool).sketch.points.length);
   const drawnRoute = useEditorState((state) => getToolState(state, cableTool).drawnRoute);
-  const hasHeadEnd = useEditorState(({ document }) => document.headEnds.length > 0);
+  const headEndNoun = useEditorState(({ project, document }) =>
+    document.headEnds.length > 0 ? 'equipment' : suggestFirstHeadEndKind(project, document.plan.id),
+  );
 
   if (pointCount === 0) {
     return (
       <>
         <FloatingButton
-          label={hasHeadEnd ? 'Add equipment' : 'Add recorder'}
+          label={`Add ${headEndNoun}`}
           icon={ServerIcon}
-          onPress={() => editor.activateTool(headEndTool)}
+          onPress={() => startHeadEndPlacement(editor)}
         />
         <ConnectAllButton />
       </>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CanvasHandle } from '../../../core/canvas/Canvas';
 import type { Camera } from '../../../core/model/camera';
 import { yieldToEventLoop } from '../../../core/services/timeSlicing';
@@ -16,10 +16,9 @@ import { EditorBanners } from './EditorBanners';
 import { SideDock, ToolRail } from './SideDock';
 import { useBackButton } from './useBackButton';
 import { useCanvasInsets } from './useCanvasInsets';
+import { useIsSideLayout } from './useIsSideLayout';
 import { useMoreMenu } from './useMoreMenu';
 import { useViewSharing } from './useViewSharing';
-
-const MIN_SIDE_LAYOUT_WIDTH = 640;
 
 export interface EditorWorkspaceProps {
   /** Selected and centred when the editor opens. */
@@ -32,7 +31,7 @@ export interface EditorWorkspaceProps {
 /** Everything under the header: the canvas, and the tools and panels around it. */
 export function EditorWorkspace({ focusedEntityId, ...planActions }: EditorWorkspaceProps) {
   const editor = useEditor();
-  const isSideLayout = useWindowDimensions().width >= MIN_SIDE_LAYOUT_WIDTH;
+  const isSideLayout = useIsSideLayout();
   const { insets, controlsRight } = useCanvasInsets(isSideLayout);
   const canvasRef = useRef<CanvasHandle>(null);
   const pictureRef = useRef<View>(null);

@@ -5,7 +5,7 @@ import { useEditorState } from '../store/useEditor';
 import { SIDE_PANEL_WIDTH } from './SideDock';
 import { usePanel } from './usePanel';
 
-const SCALE_BAR_INSET = 24;
+const SCALE_BAR_INSET = 44;
 const BANNER_INSET = 56;
 /** A camera's summary and the toolbar. It is constant, so that selecting does not move the plan. */
 const BOTTOM_DOCK_INSET = 228;

@@ -1,8 +1,6 @@
-import { View } from 'react-native';
 import type { Camera } from '../../../core/model/camera';
 import { SearchField } from '../../../core/ui/SearchField';
 import { Sheet } from '../../../core/ui/Sheet';
-import { useTheme } from '../../../core/ui/theme';
 import { CameraList } from '../../cameras/list/CameraList';
 import { useCameraSearch } from '../../cameras/list/useCameraSearch';
 import { useEditorState } from '../store/useEditor';
@@ -15,7 +13,6 @@ interface CameraListSheetProps {
 
 /** The cameras of this plan. It is also how a screen reader reaches them. */
 export function CameraListSheet({ onShowOnPlan, onEdit, onClose }: CameraListSheetProps) {
-  const { colors } = useTheme();
   const planId = useEditorState(({ document }) => document.plan.id);
   const { query, setQuery, rows } = useCameraSearch(false);
   return (
@@ -26,13 +23,11 @@ export function CameraListSheet({ onShowOnPlan, onEdit, onClose }: CameraListShe
       pinned={<SearchField value={query} onChangeText={setQuery} placeholder="Search cameras" />}
       onClose={onClose}
     >
-      <View style={{ flex: 1, backgroundColor: colors.background }}>
-        <CameraList
-          rows={rows.filter(({ camera }) => camera.planId === planId)}
-          onShowOnPlan={onShowOnPlan}
-          onEdit={onEdit}
-        />
-      </View>
+      <CameraList
+        rows={rows.filter(({ camera }) => camera.planId === planId)}
+        onShowOnPlan={onShowOnPlan}
+        onEdit={onEdit}
+      />
     </Sheet>
   );
 }

@@ -124,10 +124,8 @@ export function DetailsContent() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flex: 1, paddingTop: spacing.md, backgroundColor: colors.background },
+  content: { flex: 1 },
   summary: {
-    marginTop: -spacing.md,
-    marginBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     backgroundColor: colors.surface,

@@ -116,6 +116,7 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
       <Divider />
       <ChipGroup
         label="Draw cones to"
+        isGrid
         options={CONE_LEVEL_OPTIONS}
         value={plan.coneLevel}
         onChange={(coneLevel) => editor.updatePlan({ coneLevel })}

@@ -83,11 +83,12 @@ export function SelectionPanel() {
       return <AreaPanel area={entry.entity} />;
     default: {
       const content = pickEntities(document, selection);
+      const isOnlyCameras = content.cameras.length === selection.size;
       const hasCameras = content.cameras.length > 0;
       return (
         <PanelHeader
-          title={`${selection.size} selected`}
-          subtitle={describeContent(content)}
+          title={isOnlyCameras ? describeContent(content) : `${selection.size} selected`}
+          subtitle={isOnlyCameras ? undefined : describeContent(content)}
           actions={
             <SelectionActions
               primaryLabel={hasCameras ? 'Edit all' : undefined}

@@ -9,6 +9,7 @@ import { applySpecification, extractSpecification } from '../../cameras/specific
 import { duplicateEntities } from '../document/duplication';
 import { addEntities, replaceEntities, updateEntity } from '../document/edits';
 import { collectIds, isEditable, NO_IDS, type IdSet } from '../document/entities';
+import { suggestFirstHeadEndKind } from '../document/headEndDefaults';
 import { patchRoute } from '../document/routeEnds';
 import { headEndTool } from '../tools/headEndTool';
 import { selectTool } from '../tools/selectTool';
@@ -99,13 +100,21 @@ export function pasteSettings(editor: Editor): void {
   editor.environment.showNotice(`Settings pasted to ${formatCount(cameras.length, 'camera')}`);
 }
 
+export function startHeadEndPlacement(editor: Editor): void {
+  const { project, document } = editor.getState();
+  editor.activateTool(headEndTool);
+  if (document.headEnds.length > 0) return;
+  const kind = suggestFirstHeadEndKind(project, document.plan.id);
+  editor.updateTool(headEndTool, () => ({ state: { kind } }));
+}
+
 /** Routes every uncabled camera as one history entry. With no head-end, asks for one first. */
 export function connectAllCameras(editor: Editor): void {
   const { project, document, settings } = editor.getContext();
   if (!isEditable(document.plan, 'routes')) return;
   if (document.headEnds.length === 0) {
-    editor.activateTool(headEndTool);
-    editor.environment.showNotice('Place a recorder first.');
+    startHeadEndPlacement(editor);
+    editor.environment.showNotice('First mark where the cables go.');
     return;
   }
   const result = connectAll(project, document.plan.id, getRouteDefaults(project.project, settings));

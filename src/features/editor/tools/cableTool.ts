@@ -1,10 +1,10 @@
 import { isSamePoint, type Point } from '../../../core/geometry/point';
 import type { HeadEnd } from '../../../core/model/headEnd';
 import { createRoute, getRouteDefaults } from '../../cabling/createRoute';
-import { createHeadEnd } from '../../cabling/headEnds';
 import { getUplinkRefusal } from '../../cabling/network';
 import { addEntities } from '../document/edits';
 import { collectIds, getPosition, NO_IDS } from '../document/entities';
+import { createLinkedHeadEnd } from '../document/headEndDefaults';
 import { findDevices, type DeviceEntry } from '../document/hitTest';
 import type { SnapTarget } from '../document/snapping';
 import {
@@ -110,7 +110,7 @@ export function completeCable(
   const { points, end } = state.drawnRoute;
   if (!newHeadEndKind) return addRoute({ points, cameraId, headEndId }, context);
   const planId = context.document.plan.id;
-  const headEnd = createHeadEnd(context.project, { planId, kind: newHeadEndKind, ...end });
+  const headEnd = createLinkedHeadEnd(context.project, { planId, kind: newHeadEndKind, ...end });
   return addRoute({ points, cameraId, headEndId: headEnd.id }, context, [headEnd]);
 }
 

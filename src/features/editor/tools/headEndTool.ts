@@ -1,8 +1,9 @@
 import type { Point } from '../../../core/geometry/point';
 import type { HeadEnd } from '../../../core/model/headEnd';
-import { createHeadEnd, HEAD_END_KIND_NAMES } from '../../cabling/headEnds';
+import { HEAD_END_KIND_NAMES } from '../../cabling/headEnds';
 import { addEntities } from '../document/edits';
 import { collectIds, getPosition } from '../document/entities';
+import { createLinkedHeadEnd } from '../document/headEndDefaults';
 import { findHitIn } from '../document/hitTest';
 import { findManipulationIn } from './manipulation';
 import { MARKER_SNAP_SOURCES } from './snapSources';
@@ -16,7 +17,7 @@ function placeHeadEnd(kind: HeadEnd['kind'], point: Point, context: ToolContext)
   const { project, document } = context;
   const snap = context.snapPoint(point, MARKER_SNAP_SOURCES);
   const position = getPosition(snap?.point ?? point);
-  const headEnd = createHeadEnd(project, { planId: document.plan.id, kind, ...position });
+  const headEnd = createLinkedHeadEnd(project, { planId: document.plan.id, kind, ...position });
   return {
     commit: addEntities(document, { headEnds: [headEnd] }),
     selection: collectIds([headEnd]),
