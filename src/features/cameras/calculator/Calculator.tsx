@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { CameraSpecification } from '../../../core/model/camera';
 import { Button } from '../../../core/ui/Button';
 import { usePageMargin } from '../../../core/ui/useContentStyle';
+import { useIsWideLayout } from '../../../core/ui/useIsWideLayout';
 import { applyCameraEdit, type CameraEdit } from '../cameraEdit';
 import { CameraForm } from '../form/CameraForm';
 import { useCameraForm } from '../form/useCameraForm';
@@ -41,7 +42,12 @@ interface CalculatorFormProps {
 function CalculatorForm({ camera, onEdit, onEditPresets, onReset }: CalculatorFormProps) {
   const form = useCameraForm(camera, onEdit);
   return (
-    <CameraForm form={form} sideMargin={usePageMargin()} onEditPresets={onEditPresets}>
+    <CameraForm
+      form={form}
+      sideMargin={usePageMargin()}
+      hasResultsColumn={useIsWideLayout()}
+      onEditPresets={onEditPresets}
+    >
       <Levels2025Section form={form} />
       <SaveTemplateButton form={form} />
       <Button label="Reset calculator" variant="plain" onPress={onReset} />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import type { Optics } from '../../optics/lens';
 import { DORI_ROWS, NO_RESULT } from '../results/resultRows';
@@ -30,7 +31,11 @@ export function CameraSummary({ camera }: { camera: Optics | undefined }) {
           style={styles.item}
         >
           <LevelBadge level={level} size={isLong ? 18 : 20} />
-          <Text variant={isLong ? 'caption' : 'body'} weight="semibold">
+          <Text
+            variant={isLong ? 'caption' : 'body'}
+            weight="semibold"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {distance}
           </Text>
         </Stack>

@@ -28,6 +28,8 @@ interface CameraFormProps {
   /** The height at which the plan draws cones. Absent for a camera that is on no plan. */
   planHeightM?: number;
   sideMargin?: number;
+  /** Puts the results beside the inputs instead of above them. */
+  hasResultsColumn?: boolean;
   onEditPresets?: () => void;
   /** Fields that name the camera, shown before the results. */
   header?: ReactNode;
@@ -40,6 +42,7 @@ export function CameraForm({
   form,
   planHeightM,
   sideMargin = spacing.lg,
+  hasResultsColumn = false,
   onEditPresets,
   header,
   children,
@@ -53,41 +56,56 @@ export function CameraForm({
     () => createResultColumns(camera, hasValidOptics),
     [camera, hasValidOptics],
   );
-  const isViewPinned = (frame?.height ?? 0) >= MIN_HEIGHT_FOR_PINNED_VIEW;
-  const sideViewCard = <SideViewCard camera={camera} isValid={hasValidOptics} state={sideView} />;
+  const isViewPinned = !hasResultsColumn && (frame?.height ?? 0) >= MIN_HEIGHT_FOR_PINNED_VIEW;
+  const columnMargin = hasResultsColumn ? spacing.sm : sideMargin;
 
   // The keyboard only shortens the frame, and must not move the side view while the user types.
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.width !== frame?.width || layout.height > frame.height) setFrame(layout);
   }
 
+  const sideViewCard = <SideViewCard camera={camera} isValid={hasValidOptics} state={sideView} />;
+  const results = (
+    <>
+      {!isViewPinned && sideViewCard}
+      <SideViewControls
+        planHeightM={planHeightM}
+        targetHeightM={sideView.targetHeightM}
+        onTargetHeightChange={sideView.setTargetHeightM}
+        isSampleVisible={sideView.isSampleVisible}
+        onSampleVisibilityChange={sideView.setIsSampleVisible}
+      />
+      {sideView.isSampleVisible && <SampleCard state={sideView} isValid={hasValidOptics} />}
+      {header}
+      <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
+        <ListCard>
+          <ResultsTable rows={RESULT_ROWS} columns={columns} />
+        </ListCard>
+      </View>
+    </>
+  );
+
+  // The inputs keep their position in the tree in every layout, so rotating loses no typed text.
   return (
-    <View style={styles.fill} onLayout={handleLayout}>
+    <View
+      style={[
+        styles.fill,
+        hasResultsColumn && [styles.row, { paddingHorizontal: sideMargin - columnMargin }],
+      ]}
+      onLayout={handleLayout}
+    >
       {isViewPinned && (
         <View style={[styles.pinned, { paddingHorizontal: sideMargin }]}>{sideViewCard}</View>
       )}
+      {hasResultsColumn && <FormScrollView sideMargin={columnMargin}>{results}</FormScrollView>}
       <View style={styles.fill}>
         <FormScrollView
-          sideMargin={sideMargin}
+          sideMargin={columnMargin}
           onScroll={({ nativeEvent }) =>
             setIsTableHidden(nativeEvent.contentOffset.y > tableY + TABLE_HIDDEN_OFFSET)
           }
         >
-          {!isViewPinned && sideViewCard}
-          <SideViewControls
-            planHeightM={planHeightM}
-            targetHeightM={sideView.targetHeightM}
-            onTargetHeightChange={sideView.setTargetHeightM}
-            isSampleVisible={sideView.isSampleVisible}
-            onSampleVisibilityChange={sideView.setIsSampleVisible}
-          />
-          {sideView.isSampleVisible && <SampleCard state={sideView} isValid={hasValidOptics} />}
-          {header}
-          <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
-            <ListCard>
-              <ResultsTable rows={RESULT_ROWS} columns={columns} />
-            </ListCard>
-          </View>
+          {!hasResultsColumn && results}
           <CameraInputs
             form={form}
             targetHeightM={planHeightM ?? sideView.targetHeightM}
@@ -98,7 +116,7 @@ export function CameraForm({
             {`${ESTIMATE_NOTICE} Distances in the table are line of sight, to the levels of ${DORI_STANDARD_NAME}.`}
           </Text>
         </FormScrollView>
-        {isTableHidden && (
+        {isTableHidden && !hasResultsColumn && (
           <FloatingResults camera={hasValidOptics ? camera : undefined} sideMargin={sideMargin} />
         )}
       </View>
@@ -108,6 +126,7 @@ export function CameraForm({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   pinned: { paddingBottom: spacing.sm },
   notice: { paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { LengthField } from '../../../core/ui/LengthField';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { rateFaceAngle } from '../../optics/faceAngle';
 import { FACE_SAMPLE, PLATE_SAMPLE } from './densitySamples';
@@ -21,6 +22,7 @@ const FACE_ANGLE_COLORS = { good: 'success', fair: 'textMuted', steep: 'warning'
 /** What the camera records of the person in the side view. */
 export function SampleCard({ state, isValid }: { state: SideViewState; isValid: boolean }) {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { person } = state;
   const sampleDensityPxPerM = useDeferredValue(person.densityPxPerM);
   const { name, meaning } = isValid
@@ -30,7 +32,7 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
 
   return (
     <Card>
-      <Stack direction="row" gap="sm">
+      <Stack direction="row" gap="sm" style={styles.pictures}>
         <SampleImage
           sample={FACE_SAMPLE}
           rowCount={countSampleRows(FACE_SAMPLE, sampleDensityPxPerM)}
@@ -45,7 +47,7 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
         />
       </Stack>
       <Stack direction="row" align="flex-start" wrap>
-        <Stack gap="xs" style={styles.level}>
+        <Stack gap="xs" style={[styles.level, isLargeText && styles.fullWidth]}>
           <Stack direction="row" gap="sm">
             {isValid && person.level && <LevelBadge level={person.level} />}
             <Text variant="label">{name}</Text>
@@ -54,7 +56,7 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
             {meaning}
           </Text>
         </Stack>
-        <View style={styles.distance}>
+        <View style={[styles.distance, isLargeText && styles.fullWidth]}>
           <LengthField
             label="Person's distance"
             isLabelHidden
@@ -83,6 +85,8 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
 }
 
 const styles = StyleSheet.create({
+  pictures: { maxWidth: 400 },
+  fullWidth: { minWidth: '100%' },
   level: { flex: 1, minWidth: 160 },
   distance: { width: 104 },
 });

@@ -5,6 +5,9 @@ import { radii } from '../../../core/ui/tokens';
 import type { DensitySample } from './densitySamples';
 import { renderSample } from './renderSample';
 
+/** Enough to show single pixels as blocks. Encoding takes time in proportion to the area. */
+const OUTPUT_HEIGHT_PX = 120;
+
 interface SampleImageProps {
   sample: DensitySample;
   rowCount: number;
@@ -20,7 +23,7 @@ export const SampleImage = memo(function SampleImage({
 }: SampleImageProps) {
   const { skia } = useServices();
   const source = useMemo(
-    () => ({ uri: renderSample(skia, sample, rowCount) }),
+    () => ({ uri: renderSample(skia, sample, rowCount, OUTPUT_HEIGHT_PX) }),
     [skia, sample, rowCount],
   );
   const aspectRatio = sample.widthMm / sample.heightMm;

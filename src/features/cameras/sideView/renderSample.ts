@@ -18,17 +18,25 @@ const ROUND_JOIN: StrokeJoin = 1;
 const NEAREST_FILTER: FilterMode = 0;
 const NO_MIPMAP: MipmapMode = 0;
 
-const OUTPUT_HEIGHT_PX = 320;
+const MAX_ROW_COUNT = 320;
 
 /** The number of pixel rows that a camera puts on `sample`, up to what the output can show. */
 export function countSampleRows(sample: DensitySample, densityPxPerM: number): number {
-  return clampNumber(Math.round((sample.heightMm / 1000) * densityPxPerM), 1, OUTPUT_HEIGHT_PX);
+  return clampNumber(Math.round((sample.heightMm / 1000) * densityPxPerM), 1, MAX_ROW_COUNT);
 }
 
-/** Rasterizes `sample` at `rowCount` rows and enlarges it unsmoothed. Returns a PNG data URI. */
-export function renderSample(skia: SkiaApi, sample: DensitySample, rowCount: number): string {
+/**
+ * Rasterizes `sample` at `rowCount` rows and enlarges it unsmoothed, by a whole factor, to about
+ * `outputHeightPx`. Returns a PNG data URI.
+ */
+export function renderSample(
+  skia: SkiaApi,
+  sample: DensitySample,
+  rowCount: number,
+  outputHeightPx = MAX_ROW_COUNT,
+): string {
   const columnCount = Math.round((rowCount * sample.widthMm) / sample.heightMm);
-  const enlargement = Math.round(OUTPUT_HEIGHT_PX / rowCount);
+  const enlargement = Math.max(1, Math.round(outputHeightPx / rowCount));
 
   const captured = createImage(skia, columnCount, rowCount, (canvas) => {
     canvas.scale(columnCount / sample.widthMm, rowCount / sample.heightMm);
