@@ -24,4 +24,25 @@ describe('the calculator', () => {
       expect(box!.y).toBeGreaterThan(0);
       expect(box!.y).toBeLessThan(200);
     }));
+
+  it('repeats the distances as soon as the first has scrolled away', () =>
+    withBrowserApp({}, async (app) => {
+      await app.tap('Camera calculator');
+      await app.getByText('Identification').hover();
+
+      await app.page.mouse.wheel(0, 150);
+
+      await app.waitForText(/^Horizontal view 69\.7°/);
+    }));
+
+  it('shows the side view beside the lens in landscape', () =>
+    withBrowserApp({ device: 'landscape' }, async (app) => {
+      await app.tap('Camera calculator');
+
+      const sideViewBox = (await app.getByRole('img', /^Side view/).boundingBox())!;
+      const sliderBox = (await app.getByRole('slider', 'Focal length slider').boundingBox())!;
+
+      expect(sliderBox.x).toBeGreaterThan(sideViewBox.x + sideViewBox.width);
+      expect(sliderBox.width).toBeGreaterThan(100);
+    }));
 });

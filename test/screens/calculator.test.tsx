@@ -149,6 +149,14 @@ describe('mounting', () => {
     expect(screen.getByLabelText('Tilt')).toHaveDisplayValue('7');
   });
 
+  it('states the range that the height and tilt cover', async () => {
+    await openCalculator();
+
+    await fillField('Tilt', '30');
+
+    expect(screen.getByText('Covers 1.1 to 9.2 m ahead, at face height 1.6 m')).toBeOnTheScreen();
+  });
+
   it('offers the tilt that reaches furthest when the view is cut short', async () => {
     await openCalculator();
     await fillField('Tilt', '30');

@@ -42,6 +42,7 @@ export const CAMERA_SCENARIOS: Scenario[] = [
       filled: [tap(/^High Street shop/), tap('Camera list')],
       camera: [tap('Edit C01')],
       photos: [tap('Note and site photos'), scrollTo('Note and site photos')],
+      position: [scrollTo('Position')],
       selection: [tap('Close'), tap('Edit 8 cameras')],
     },
   },

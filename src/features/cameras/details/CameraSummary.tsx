@@ -1,23 +1,27 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
-import { MAX_HEADER_FONT_SCALE } from '../../../core/ui/tokens';
+import { MAX_FIXED_FONT_SCALE } from '../../../core/ui/tokens';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
 import type { Optics } from '../../optics/lens';
 import { DORI_ROWS, NO_RESULT } from '../results/resultRows';
 
-/** With more characters than this, the row fits a small phone only in the smaller type. */
-const MAX_LARGE_TYPE_LENGTH = 24;
+/** The window width that the row needs for each character of its distances in the larger type. */
+const WIDTH_PER_CHARACTER = 16;
 
 /** The four DORI distances in one row. `camera` is undefined while an input is invalid. */
 export function CameraSummary({ camera }: { camera: Optics | undefined }) {
   const formatter = useFormatter();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const items = DORI_ROWS.map((row) => ({
     ...row,
     distance: camera ? row.formatValue(camera, formatter) : NO_RESULT,
   }));
-  const isLong = items.map(({ distance }) => distance).join('').length > MAX_LARGE_TYPE_LENGTH;
+  const characterCount = items.map(({ distance }) => distance).join('').length;
+  const isLong = characterCount * WIDTH_PER_CHARACTER > width;
 
   return (
     <Stack direction="row" gap="xs" wrap>
@@ -28,13 +32,13 @@ export function CameraSummary({ camera }: { camera: Optics | undefined }) {
           gap="xs"
           accessible
           aria-label={`${name} up to ${distance}`}
-          style={styles.item}
+          style={[styles.item, isLargeText && styles.halfWidth]}
         >
           <LevelBadge level={level} size={isLong ? 18 : 20} />
           <Text
             variant={isLong ? 'caption' : 'body'}
             weight="semibold"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {distance}
           </Text>
@@ -44,4 +48,4 @@ export function CameraSummary({ camera }: { camera: Optics | undefined }) {
   );
 }
 
-const styles = StyleSheet.create({ item: { flexGrow: 1 } });
+const styles = StyleSheet.create({ item: { flexGrow: 1 }, halfWidth: { flexBasis: '40%' } });

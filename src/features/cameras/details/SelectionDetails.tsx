@@ -42,7 +42,7 @@ export function SelectionDetails({ cameras, onEdit }: SelectionDetailsProps) {
       </Text>
       <Card title="Recording">
         <ChipGroup
-          label="Days to keep"
+          label="Usual retention in days"
           options={RETENTION_OPTIONS}
           value={getSharedValue(cameras, 'retentionDays').value}
           onChange={(retentionDays) => onEdit({ retentionDays })}

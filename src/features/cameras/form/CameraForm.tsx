@@ -67,21 +67,24 @@ export function CameraForm({
   const sideViewCard = <SideViewCard camera={camera} isValid={hasValidOptics} state={sideView} />;
   const results = (
     <>
-      {!isViewPinned && sideViewCard}
-      <SideViewControls
-        planHeightM={planHeightM}
-        targetHeightM={sideView.targetHeightM}
-        onTargetHeightChange={sideView.setTargetHeightM}
-        isSampleVisible={sideView.isSampleVisible}
-        onSampleVisibilityChange={sideView.setIsSampleVisible}
-      />
-      {sideView.isSampleVisible && <SampleCard state={sideView} isValid={hasValidOptics} />}
-      {header}
-      <View onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.y)}>
-        <ListCard>
-          <ResultsTable rows={RESULT_ROWS} columns={columns} />
-        </ListCard>
+      <View
+        style={styles.aboveTable}
+        onLayout={({ nativeEvent }) => setTableY(nativeEvent.layout.height + spacing.md)}
+      >
+        {!isViewPinned && sideViewCard}
+        <SideViewControls
+          planHeightM={planHeightM}
+          targetHeightM={sideView.targetHeightM}
+          onTargetHeightChange={sideView.setTargetHeightM}
+          isSampleVisible={sideView.isSampleVisible}
+          onSampleVisibilityChange={sideView.setIsSampleVisible}
+        />
+        {sideView.isSampleVisible && <SampleCard state={sideView} isValid={hasValidOptics} />}
+        {header}
       </View>
+      <ListCard>
+        <ResultsTable rows={RESULT_ROWS} columns={columns} />
+      </ListCard>
     </>
   );
 
@@ -97,7 +100,11 @@ export function CameraForm({
       {isViewPinned && (
         <View style={[styles.pinned, { paddingHorizontal: sideMargin }]}>{sideViewCard}</View>
       )}
-      {hasResultsColumn && <FormScrollView sideMargin={columnMargin}>{results}</FormScrollView>}
+      {hasResultsColumn && (
+        <View style={styles.fill}>
+          <FormScrollView sideMargin={columnMargin}>{results}</FormScrollView>
+        </View>
+      )}
       <View style={styles.fill}>
         <FormScrollView
           sideMargin={columnMargin}
@@ -127,6 +134,7 @@ export function CameraForm({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  aboveTable: { gap: spacing.md },
   pinned: { paddingBottom: spacing.sm },
   notice: { paddingHorizontal: spacing.xs },
 });

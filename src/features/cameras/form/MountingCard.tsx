@@ -2,9 +2,12 @@ import { Banner } from '../../../core/ui/Banner';
 import { Card } from '../../../core/ui/Card';
 import { SliderField } from '../../../core/ui/SliderField';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
+import { Text } from '../../../core/ui/Text';
 import { METRES_PER_FOOT } from '../../../core/units/length';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { findCutShortHint } from '../results/cutShortHint';
+import { computeGroundBands } from '../sideView/groundBands';
+import { describeTargetPlane } from '../sideView/targetPlane';
 import { memoizeSection } from './formSection';
 import type { CameraFormState } from './useCameraForm';
 
@@ -24,7 +27,12 @@ export function MountingCard({ form, targetHeightM }: MountingCardProps) {
     <Card title="Mounting">
       <HeightField form={form} />
       <TiltField form={form} />
-      {form.hasValidOptics && <CutShortBanner form={form} targetHeightM={targetHeightM} />}
+      {form.hasValidOptics && (
+        <>
+          <GroundRangeText form={form} targetHeightM={targetHeightM} />
+          <CutShortBanner form={form} targetHeightM={targetHeightM} />
+        </>
+      )}
       <AutomaticTiltSwitch form={form} />
     </Card>
   );
@@ -46,6 +54,19 @@ const TiltField = memoizeSection(['tiltDeg'], function TiltField({ form }) {
   const numberProps = form.getNumberProps('tiltDeg');
   return <SliderField {...numberProps} label="Tilt" unit="°" min={0} max={90} step={1} />;
 });
+
+/** The result of height and tilt, for screens on which the side view has scrolled away. */
+function GroundRangeText({ form, targetHeightM }: MountingCardProps) {
+  const formatter = useFormatter();
+  const outerBand = computeGroundBands(form.camera, targetHeightM).at(-1);
+  if (!outerBand) return null;
+  const range = `${formatter.formatLengthValue(Math.max(0, outerBand.nearM))} to ${formatter.formatLength(outerBand.farM)}`;
+  return (
+    <Text variant="caption" color="textMuted">
+      {`Covers ${range} ahead, at ${describeTargetPlane(targetHeightM, formatter).toLowerCase()}`}
+    </Text>
+  );
+}
 
 function CutShortBanner({ form, targetHeightM }: MountingCardProps) {
   const hint = findCutShortHint(form.camera, targetHeightM, useFormatter());

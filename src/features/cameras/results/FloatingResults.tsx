@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { MAX_HEADER_FONT_SCALE, radii, spacing } from '../../../core/ui/tokens';
+import { MAX_FIXED_FONT_SCALE, radii, spacing } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import type { Optics } from '../../optics/lens';
 import { CameraSummary } from '../details/CameraSummary';
@@ -23,7 +23,7 @@ export function FloatingResults({ camera, sideMargin }: FloatingResultsProps) {
   return (
     <View aria-hidden style={[styles.bar, { left: sideMargin, right: sideMargin }]}>
       <CameraSummary camera={camera} />
-      <Text variant="micro" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="micro" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {angles.join(' · ')}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { MAX_HEADER_FONT_SCALE, spacing } from '../../../core/ui/tokens';
+import { MAX_FIXED_FONT_SCALE, spacing } from '../../../core/ui/tokens';
 import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { NO_RESULT, type ResultColumn, type ResultRow } from './resultRows';
@@ -51,7 +51,7 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
                 variant="caption"
                 weight={isCurrent(column) ? 'semibold' : 'regular'}
                 color={isCurrent(column) ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                 style={styles.cell}
               >
                 {column.name}
@@ -76,7 +76,7 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
                 key={index}
                 variant={isCurrent(column) ? 'label' : 'caption'}
                 color={isCurrent(column) ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                 style={styles.cell}
               >
                 {isUnitInTitle ? text.replace(` ${formatter.lengthUnit}`, '') : text}
