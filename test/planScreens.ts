@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Point } from '../src/core/geometry/point';
 import type { PlanDocument } from '../src/core/model/planDocument';
 import { findCanvas } from './canvasDriver';
@@ -66,4 +66,13 @@ export async function enterKnownLength(start: Point, end: Point, lengthText: str
   await canvas.tap(start);
   await canvas.tap(end);
   await fillField('Real length', lengthText);
+}
+
+/** Leaves the calibration screen with the button `label`, and returns the first stored plan. */
+export async function submitScale(app: TestApp, label = 'Set scale') {
+  await pressButton(label);
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Calibrate scale' })).toBeNull(),
+  );
+  return (await loadPlans(app))[0];
 }

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '../../src/core/model/limits';
 import { findCanvas } from '../canvasDriver';
+import { createPlanDocument } from '../factories';
 import {
   choosePlanFile,
   createPlans,
@@ -34,9 +35,21 @@ describe('a PDF with several pages', () => {
     await waitForCalibration();
 
     expect((await loadPlans(app)).map(({ plan }) => plan)).toMatchObject([
-      { name: 'Page 1 · Floors', pdfPage: 1, widthPx: 4096 },
-      { name: 'Page 3 · Floors', pdfPage: 3, widthPx: 4096 },
+      { name: 'Page 1', pdfPage: 1, widthPx: 4096 },
+      { name: 'Page 3', pdfPage: 3, widthPx: 4096 },
     ]);
+  });
+
+  it('numbers a page whose name another plan has', async () => {
+    const app = await openPages({ plans: [createPlanDocument({ plan: { name: 'Page 1' } })] });
+
+    await pressPage('Page 1');
+    await pressPage('Page 2');
+    await pressButton('Add 2 plans');
+    await waitForCalibration();
+
+    const names = (await loadPlans(app)).map(({ plan }) => plan.name);
+    expect(names).toEqual(['Page 1', 'Page 1 (2)', 'Page 2']);
   });
 
   async function cropFirstOfTwoPages() {

@@ -122,7 +122,7 @@ describe('an image', () => {
 
     await pressButton('Continue');
 
-    expect(await screen.findByText('Couldn’t use this plan')).toBeOnTheScreen();
+    expect(await screen.findByText('Could not use this plan')).toBeOnTheScreen();
     expect(await loadPlans(app)).toEqual([]);
     expect(await app.services.fileStore.listFiles('images')).toEqual([]);
   });

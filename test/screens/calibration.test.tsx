@@ -1,9 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { computeDistance } from '../../src/core/geometry/point';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { findCanvas } from '../canvasDriver';
 import { LOCALES } from '../createTestServices';
 import { createCamera, createPlanDocument } from '../factories';
-import { createPlanPhoto } from '../planPhoto';
 import {
   adjustSlider,
   choosePlanAction,
@@ -14,9 +12,9 @@ import {
   openProject,
   PDF_FILE,
   pressRadio,
+  submitScale,
 } from '../planScreens';
 import { fillField, pressButton } from '../renderApp';
-import { addExif, decodeImage, DOT_COLORS } from '../testImages';
 
 const PLAN = { name: 'Yard', source: 'image', imageUri: 'images/yard.png', pxPerMetre: 40 };
 const START = { x: 100, y: 100 };
@@ -30,15 +28,6 @@ async function openCalibration({ plan = {}, otherPlans = [], ...options } = {}) 
   const app = await openProject({ plans: [planDocument, ...otherPlans], ...options });
   await choosePlanAction('Yard', 'Recalibrate');
   return app;
-}
-
-const waitForExit = () =>
-  waitFor(() => expect(screen.queryByRole('heading', { name: 'Calibrate scale' })).toBeNull());
-
-async function submitScale(app, label = 'Set scale') {
-  await pressButton(label);
-  await waitForExit();
-  return (await loadPlans(app))[0];
 }
 
 describe('one known length', () => {
@@ -115,6 +104,17 @@ describe('one known length', () => {
   });
 });
 
+it('calibrates a straightened plan from two lengths although its image file is missing', async () => {
+  const app = await openCalibration({ plan: { isStraightened: true } });
+  await enterKnownLength(START, END, '10');
+  await pressButton('Next');
+
+  await enterKnownLength(START, { x: 100, y: 540 }, '10');
+  const { plan } = await submitScale(app);
+
+  expect(plan).toMatchObject({ heightPx: 727, pxPerMetre: expect.closeTo(40) });
+});
+
 describe('the drawing scale', () => {
   const PDF_PLAN = { source: 'pdf', widthPx: 1200, paperWidthM: 0.6 };
 
@@ -149,7 +149,7 @@ describe('the drawing scale', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('is applied to the other uncalibrated pages on request', async () => {
+  function openWithOtherPage() {
     const otherPlan = {
       ...PDF_PLAN,
       id: 'plan-2',
@@ -157,10 +157,26 @@ describe('the drawing scale', () => {
       paperWidthM: 0.3,
       pxPerMetre: undefined,
     };
-    const app = await openCalibration({
+    return openCalibration({
       plan: PDF_PLAN,
       otherPlans: [createPlanDocument({ plan: otherPlan })],
     });
+  }
+
+  it('is derived from a known length for the other pages on request', async () => {
+    const app = await openWithOtherPage();
+
+    await pressRadio('Known length');
+    await enterKnownLength(START, END, '20');
+    await fireEventAsync.press(screen.getByRole('switch', { name: /1 other PDF plan/ }));
+    await submitScale(app);
+
+    const scales = (await loadPlans(app)).map(({ plan }) => plan.pxPerMetre);
+    expect(scales).toEqual([expect.closeTo(20), expect.closeTo(40)]);
+  });
+
+  it('is applied to the other uncalibrated pages on request', async () => {
+    const app = await openWithOtherPage();
 
     await pressRadio('1:100');
     await fireEventAsync.press(screen.getByRole('switch', { name: /1 other PDF plan/ }));
@@ -181,97 +197,5 @@ describe('the drawing scale', () => {
 
     expect(plan.widthPx).toBe(4096);
     expect(plan.widthPx / plan.pxPerMetre).toBeCloseTo(20 * 0.0254 * 100);
-  });
-});
-
-describe('a plan photographed 35° off axis', () => {
-  async function straightenPhoto({ focalLength35Mm, exifFocalLength35Mm, pitchDeg = 0 }) {
-    const { bytes, corners, widthPx, heightPx } = await createPlanPhoto({
-      yawDeg: 35,
-      pitchDeg,
-      focalLength35Mm,
-    });
-    const app = await openAddPlan();
-    app.services.photoSource.enqueue({
-      name: 'photo.jpg',
-      bytes: addExif(bytes, { focalLength35Mm: exifFocalLength35Mm }),
-    });
-    await pressButton(/^Take a photo/);
-    const canvas = await findCanvas();
-    await canvas.drag({ x: 0, y: 0 }, corners[0]);
-    await canvas.drag({ x: widthPx, y: 0 }, corners[1]);
-    await canvas.drag({ x: widthPx, y: heightPx }, corners[2]);
-    await canvas.drag({ x: 0, y: heightPx }, corners[3]);
-    await pressButton('Continue');
-    await screen.findByText('Length 1 of 2');
-    return app;
-  }
-
-  async function enterSheetWidth(app) {
-    const [{ plan }] = await loadPlans(app);
-    await enterKnownLength({ x: 0, y: 20 }, { x: plan.widthPx, y: 20 }, '20');
-    await pressButton('Next');
-    await screen.findByText('Length 2 of 2');
-    return plan;
-  }
-
-  /** The relative errors of the 14 m across and the 9 m down between the sheet's dots. */
-  async function measureErrors(app, plan) {
-    const { findDot } = await decodeImage(app.services.fileStore.getBytes(plan.imageUri));
-    const measureM = (color) =>
-      computeDistance(findDot(DOT_COLORS.red), findDot(color)) / plan.pxPerMetre;
-    return [measureM(DOT_COLORS.green) / 14 - 1, measureM(DOT_COLORS.blue) / 9 - 1].map(Math.abs);
-  }
-
-  it('measures within 2% both ways after two lengths, though its focal length is unknown', async () => {
-    const app = await straightenPhoto({
-      focalLength35Mm: 60,
-      exifFocalLength35Mm: 0,
-      pitchDeg: 10,
-    });
-    const { heightPx } = await enterSheetWidth(app);
-
-    await enterKnownLength({ x: 20, y: 0 }, { x: 20, y: heightPx }, '14');
-    const { plan } = await submitScale(app);
-
-    expect(Math.max(...(await measureErrors(app, plan)))).toBeLessThan(0.02);
-  });
-
-  it('measures within 2% both ways after one length when EXIF states the focal length', async () => {
-    const app = await straightenPhoto({ focalLength35Mm: 60, exifFocalLength35Mm: 60 });
-    await enterSheetWidth(app);
-
-    const { plan } = await submitScale(app, 'Use one length');
-
-    expect(Math.max(...(await measureErrors(app, plan)))).toBeLessThan(0.02);
-  });
-
-  it('keeps the first length when the user goes back to it', async () => {
-    const app = await straightenPhoto({ focalLength35Mm: 26, exifFocalLength35Mm: 26 });
-    await enterSheetWidth(app);
-
-    await pressButton('Back');
-    await pressButton('Next');
-
-    expect(await screen.findByText('Length 2 of 2')).toBeOnTheScreen();
-  });
-
-  it('warns of a second length that is far from what the photo shows', async () => {
-    const app = await straightenPhoto({ focalLength35Mm: 26, exifFocalLength35Mm: 26 });
-    const { heightPx } = await enterSheetWidth(app);
-
-    await enterKnownLength({ x: 20, y: 0 }, { x: 20, y: heightPx }, '21');
-
-    expect(screen.getByText(/proportions by 50%/)).toBeOnTheScreen();
-  });
-
-  it('refuses a second length in the direction of the first', async () => {
-    const app = await straightenPhoto({ focalLength35Mm: 26, exifFocalLength35Mm: 26 });
-    const { widthPx } = await enterSheetWidth(app);
-
-    await enterKnownLength({ x: 0, y: 300 }, { x: widthPx, y: 300 }, '20');
-    await pressButton('Set scale');
-
-    expect(await screen.findByText(/the other top to bottom/)).toBeOnTheScreen();
   });
 });

@@ -105,7 +105,7 @@ describe('replacing an image', () => {
 
     await pressButton('Replace image');
 
-    expect(await screen.findByText('Couldn’t replace the image')).toBeOnTheScreen();
+    expect(await screen.findByText('Could not replace the image')).toBeOnTheScreen();
     expect((await loadPlans(app))[0].plan.imageUri).toBe(OLD_PATH);
     expect(await app.services.fileStore.listFiles('images')).toEqual([OLD_PATH]);
   });

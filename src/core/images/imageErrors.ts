@@ -33,7 +33,7 @@ export class ImageConversionError extends UserFacingError {
   constructor(path: string, cause: unknown) {
     super(
       `imageConverter failed for path ${path}: ${String(cause)}`,
-      'This phone couldn’t read the image. Save it as a JPEG or PNG and try again.',
+      'This phone could not read the image. Save it as a JPEG or PNG and try again.',
     );
   }
 }

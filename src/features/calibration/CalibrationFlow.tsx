@@ -1,10 +1,14 @@
 import { useMemo, useState } from 'react';
 import { usePlanDocument, useProjectDocument } from '../../core/database/useProjectSession';
 import { Button } from '../../core/ui/Button';
+import { ListCard } from '../../core/ui/Card';
 import { SegmentedControl } from '../../core/ui/SegmentedControl';
+import { SwitchRow } from '../../core/ui/SwitchRow';
+import { formatCount } from '../../core/units/formatCount';
 import { listUncalibratedPdfPlanIds } from './applyCalibration';
-import { computeDrawingPxPerMetre } from './drawingScale';
+import { computeDenominator, computeDrawingPxPerMetre } from './drawingScale';
 import { DrawingScaleStep, type DrawingScaleChoice } from './DrawingScaleStep';
+import { computePxPerMetre, type KnownLength } from './knownLength';
 import { KnownLengthStep } from './KnownLengthStep';
 import { ScaleCheckResult } from './ScaleCheckResult';
 import { TwoLengthsSteps } from './TwoLengthsSteps';
@@ -33,6 +37,7 @@ export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: Calibration
   const { saveLength, saveAxisScales, saveDrawingScale } = useCalibrationActions(plan, onSaved);
   const [method, setMethod] = useState<Method>('drawingScale');
   const [choice, setChoice] = useState<DrawingScaleChoice>({});
+  const [isForOtherPlans, setIsForOtherPlans] = useState(false);
 
   const header = {
     title: 'Calibrate scale',
@@ -64,9 +69,21 @@ export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: Calibration
   if (paperWidthM === undefined) return <KnownLengthStep {...lengthStepProps} />;
 
   const pdfPlan = { ...plan, paperWidthM };
-  const { denominator, isForOtherPlans } = choice;
-  const submitDrawingScale = () =>
-    denominator && saveDrawingScale(denominator, isForOtherPlans ? otherPlanIds : []);
+  const { denominator } = choice;
+  const includedPlanIds = isForOtherPlans ? otherPlanIds : [];
+  const submitDrawingScale = () => denominator && saveDrawingScale(denominator, includedPlanIds);
+  const submitLength = (length: KnownLength) =>
+    saveDrawingScale(computeDenominator(pdfPlan, computePxPerMetre(length)), includedPlanIds);
+  const otherPlansControl = otherPlanIds.length > 0 && (
+    <ListCard>
+      <SwitchRow
+        label={`Also use for ${formatCount(otherPlanIds.length, 'other PDF plan')}`}
+        description="Only those with no scale yet"
+        value={isForOtherPlans}
+        onChange={setIsForOtherPlans}
+      />
+    </ListCard>
+  );
   const methodControl = (
     <SegmentedControl<Method>
       label="Method"
@@ -83,22 +100,25 @@ export function CalibrationFlow({ planId, onSaved, onSkip, onBack }: Calibration
         header={header}
         methodControl={methodControl}
         choice={choice}
-        otherPlanCount={otherPlanIds.length}
+        otherPlansControl={otherPlansControl}
         onChange={(change) => setChoice((current) => ({ ...current, ...change }))}
         onCheck={() => setMethod('knownLength')}
         onSubmit={submitDrawingScale}
       />
     );
   }
-  if (denominator === undefined) {
-    return <KnownLengthStep {...lengthStepProps} methodControl={methodControl} />;
-  }
+  const pdfLengthStepProps = {
+    ...lengthStepProps,
+    methodControl,
+    otherPlansControl,
+    onSubmit: submitLength,
+  };
+  if (denominator === undefined) return <KnownLengthStep {...pdfLengthStepProps} />;
 
   const drawingPxPerMetre = computeDrawingPxPerMetre(pdfPlan, denominator);
   return (
     <KnownLengthStep
-      {...lengthStepProps}
-      methodControl={methodControl}
+      {...pdfLengthStepProps}
       instruction="Mark a length you know to check the drawing’s scale."
       referencePxPerMetre={drawingPxPerMetre}
       renderResult={(length) => (

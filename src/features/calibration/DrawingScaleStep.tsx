@@ -6,13 +6,10 @@ import { PlanBackground } from '../../core/canvas/PlanBackground';
 import { ScaleBar } from '../../core/canvas/ScaleBar';
 import type { Plan } from '../../core/model/plan';
 import { Button } from '../../core/ui/Button';
-import { ListCard } from '../../core/ui/Card';
 import { ChipGroup } from '../../core/ui/Chip';
 import { NumberField } from '../../core/ui/NumberField';
 import type { ScreenHeaderProps } from '../../core/ui/ScreenHeader';
-import { SwitchRow } from '../../core/ui/SwitchRow';
 import { Text } from '../../core/ui/Text';
-import { formatCount } from '../../core/units/formatCount';
 import { useFormatter } from '../../core/units/useFormatter';
 import { DimensionLine } from './DimensionLine';
 import { computeDrawingPxPerMetre, denominatorSchema, listDrawingScales } from './drawingScale';
@@ -23,7 +20,6 @@ const customDenominatorSchema = denominatorSchema.optional();
 export interface DrawingScaleChoice {
   readonly denominator?: number;
   readonly isCustom?: boolean;
-  readonly isForOtherPlans?: boolean;
 }
 
 interface DrawingScaleStepProps {
@@ -31,7 +27,7 @@ interface DrawingScaleStepProps {
   readonly header: ScreenHeaderProps;
   readonly methodControl: ReactNode;
   readonly choice: DrawingScaleChoice;
-  readonly otherPlanCount: number;
+  readonly otherPlansControl: ReactNode;
   readonly onChange: (change: DrawingScaleChoice) => void;
   readonly onCheck: () => void;
   readonly onSubmit: () => void;
@@ -41,8 +37,8 @@ export function DrawingScaleStep({
   plan,
   header,
   methodControl,
-  choice: { denominator, isCustom, isForOtherPlans = false },
-  otherPlanCount,
+  choice: { denominator, isCustom },
+  otherPlansControl,
   onChange,
   onCheck,
   onSubmit,
@@ -118,16 +114,7 @@ export function DrawingScaleStep({
       ) : (
         <PlanSizeCaption plan={plan} horizontal={pxPerMetre} />
       )}
-      {otherPlanCount > 0 && (
-        <ListCard>
-          <SwitchRow
-            label={`Also use for ${formatCount(otherPlanCount, 'other PDF plan')}`}
-            description="Only those with no scale yet"
-            value={isForOtherPlans}
-            onChange={(value) => onChange({ isForOtherPlans: value })}
-          />
-        </ListCard>
-      )}
+      {otherPlansControl}
     </CanvasScreen>
   );
 }

@@ -37,6 +37,7 @@ interface KnownLengthStepProps {
   /** What was entered on an earlier visit to this step. */
   readonly initialLength?: KnownLength;
   readonly methodControl?: ReactNode;
+  readonly otherPlansControl?: ReactNode;
   readonly secondaryButton?: ReactNode;
   readonly submitLabel: string;
   /** Why a length cannot be used, in the user's words. */
@@ -69,6 +70,7 @@ export function KnownLengthStep({
   firstLength,
   initialLength,
   methodControl,
+  otherPlansControl,
   secondaryButton,
   submitLabel,
   findProblem,
@@ -153,6 +155,7 @@ export function KnownLengthStep({
             : `Such as 12' 6"`
         }
       />
+      {otherPlansControl}
     </CanvasScreen>
   );
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import type { UnitSystem } from '../../core/model/settings';
 
-export interface DrawingScale {
+interface PaperPlan {
+  readonly widthPx: number;
+  readonly paperWidthM: number;
+}
+
+interface DrawingScale {
   readonly label: string;
   /** Real length divided by length on paper. */
   readonly denominator: number;
@@ -29,8 +34,16 @@ export function listDrawingScales(units: UnitSystem): DrawingScale[] {
 }
 
 export function computeDrawingPxPerMetre(
-  { widthPx, paperWidthM }: { readonly widthPx: number; readonly paperWidthM: number },
+  { widthPx, paperWidthM }: PaperPlan,
   denominator: number,
 ): number {
   return widthPx / (paperWidthM * denominator);
+}
+
+/** The drawing scale that a measured `pxPerMetre` implies. */
+export function computeDenominator(
+  { widthPx, paperWidthM }: PaperPlan,
+  pxPerMetre: number,
+): number {
+  return widthPx / (paperWidthM * pxPerMetre);
 }

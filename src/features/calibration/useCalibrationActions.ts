@@ -15,7 +15,7 @@ export function useCalibrationActions(plan: Plan, onSaved: () => void) {
   const saveScale = (write: () => Promise<void>) =>
     dialogs
       .runWithProgress({ title: 'Setting scale', isCancellable: false }, write)
-      .then(onSaved, (error) => dialogs.showError('Couldn’t set the scale', error));
+      .then(onSaved, (error) => dialogs.showError('Could not set the scale', error));
 
   return {
     saveLength: (length: KnownLength) =>

@@ -45,7 +45,7 @@ export function ReplacePlanImageFlow({ planId, onReplaced, onBack }: ReplacePlan
       .runWithProgress({ title: 'Replacing image', isCancellable: false }, () =>
         commitImage(image, alignment),
       )
-      .catch((error) => dialogs.showError('Couldn’t replace the image', error));
+      .catch((error) => dialogs.showError('Could not replace the image', error));
 
   const fileImport = usePlanFileImport({
     async onPrepared([image]) {

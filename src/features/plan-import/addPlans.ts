@@ -6,7 +6,7 @@ import { createPlanDocument } from '../../core/model/planDocument';
 import type { ProjectDocument } from '../../core/model/projectDocument';
 import { UserFacingError } from '../../core/model/userFacingError';
 
-export type NewPlanFields = Pick<Plan, 'source' | 'widthPx' | 'heightPx' | 'coneLevel'> &
+type NewPlanFields = Pick<Plan, 'source' | 'widthPx' | 'heightPx' | 'coneLevel'> &
   Partial<Omit<Plan, 'id' | 'projectId' | 'order'>>;
 
 export function countAddablePlans({ plans }: Pick<ProjectDocument, 'plans'>): number {
@@ -20,12 +20,22 @@ export function suggestPlanName({ plans }: Pick<ProjectDocument, 'plans'>): stri
   return `Plan ${number}`;
 }
 
+/** `name`, or "name (2)" and so on if a plan has it, within the length limit for names. */
+function createUniqueName({ plans }: ProjectDocument, name: string): string {
+  const names = new Set(plans.map(({ plan }) => plan.name));
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? '' : ` (${number})`;
+    const candidate = name.slice(0, LIMITS.nameLength - suffix.length) + suffix;
+    if (!names.has(candidate)) return candidate;
+  }
+}
+
 function appendPlan(document: ProjectDocument, id: string, fields: NewPlanFields): ProjectDocument {
   const plan = planSchema.parse({
     ...fields,
     id,
     projectId: document.project.id,
-    name: fields.name?.slice(0, LIMITS.nameLength) || suggestPlanName(document),
+    name: fields.name ? createUniqueName(document, fields.name) : suggestPlanName(document),
     order: (document.plans.at(-1)?.plan.order ?? -1) + 1,
   });
   return { ...document, plans: [...document.plans, createPlanDocument(plan)] };

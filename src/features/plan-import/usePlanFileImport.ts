@@ -42,7 +42,7 @@ export function usePlanFileImport({ incomingFile, onPrepared }: PlanFileImportOp
   const runStep = (title: string, task: (options: TaskOptions) => Promise<void>) =>
     dialogs
       .runWithProgress({ title }, task)
-      .catch((error) => dialogs.showError('Couldn’t use this plan', error));
+      .catch((error) => dialogs.showError('Could not use this plan', error));
 
   const showPage = (pdf: PlanPdf, pageIndexes: readonly number[], pageIndex: number) =>
     runStep(`Opening page ${pageIndex + 1}`, async ({ signal }) => {

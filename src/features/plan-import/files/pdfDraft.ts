@@ -34,7 +34,7 @@ function createPageErrorHandler(pageIndex: number) {
     if (error instanceof UserFacingError) throw error;
     throw new UserFacingError(
       `pdfRasterizer failed for pageIndex ${pageIndex}: ${String(error)}`,
-      `Page ${pageIndex + 1} of this PDF couldn’t be drawn. Export it again as a PDF or an image.`,
+      `Page ${pageIndex + 1} of this PDF could not be drawn. Export it again as a PDF or an image.`,
     );
   };
 }

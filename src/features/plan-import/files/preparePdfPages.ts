@@ -4,7 +4,7 @@ import type { Framing } from '../preparation/framing';
 import { preparePdfPage, type PlanPdf } from './pdfDraft';
 import type { PreparedImage } from './planDraft';
 
-/** Renders several pages, each named after the file and its page number. */
+/** Renders several pages, each named after its page number. */
 export async function preparePdfPages(
   services: ImageServices,
   pdf: PlanPdf,
@@ -17,9 +17,7 @@ export async function preparePdfPages(
     onProgress?.(images.length / pageIndexes.length);
     const image = await preparePdfPage(services, pdf, pageIndex, getFraming(pageIndex));
     throwIfAborted(signal);
-    // The number comes first, because lists cut long names at the end.
-    const name = [`Page ${pageIndex + 1}`, pdf.name].filter(Boolean).join(' · ');
-    images.push({ ...image, name });
+    images.push({ ...image, name: `Page ${pageIndex + 1}` });
   }
   return images;
 }

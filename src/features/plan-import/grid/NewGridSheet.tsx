@@ -46,7 +46,7 @@ export function NewGridSheet({ onAdded, onClose }: NewGridSheetProps) {
       ]);
       if (planId) onAdded(planId);
     } catch (error) {
-      void dialogs.showError('Couldn’t add the plan', error);
+      void dialogs.showError('Could not add the plan', error);
     }
   });
 

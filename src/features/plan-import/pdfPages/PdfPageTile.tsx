@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, View } from 'react-native';
 import { useServices } from '../../../core/services/useServices';
 import { Icon } from '../../../core/ui/Icon';
 import { CheckIcon, ImageOffIcon } from '../../../core/ui/icons';
@@ -50,7 +50,7 @@ export function PdfPageTile({ pageIndex, isSelected, loadThumbnail, onToggle }: 
           <Image
             source={{ uri: fileStore.getUri(thumbnail.path) }}
             resizeMode="contain"
-            style={StyleSheet.absoluteFill}
+            style={styles.page}
           />
         )}
       </View>
@@ -78,12 +78,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedTile: { borderColor: colors.accent },
   preview: {
     aspectRatio: 1.25,
+    padding: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.chip,
     backgroundColor: colors.surfaceMuted,
   },
+  page: { flex: 1, alignSelf: 'stretch' },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

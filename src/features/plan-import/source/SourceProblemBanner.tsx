@@ -15,7 +15,7 @@ export function SourceProblemBanner({ problem, onChooseFile }: SourceProblemBann
   const dialogs = useDialogs();
 
   if (problem.type === 'failed') {
-    return <Banner tone="danger" title="Couldn’t open that file" message={problem.message} />;
+    return <Banner tone="danger" title="Could not open that file" message={problem.message} />;
   }
   if (problem.type === 'unavailable') {
     return (
@@ -29,7 +29,7 @@ export function SourceProblemBanner({ problem, onChooseFile }: SourceProblemBann
   const openSettings = () =>
     photoSource
       .openPermissionSettings()
-      .catch((error) => dialogs.showError('Couldn’t open Settings', error));
+      .catch((error) => dialogs.showError('Could not open Settings', error));
 
   return (
     <Stack gap="sm">

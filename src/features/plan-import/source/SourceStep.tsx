@@ -1,4 +1,5 @@
 import { Card } from '../../../core/ui/Card';
+import { Columns } from '../../../core/ui/Columns';
 import { Icon } from '../../../core/ui/Icon';
 import { ChevronRightIcon } from '../../../core/ui/icons';
 import { Screen } from '../../../core/ui/Screen';
@@ -45,10 +46,20 @@ export function SourceStep({
       ) : (
         <Text color="textMuted">{introduction}</Text>
       )}
-      <SourceCard kind="files" onPress={() => onPickFile('files')} />
-      <SourceCard kind="camera" onPress={() => onPickFile('camera')} />
-      <SourceCard kind="library" onPress={() => onPickFile('library')} />
-      {onChooseGrid && <SourceCard kind="grid" onPress={onChooseGrid} />}
+      <Columns
+        first={
+          <>
+            <SourceCard kind="files" onPress={() => onPickFile('files')} />
+            <SourceCard kind="camera" onPress={() => onPickFile('camera')} />
+          </>
+        }
+        second={
+          <>
+            <SourceCard kind="library" onPress={() => onPickFile('library')} />
+            {onChooseGrid && <SourceCard kind="grid" onPress={onChooseGrid} />}
+          </>
+        }
+      />
     </Screen>
   );
 }
