@@ -10,7 +10,7 @@ import {
 import { FakeFileStore } from './FakeFileStore';
 
 // The first render of a screen loads its modules, which takes seconds on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 export interface RenderAppOptions extends SeedData, TestServiceOptions {
   /** Stored files by path. Launching deletes those that `projects` and `settings` do not reference. */

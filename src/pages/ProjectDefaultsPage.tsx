@@ -1,5 +1,6 @@
 import { SaveFailureBanner } from '../core/database/SaveFailureBanner';
 import { useProjectDocument } from '../core/database/useProjectSession';
+import { InvalidFieldGuard } from '../core/ui/InvalidFieldGuard';
 import { Screen } from '../core/ui/Screen';
 import { AllowanceFields } from '../features/cabling/AllowanceFields';
 import { getRouteDefaults } from '../features/cabling/createRoute';
@@ -18,11 +19,13 @@ export function ProjectDefaultsPage({ navigation }: PageProps<'ProjectDefaults'>
       onBack={navigation.goBack}
       banner={<SaveFailureBanner />}
     >
-      <ProjectDefaultsForm
-        renderCableFields={(onChange) => (
-          <AllowanceFields allowances={allowances} onChange={onChange} />
-        )}
-      />
+      <InvalidFieldGuard>
+        <ProjectDefaultsForm
+          renderCableFields={(onChange) => (
+            <AllowanceFields allowances={allowances} onChange={onChange} />
+          )}
+        />
+      </InvalidFieldGuard>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { SaveFailureBanner } from '../core/database/SaveFailureBanner';
 import { useProjectDocument } from '../core/database/useProjectSession';
 import { Button } from '../core/ui/Button';
 import { ListCard } from '../core/ui/Card';
+import { Columns } from '../core/ui/Columns';
 import { IconButton } from '../core/ui/IconButton';
 import {
   CableIcon,
@@ -71,6 +72,11 @@ export function ProjectOverviewPage({ navigation, route }: PageProps<'ProjectOve
     else openEquipment();
   }
 
+  async function duplicateProject() {
+    const copy = await actions.duplicateProject(project);
+    if (copy) navigation.replace('ProjectOverview', { projectId: copy.id });
+  }
+
   async function deleteProject() {
     if (await actions.deleteProject(project)) navigation.popToTop();
   }
@@ -83,7 +89,7 @@ export function ProjectOverviewPage({ navigation, route }: PageProps<'ProjectOve
         {
           label: 'Duplicate',
           icon: CopyIcon,
-          onPress: () => void actions.duplicateProject(project),
+          onPress: () => void duplicateProject(),
         },
         {
           label: 'Delete',
@@ -135,50 +141,61 @@ export function ProjectOverviewPage({ navigation, route }: PageProps<'ProjectOve
         }
       >
         <ProjectHeading project={project} onEdit={editDetails} />
-        {hasPlans && (
-          <ProjectTotals
-            document={document}
-            onOpenCameras={openCameras}
-            onOpenCables={openCables}
-            onOpenEquipment={openEquipment}
-          />
-        )}
-        <CheckList document={document} onOpenTarget={openCheckTarget} />
-        <PlanList
-          Thumbnail={PlanThumbnail}
-          describePlan={(planDocument) =>
-            describePlan(planDocument, totalsByPlanId.get(planDocument.plan.id), formatter)
+        <Columns
+          first={
+            <>
+              {hasPlans && (
+                <ProjectTotals
+                  document={document}
+                  onOpenCameras={openCameras}
+                  onOpenCables={openCables}
+                  onOpenEquipment={openEquipment}
+                />
+              )}
+              <CheckList document={document} onOpenTarget={openCheckTarget} />
+              <PlanList
+                Thumbnail={PlanThumbnail}
+                describePlan={(planDocument) =>
+                  describePlan(planDocument, totalsByPlanId.get(planDocument.plan.id), formatter)
+                }
+                onOpen={openPlan}
+                onAdd={() => navigation.navigate('AddPlan', { projectId })}
+                onCalibrate={openCalibration}
+                onReplaceImage={(planId) =>
+                  navigation.navigate('ReplacePlanImage', { projectId, planId })
+                }
+                onResizeGrid={(planId) => setSheet({ type: 'resizeGrid', planId })}
+              />
+            </>
           }
-          onOpen={openPlan}
-          onAdd={() => navigation.navigate('AddPlan', { projectId })}
-          onCalibrate={openCalibration}
-          onReplaceImage={(planId) =>
-            navigation.navigate('ReplacePlanImage', { projectId, planId })
+          second={
+            <>
+              <SectionHeader title="Project" />
+              <ListCard>
+                {hasPlans && <ListRow title="Camera list" icon={CctvIcon} onPress={openCameras} />}
+                {hasPlans && <ListRow title="Cables" icon={CableIcon} onPress={openCables} />}
+                {hasPlans && (
+                  <ListRow title="Equipment" icon={ServerIcon} onPress={openEquipment} />
+                )}
+                <ListRow
+                  title="Materials"
+                  icon={ClipboardListIcon}
+                  onPress={() => navigation.navigate('Materials', { projectId })}
+                />
+                <ListRow
+                  title="Project defaults"
+                  icon={SlidersHorizontalIcon}
+                  onPress={() => navigation.navigate('ProjectDefaults', { projectId })}
+                />
+              </ListCard>
+              <NotesCard
+                notes={project.notes}
+                onEdit={() => setSheet({ type: 'details', initialFocus: 'notes' })}
+              />
+              <ExportNote project={project} />
+            </>
           }
-          onResizeGrid={(planId) => setSheet({ type: 'resizeGrid', planId })}
         />
-
-        <SectionHeader title="Project" />
-        <ListCard>
-          {hasPlans && <ListRow title="Camera list" icon={CctvIcon} onPress={openCameras} />}
-          {hasPlans && <ListRow title="Cables" icon={CableIcon} onPress={openCables} />}
-          {hasPlans && <ListRow title="Equipment" icon={ServerIcon} onPress={openEquipment} />}
-          <ListRow
-            title="Materials"
-            icon={ClipboardListIcon}
-            onPress={() => navigation.navigate('Materials', { projectId })}
-          />
-          <ListRow
-            title="Project defaults"
-            icon={SlidersHorizontalIcon}
-            onPress={() => navigation.navigate('ProjectDefaults', { projectId })}
-          />
-        </ListCard>
-        <NotesCard
-          notes={project.notes}
-          onEdit={() => setSheet({ type: 'details', initialFocus: 'notes' })}
-        />
-        <ExportNote project={project} />
       </Screen>
       {sheet?.type === 'details' && (
         <EditProjectSheet initialFocus={sheet.initialFocus} onClose={closeSheet} />

@@ -1,10 +1,12 @@
 import { Banner } from '../core/ui/Banner';
 import { ListCard } from '../core/ui/Card';
+import { Columns } from '../core/ui/Columns';
 import { CctvIcon, CpuIcon } from '../core/ui/icons';
+import { INVALID_FIELD_MESSAGE } from '../core/ui/InvalidFieldGuard';
 import { ListRow } from '../core/ui/ListRow';
 import { Screen } from '../core/ui/Screen';
 import { useDiscardGuard } from '../core/ui/useDiscardGuard';
-import { DORI_LEVELS } from '../features/optics/doriLevels';
+import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../features/optics/doriLevels';
 import { ESTIMATE_NOTICE } from '../features/optics/estimateNotice';
 import { AboutSection } from '../features/settings/AboutSection';
 import { CompanySection } from '../features/settings/CompanySection';
@@ -12,12 +14,14 @@ import { PlanningSection } from '../features/settings/PlanningSection';
 import { useSettingsForm } from '../features/settings/useSettingsForm';
 import type { PageProps } from './routes';
 
+const LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((value) => ({
+  value,
+  label: DORI_LEVELS[value].name,
+}));
+
 export function SettingsPage({ navigation }: PageProps<'Settings'>) {
   const { form, failureMessage, hasUnsavedChanges, retrySave } = useSettingsForm();
-  useDiscardGuard(
-    hasUnsavedChanges,
-    failureMessage ? undefined : 'The value marked in red was not saved. The others were.',
-  );
+  useDiscardGuard(hasUnsavedChanges, failureMessage ? undefined : INVALID_FIELD_MESSAGE);
 
   return (
     <Screen
@@ -47,8 +51,10 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>) {
           onPress={() => navigation.navigate('SensorPresets')}
         />
       </ListCard>
-      <CompanySection form={form} />
-      <PlanningSection form={form} levels={DORI_LEVELS} />
+      <Columns
+        first={<CompanySection form={form} />}
+        second={<PlanningSection form={form} levelOptions={LEVEL_OPTIONS} />}
+      />
       <AboutSection estimateNotice={ESTIMATE_NOTICE} />
     </Screen>
   );

@@ -123,6 +123,15 @@ describe('details', () => {
     await waitForStored(app, ({ project }) => project.client, undefined);
   });
 
+  it('opens the copy after the project is duplicated', async () => {
+    await openOverview();
+
+    await pressButton('Project actions');
+    await pressControl('menuitem', 'Duplicate');
+
+    expect(await screen.findByRole('heading', { name: 'Shop (copy)' })).toBeOnTheScreen();
+  });
+
   it('returns to the list after the project is deleted', async () => {
     await openOverview();
 
@@ -161,6 +170,16 @@ describe('project defaults', () => {
     await fillField('Target height', '1,2');
 
     await waitForStored(app, ({ project }) => project.targetHeightM, 1.2);
+  });
+
+  it.each(['Target height', 'Slack'])('asks before leaving while %s is invalid', async (label) => {
+    await openOverview();
+    await pressButton('Project defaults');
+    await fillField(label, '150');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/marked in red was not saved/)).toBeOnTheScreen();
   });
 
   it('stores only the edited cable default, so the others still follow Settings', async () => {

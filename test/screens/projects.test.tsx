@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
 import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 
@@ -91,6 +92,17 @@ describe('the project list', () => {
     ).toBeOnTheScreen();
   });
 
+  it('updates the counts of a project that was edited', async () => {
+    await renderApp({ projects: [SHOP] });
+    await pressButton(/^Shop, Acme, 1 plan/);
+    await chooseAction(SHOP.plans[0].plan.name, 'Delete');
+    await pressButton('Delete');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Shop, Acme, 0 plans/ })).toBeOnTheScreen();
+  });
+
   it('starts with the most recently updated project', async () => {
     await renderApp({ projects: [DEPOT, SHOP] });
 
@@ -172,4 +184,17 @@ describe('the project list', () => {
 
     expect((await app.loadStoredProject()).project.name).toBe('Shop');
   });
+});
+
+it('keeps the typed name when a project for an incoming PDF cannot be created', async () => {
+  const { services } = await renderApp();
+  await act(() => services.incomingFiles.openFile({ name: 'Plan.pdf', bytes: strToU8('%PDF-') }));
+  await pressButton('New project');
+  await fillField('Name', 'Shop');
+  await services.databaseSource.failWrites();
+
+  await pressButton('Create project');
+  await pressButton('OK');
+
+  expect(await screen.findByDisplayValue('Shop')).toBeOnTheScreen();
 });

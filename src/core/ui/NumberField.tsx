@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { z } from 'zod';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { useInvalidFieldReport } from './form/invalidFieldContext';
 import { useNumberInput, type NumberInputOptions } from './form/useNumberInput';
 import { InputBox } from './InputBox';
 
@@ -26,6 +27,7 @@ export function NumberField<Value extends number | undefined>(props: NumberField
   const error = typingError ?? (props.error && (rules.findError(value) ?? props.error));
 
   const isValid = typingError === undefined;
+  useInvalidFieldReport(!isValid);
   const reportValidity = useEffectEvent((nextIsValid: boolean) =>
     props.onValidityChange?.(nextIsValid),
   );

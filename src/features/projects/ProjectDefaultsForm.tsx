@@ -5,6 +5,7 @@ import { FACE_HEIGHT_M, projectSchema, type Project } from '../../core/model/pro
 import { Button } from '../../core/ui/Button';
 import { Card } from '../../core/ui/Card';
 import { ChipGroup } from '../../core/ui/Chip';
+import { Columns } from '../../core/ui/Columns';
 import { FieldRow } from '../../core/ui/FieldRow';
 import { LengthField } from '../../core/ui/LengthField';
 import { NumberField } from '../../core/ui/NumberField';
@@ -60,7 +61,7 @@ export function ProjectDefaultsForm({ renderCableFields }: ProjectDefaultsFormPr
     showToast({ message: `${differingCameras} changed` });
   }
 
-  return (
+  const coverageSection = (
     <>
       <SectionHeader
         title="Coverage"
@@ -80,7 +81,11 @@ export function ProjectDefaultsForm({ renderCableFields }: ProjectDefaultsFormPr
           onChange={setTargetHeight}
         />
       </Card>
+    </>
+  );
 
+  const recordingSection = (
+    <>
       <SectionHeader
         title="Recording"
         description="For new cameras. Left empty, each keeps the value of its model."
@@ -113,12 +118,28 @@ export function ProjectDefaultsForm({ renderCableFields }: ProjectDefaultsFormPr
           />
         )}
       </Card>
+    </>
+  );
 
+  const cableSection = (
+    <>
       <SectionHeader
         title="Cable"
         description="For new cables. Those already drawn keep their values."
       />
       <Card>{renderCableFields(editCable)}</Card>
     </>
+  );
+
+  return (
+    <Columns
+      first={
+        <>
+          {coverageSection}
+          {recordingSection}
+        </>
+      }
+      second={cableSection}
+    />
   );
 }

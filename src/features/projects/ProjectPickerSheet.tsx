@@ -1,7 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDatabaseQuery } from '../../core/database/useDatabaseQuery';
-import { useRepositories } from '../../core/database/useRepositories';
-import { createProjectDocument } from '../../core/model/projectDocument';
+import { useState } from 'react';
 import { Button } from '../../core/ui/Button';
 import { Divider } from '../../core/ui/Divider';
 import { EmptyState } from '../../core/ui/EmptyState';
@@ -10,7 +8,8 @@ import { FolderOpenIcon, PlusIcon } from '../../core/ui/icons';
 import { ListRow } from '../../core/ui/ListRow';
 import { LoadingState } from '../../core/ui/LoadingState';
 import { Sheet } from '../../core/ui/Sheet';
-import { useDialogs } from '../../core/ui/useDialogs';
+import { NewProjectSheet } from './NewProjectSheet';
+import { useProjects } from './useProjects';
 
 interface ProjectPickerSheetProps {
   title: string;
@@ -20,32 +19,17 @@ interface ProjectPickerSheetProps {
 }
 
 export function ProjectPickerSheet({ onPick, ...sheetProps }: ProjectPickerSheetProps) {
-  const { projects } = useRepositories();
-  const dialogs = useDialogs();
-  const query = useDatabaseQuery(projects.listProjects, ['projects']);
-
-  async function createAndPickProject() {
-    const name = await dialogs.prompt({
-      title: 'New project',
-      label: 'Name',
-      confirmLabel: 'Create project',
-    });
-    if (name === undefined) return;
-    const document = createProjectDocument({ name });
-    try {
-      await projects.createProject(document);
-      onPick(document.project.id);
-    } catch (error) {
-      await dialogs.showError('Could not create the project', error);
-    }
-  }
+  const query = useProjects();
+  const [isCreating, setIsCreating] = useState(false);
 
   return (
     <Sheet
       {...sheetProps}
       isFullHeight
       isScrollable={false}
-      footer={<Button grow label="New project" icon={PlusIcon} onPress={createAndPickProject} />}
+      footer={
+        <Button grow label="New project" icon={PlusIcon} onPress={() => setIsCreating(true)} />
+      }
     >
       {query.status === 'loading' && <LoadingState />}
       {query.status === 'error' && (
@@ -68,6 +52,7 @@ export function ProjectPickerSheet({ onPick, ...sheetProps }: ProjectPickerSheet
           )}
         />
       )}
+      {isCreating && <NewProjectSheet onCreated={onPick} onClose={() => setIsCreating(false)} />}
     </Sheet>
   );
 }

@@ -20,15 +20,18 @@ function createProjectActions(
     );
   }
 
-  async function duplicateProject({ id }: Project): Promise<void> {
+  /** Resolves to the copy, or to undefined after a failure. */
+  async function duplicateProject({ id }: Project): Promise<Project | undefined> {
     try {
       const copy = await dialogs.runWithProgress(
         { title: 'Duplicating project', isCancellable: false },
         () => projects.duplicateProject(id),
       );
       if (copy) showToast({ message: `Created “${copy.name}”` });
+      return copy;
     } catch (error) {
       await dialogs.showError('Could not duplicate the project', error);
+      return undefined;
     }
   }
 

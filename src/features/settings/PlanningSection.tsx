@@ -1,4 +1,4 @@
-import { doriLevelSchema, type DoriLevel } from '../../core/model/fields';
+import type { DoriLevel } from '../../core/model/fields';
 import { Card } from '../../core/ui/Card';
 import { FieldFrame } from '../../core/ui/FieldFrame';
 import { FieldRow } from '../../core/ui/FieldRow';
@@ -22,14 +22,10 @@ const PAPER_OPTIONS = [
 
 interface PlanningSectionProps {
   form: SettingsForm;
-  levels: Readonly<Record<DoriLevel, { readonly name: string }>>;
+  levelOptions: readonly { value: DoriLevel; label: string }[];
 }
 
-export function PlanningSection({ form, levels }: PlanningSectionProps) {
-  const levelOptions = doriLevelSchema.options.map((value) => ({
-    value,
-    label: levels[value].name,
-  }));
+export function PlanningSection({ form, levelOptions }: PlanningSectionProps) {
   return (
     <>
       <SectionHeader title="Units and paper" />
@@ -63,6 +59,7 @@ export function PlanningSection({ form, levels }: PlanningSectionProps) {
         />
         <FormChipGroup
           form={form}
+          isGrid
           name="defaultConeLevel"
           label="Cone level for new plans"
           options={levelOptions}

@@ -1,18 +1,25 @@
 import { useWindowDimensions } from 'react-native';
-import { clampNumber } from '../../../core/geometry/clamp';
 import { Button } from '../../../core/ui/Button';
 import { EmptyState } from '../../../core/ui/EmptyState';
 import { DownloadIcon, PlusIcon } from '../../../core/ui/icons';
+import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { PlanIllustration } from '../PlanIllustration';
 
 /** The height that the header, the text and the buttons need. */
 const RESERVED_HEIGHT = 450;
+const MIN_ILLUSTRATION_SIZE = 96;
+const MAX_ILLUSTRATION_SIZE = 232;
 
 export function NoProjects({ onCreate, onImport }: { onCreate: () => void; onImport: () => void }) {
-  const illustrationSize = clampNumber(useWindowDimensions().height - RESERVED_HEIGHT, 0, 232);
+  const isLargeText = useIsLargeText();
+  const illustrationSize = Math.min(
+    useWindowDimensions().height - RESERVED_HEIGHT,
+    MAX_ILLUSTRATION_SIZE,
+  );
+  const hasIllustration = !isLargeText && illustrationSize >= MIN_ILLUSTRATION_SIZE;
   return (
     <EmptyState
-      illustration={illustrationSize >= 96 && <PlanIllustration size={illustrationSize} />}
+      illustration={hasIllustration && <PlanIllustration size={illustrationSize} />}
       title="No projects yet"
       message={'Start from a photo, a PDF or a blank grid.\nEverything stays on this phone.'}
     >

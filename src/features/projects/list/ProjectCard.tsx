@@ -25,14 +25,15 @@ interface ProjectCardProps {
 }
 
 /** Each card loads its own counts and first plan, so the list reads only what is on screen. */
-function useProjectSummary(projectId: string) {
+function useProjectSummary({ id, updatedAt }: Project) {
   const { projects } = useRepositories();
   const loadSummary = useCallback(
-    () => projects.loadProjectSummary(projectId),
-    [projects, projectId],
+    () => projects.loadProjectSummary(id),
+    // Every edit moves `updatedAt`, so only the edited project's thumbnail is drawn again.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+    [projects, id, updatedAt],
   );
-  // Every edit inside a project also writes the project's row.
-  return useDatabaseQuery(loadSummary, ['projects']).data;
+  return useDatabaseQuery(loadSummary, []).data;
 }
 
 export const ProjectCard = memo(function ProjectCard({
@@ -44,7 +45,7 @@ export const ProjectCard = memo(function ProjectCard({
   const styles = useStyles();
   const { locale } = useFormatter();
   const isLargeText = useIsLargeText();
-  const summary = useProjectSummary(project.id);
+  const summary = useProjectSummary(project);
   const subtitle = project.client || project.site;
   const facts = [
     ...(summary

@@ -5,24 +5,18 @@ import type { Project } from '../../../core/model/project';
 import { Button } from '../../../core/ui/Button';
 import { EmptyState } from '../../../core/ui/EmptyState';
 import { IconButton } from '../../../core/ui/IconButton';
-import {
-  ArrowDownUpIcon,
-  CopyIcon,
-  PencilIcon,
-  SearchIcon,
-  ShareIcon,
-  TrashIcon,
-} from '../../../core/ui/icons';
+import { ArrowDownUpIcon, SearchIcon } from '../../../core/ui/icons';
 import { SearchField } from '../../../core/ui/SearchField';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { useContentStyle } from '../../../core/ui/useContentStyle';
 import { useDialogs } from '../../../core/ui/useDialogs';
+import { useIsWideLayout } from '../../../core/ui/useIsWideLayout';
 import { ProjectCard } from './ProjectCard';
 import { PROJECT_ORDERS, searchProjects, sortProjects, type ProjectOrder } from './projectSearch';
 import type { ThumbnailComponent } from '../ThumbnailFrame';
-import { useProjectActions } from '../useProjectActions';
+import { useProjectMenu } from './useProjectMenu';
 import { useProjectOrder } from './useProjectOrder';
 
 const ORDER_LABELS: Record<ProjectOrder, string> = {
@@ -30,6 +24,9 @@ const ORDER_LABELS: Record<ProjectOrder, string> = {
   name: 'Name',
   client: 'Client',
 };
+
+/** Half the gap between two cards. */
+const CELL_PADDING = 5;
 
 /** A project that is edited moves to the top, where it must be visible and not above the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
@@ -42,13 +39,10 @@ interface ProjectListProps {
   onExport: (projectId: string) => void;
 }
 
-function CardSeparator() {
-  return <View style={styles.separator} />;
-}
-
 export function ProjectList({ projects, Thumbnail, onOpen, onExport }: ProjectListProps) {
   const dialogs = useDialogs();
-  const actions = useProjectActions();
+  const openProjectMenu = useProjectMenu(onExport);
+  const columnCount = useIsWideLayout() ? 2 : 1;
   const contentStyle = useContentStyle();
   const [query, setQuery] = useState('');
   const [order, setOrder] = useProjectOrder();
@@ -66,45 +60,29 @@ export function ProjectList({ projects, Thumbnail, onOpen, onExport }: ProjectLi
     });
   }
 
-  function openProjectMenu(project: Project) {
-    dialogs.showMenu({
-      title: project.name,
-      items: [
-        { label: 'Rename', icon: PencilIcon, onPress: () => void actions.renameProject(project) },
-        {
-          label: 'Duplicate',
-          icon: CopyIcon,
-          onPress: () => void actions.duplicateProject(project),
-        },
-        { label: 'Export', icon: ShareIcon, onPress: () => onExport(project.id) },
-        {
-          label: 'Delete',
-          icon: TrashIcon,
-          isDestructive: true,
-          onPress: () => void actions.deleteProject(project),
-        },
-      ],
-    });
-  }
-
   return (
     <FlashList
       // Recycled cells keep their position in the view tree, which is the screen reader's order.
-      key={order}
+      key={`${order} ${columnCount}`}
+      numColumns={columnCount}
       data={matches}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={contentStyle}
-      ItemSeparatorComponent={CardSeparator}
+      contentContainerStyle={{
+        ...contentStyle,
+        paddingHorizontal: contentStyle.paddingHorizontal - CELL_PADDING,
+      }}
       renderItem={({ item }) => (
-        <ProjectCard
-          project={item}
-          Thumbnail={Thumbnail}
-          onOpen={onOpen}
-          onOpenMenu={openProjectMenu}
-        />
+        <View style={styles.cell}>
+          <ProjectCard
+            project={item}
+            Thumbnail={Thumbnail}
+            onOpen={onOpen}
+            onOpenMenu={openProjectMenu}
+          />
+        </View>
       )}
       ListHeaderComponent={
         <Stack style={styles.header}>
@@ -144,8 +122,8 @@ export function ProjectList({ projects, Thumbnail, onOpen, onExport }: ProjectLi
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs, paddingBottom: 14 },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: CELL_PADDING },
   search: { flex: 1 },
   sort: { width: 47, height: 47 },
-  separator: { height: 10 },
+  cell: { padding: CELL_PADDING },
 });
