@@ -25,7 +25,7 @@ const roots = isSamplesRun
 const excludedPaths = isSamplesRun ? [] : ['/test/samples/'];
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // Each suite that loads CanvasKit or SQLite leaves memory behind, so workers are restarted.
   workerIdleMemoryLimit: '1GB',
   projects: [

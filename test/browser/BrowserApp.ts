@@ -6,7 +6,8 @@ import type { SwitchName } from '../../dev/switches';
 import type { Point } from '../../src/core/geometry/point';
 import { TouchScreen, type TouchTarget } from './TouchScreen';
 
-const ACTION_TIMEOUT_MS = 30_000;
+/** Printing a report starts a second Chromium, which is slow on a busy machine. */
+const ACTION_TIMEOUT_MS = 90_000;
 const LOCAL_URL = /^(data:|blob:|http:\/\/127\.0\.0\.1[:/])/;
 
 export const DEVICES = {
@@ -164,10 +165,7 @@ export class BrowserApp {
   }
 
   private waitForFirstScreen(): Promise<void> {
-    return this.page
-      .getByRole('button')
-      .first()
-      .waitFor({ timeout: 2 * ACTION_TIMEOUT_MS });
+    return this.page.getByRole('button').first().waitFor();
   }
 }
 

@@ -2,6 +2,9 @@ import { spawn } from 'node:child_process';
 import { stripVTControlCharacters } from 'node:util';
 import { launchChromium } from '../../dev/server/launchChromium';
 
+/** With a cold cache, Vite first bundles every dependency. */
+const LAUNCH_TIMEOUT_MS = 240_000;
+
 /** Starts what `npm run dev` starts, on a free port, and resolves to the address it prints. */
 function startDevServer() {
   const server = spawn(process.execPath, ['node_modules/vite/bin/vite.js'], {
@@ -18,19 +21,34 @@ function startDevServer() {
   return { server, address };
 }
 
-it('opens on the empty project list, at phone size in a desktop window', async () => {
-  const browser = await launchChromium();
-  const { server, address } = startDevServer();
-  try {
+describe('the first launch in a desktop window', () => {
+  const consoleProblems: string[] = [];
+  let browser, server, heading;
+
+  beforeAll(async () => {
+    browser = await launchChromium();
     const page = await browser.newPage({ viewport: { width: 1280, height: 900 } });
-    page.setDefaultTimeout(100_000);
+    page.setDefaultTimeout(LAUNCH_TIMEOUT_MS);
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
+    });
+    const devServer = startDevServer();
+    server = devServer.server;
+    await page.goto(await devServer.address);
+    heading = page.frameLocator('iframe').getByText('No projects yet');
+    await heading.waitFor();
+  });
 
-    await page.goto(await address);
-    const heading = page.frameLocator('iframe').getByText('No projects yet');
+  afterAll(async () => {
+    server?.kill();
+    await browser?.close();
+  });
 
+  it('shows the empty project list at phone size', async () => {
     expect(await heading.evaluate(() => [innerWidth, innerHeight])).toEqual([390, 844]);
-  } finally {
-    server.kill();
-    await browser.close();
-  }
+  });
+
+  it('logs no error or warning', () => {
+    expect(consoleProblems).toEqual([]);
+  });
 });

@@ -16,8 +16,8 @@ export async function tapPosition(app: BrowserApp, positionM: Point, scale: Plan
   await app.tap(await locatePosition(app, positionM, scale));
 }
 
-/** Ends on the calibration screen. */
-export async function createProjectFromFile(
+/** Ends on the screen that previews the file. */
+export async function startProjectWithFile(
   app: BrowserApp,
   name: string,
   file: Parameters<BrowserApp['chooseFile']>[1],
@@ -27,6 +27,15 @@ export async function createProjectFromFile(
   await app.tap('Create project');
   await app.tap('Add plan');
   await app.chooseFile(/^PDF or image file/, file);
+}
+
+/** Ends on the calibration screen. */
+export async function createProjectFromFile(
+  app: BrowserApp,
+  name: string,
+  file: Parameters<BrowserApp['chooseFile']>[1],
+) {
+  await startProjectWithFile(app, name, file);
   await app.tap('Continue');
   await app.getByRole('heading', 'Calibrate scale').waitFor();
 }
@@ -85,9 +94,9 @@ export async function shareReport(app: BrowserApp, notes?: string) {
   await app.tap('Report');
   if (notes) await app.fill('Report notes', notes);
   await app.tap('Generate PDF');
-  await app.page.getByTestId('report-page').first().waitFor({ timeout: 90_000 });
+  await app.page.getByTestId('report-page').first().waitFor();
   const { name, buffer } = await app.captureSharedFile('Share');
-  const pages = await readPdfPages(buffer);
+  const pages = readPdfPages(buffer);
   return {
     name,
     buffer,
