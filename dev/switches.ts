@@ -2,6 +2,7 @@
 export const SWITCH_LABELS = {
   denyCamera: 'Camera permission is denied',
   failWrites: 'Database writes fail',
+  stallReads: 'Database reads never finish',
   diskFull: 'The disk is full',
   failPrinting: 'PDF printing fails',
 } as const;

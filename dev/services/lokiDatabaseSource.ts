@@ -27,6 +27,10 @@ class DurableLokiAdapter extends LokiJSAdapter {
     else super.batch(operations, this.saveBefore(callback));
   }
 
+  override unsafeQueryRaw(...parameters: Parameters<LokiJSAdapter['unsafeQueryRaw']>): void {
+    if (!isSwitchOn('stallReads')) super.unsafeQueryRaw(...parameters);
+  }
+
   override setLocal(key: string, value: string, callback: WriteCallback): void {
     super.setLocal(key, value, this.saveBefore(callback));
   }

@@ -2,7 +2,7 @@ import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { SHOP } from '../../dev/samples/shop';
 import { createSampleProject } from '../../dev/samples/siteLayout';
-import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
+import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
 
 const LONG_NAME = 'Northern Regional Distribution Centre, Phase Two Extension and Vehicle Yard';
 
@@ -51,6 +51,12 @@ export const BROKEN_PLAN_PROJECT = createProjectDocument({
       cameras: [createCamera({ x: 400, y: 400 })],
     }),
   ],
+});
+
+/** Crashes every screen that reads its cable. */
+export const DAMAGED_PROJECT = createProjectDocument({
+  project: { name: 'Depot' },
+  plans: [createPlanDocument({ routes: [createRoute({ points: null })] })],
 });
 
 const FLOOR_PATHS = SHOP.floors.map(({ walls }) =>

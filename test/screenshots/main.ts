@@ -1,9 +1,11 @@
 // Usage: npm run screenshots -- [scenario filter...] [--variant <filter>]... [--jobs <count>]
+//        npm run screenshots -- --readme
 import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { groupBy } from '../../src/core/collections/groupBy';
 import { captureScenario, OUTPUT_DIRECTORY, type Capture } from './captureScenario';
 import { writeContactSheet } from './contactSheet';
+import { writeReadmeImages } from './readmeImages';
 import type { Scenario } from './scenario';
 import { CAMERA_SCENARIOS } from './scenarios/cameras';
 import { EDITOR_SCENARIOS } from './scenarios/editor';
@@ -73,13 +75,18 @@ const { positionals, values } = parseArgs({
   allowPositionals: true,
   options: {
     variant: { type: 'string', multiple: true, default: [] },
+    readme: { type: 'boolean' },
     jobs: { type: 'string', default: '1' },
   },
 });
 
-const variants = filterByName(VARIANTS, values.variant);
-const scenarios = filterByName(SCENARIOS, positionals);
-await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-const captures = await captureScenarios(scenarios, variants, Number(values.jobs));
-printViolations(captures);
-for (const variant of variants) console.log(await writeContactSheet(variant, captures));
+if (values.readme) {
+  await writeReadmeImages();
+} else {
+  const variants = filterByName(VARIANTS, values.variant);
+  const scenarios = filterByName(SCENARIOS, positionals);
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  const captures = await captureScenarios(scenarios, variants, Number(values.jobs));
+  printViolations(captures);
+  for (const variant of variants) console.log(await writeContactSheet(variant, captures));
+}

@@ -36,7 +36,13 @@ export function tapPlan(x: number, y: number, planWidthM = 20): Step {
 }
 
 export function fill(label: Name, text: string): Step {
-  return (app) => app.fill(label, text);
+  return async (app) => {
+    await app.fill(label, text);
+    await app
+      .getByRole('textbox', label)
+      .last()
+      .evaluate((input) => input.scrollIntoView({ block: 'center' }));
+  };
 }
 
 export function search(text: string): Step {
@@ -51,6 +57,26 @@ export function chooseFile(buttonName: Name, createFile: () => Promise<ChosenFil
   return async (app) => app.chooseFile(buttonName, await createFile());
 }
 
+/** Opens a file as another app would. */
+export function dropFile(createFile: () => Promise<{ name: string; buffer: Buffer }>): Step {
+  return async ({ page }) => {
+    const { name, buffer } = await createFile();
+    await page.evaluate(
+      ([fileName, bytes]) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([new Uint8Array(bytes)], fileName));
+        window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      [name, [...buffer]] as const,
+    );
+  };
+}
+
+/** Restarts the app without waiting for its first screen. */
+export function restart(): Step {
+  return ({ page }) => page.reload();
+}
+
 export function scrollTo(text: Name): Step {
   return ({ page }) =>
     page
@@ -62,6 +88,10 @@ export function scrollTo(text: Name): Step {
 
 export function waitForText(text: Name): Step {
   return (app) => app.waitForText(text);
+}
+
+export function waitForProgress(name: Name): Step {
+  return (app) => app.getByRole('progressbar', name).waitFor();
 }
 
 export function setSwitch(name: SwitchName, isOn = true): Step {

@@ -1,4 +1,4 @@
-import { BLANK_PLAN_PROJECT, createCameraList } from '../fixtures';
+import { BLANK_PLAN_PROJECT, createCameraList, createPlanImage } from '../fixtures';
 import {
   chooseFile,
   fill,
@@ -19,6 +19,7 @@ export const CAMERA_SCENARIOS: Scenario[] = [
       invalid: [fill('Wide end', '20')],
       picture: [fill('Wide end', '2.8'), tap('Show picture')],
       mounting: [scrollTo('Mounting')],
+      datasheet: [tap('Datasheet and camera type'), scrollTo('Datasheet and camera type')],
       sensors: [tap(/Sensor preset/)],
       'size-a-lens': [tap('Close'), tap('Size a lens')],
     },
@@ -43,7 +44,8 @@ export const CAMERA_SCENARIOS: Scenario[] = [
       camera: [tap('Edit C01')],
       photos: [tap('Note and site photos'), scrollTo('Note and site photos')],
       position: [scrollTo('Position')],
-      selection: [tap('Close'), tap('Edit 8 cameras')],
+      photo: [chooseFile('Add photo', createPlanImage), tap('Site photo 1')],
+      selection: [tap('Close'), tap('Close'), tap('Edit 8 cameras')],
     },
   },
   {

@@ -31,12 +31,16 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     states: {
       camera: [...OPEN_SHOP_PLAN, SELECT_CAMERA],
       'camera-details': [tap('Details')],
-      'delete-camera': [tap('Close'), tap(/^Delete/)],
+      'copy-menu': [tap('Close'), tap(/^Duplicate/)],
+      'delete-camera': [tap('Close'), tap('Delete')],
       recorder: [tap('Cancel'), tapPlan(10.5, 5.9)],
       'recorder-details': [tap('Details')],
       cable: [tap('Close'), tapPlan(5, 1.6)],
       'cable-details': [tap('Details')],
-      wall: [tap('Close'), tapPlan(14, 23.5)],
+      'head-end-picker': [tap(/^Head-end/)],
+      wall: [tap('Close'), tap('Close'), tapPlan(14, 23.5)],
+      area: [tapPlan(14, 13)],
+      label: [tapPlan(4.6, 4.8)],
     },
   },
   {

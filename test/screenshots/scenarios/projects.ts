@@ -1,22 +1,31 @@
-import { createInvalidFile, EMPTY_PROJECT, OVERFULL_PROJECT } from '../fixtures';
+import {
+  createInvalidFile,
+  createPlanPdf,
+  DAMAGED_PROJECT,
+  EMPTY_PROJECT,
+  OVERFULL_PROJECT,
+} from '../fixtures';
 import {
   chooseFile,
+  dropFile,
   fill,
   keepToasts,
+  restart,
   scrollTo,
   search,
   setSwitch,
   tap,
   tapMenuItem,
+  waitForProgress,
   waitForText,
   type Scenario,
   type Step,
 } from '../scenario';
 
-const reloadWithNewerDatabase: Step = async ({ page }) => {
-  await page.evaluate(() => localStorage.setItem('sightcone-schema-version', '99'));
-  await page.reload();
-};
+const storeNewerVersion: Step = ({ page }) =>
+  page.evaluate(() => localStorage.setItem('sightcone-schema-version', '99'));
+
+const forgetDatabase: Step = ({ page }) => page.evaluate(() => localStorage.clear());
 
 export const PROJECT_SCENARIOS: Scenario[] = [
   {
@@ -27,7 +36,27 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       'new-project': [tap('OK'), tap('Create project')],
       'name-error': [tap('Create project')],
       discard: [fill('Name', 'Bakery'), tap('Close')],
-      'newer-database': [reloadWithNewerDatabase, waitForText(/^Update Sightcone/)],
+    },
+  },
+  {
+    name: 'recovery',
+    options: { samples: 'shop', projects: [DAMAGED_PROJECT] },
+    states: {
+      'crashed-screen': [tap(/^Depot/), waitForText('Try again')],
+      'loading-project': [
+        tap('Back to projects'),
+        setSwitch('stallReads'),
+        tap(/^High Street shop/),
+        waitForProgress('Opening project'),
+      ],
+      launch: [restart(), waitForProgress('Opening Sightcone')],
+      'lost-database': [
+        setSwitch('stallReads', false),
+        forgetDatabase,
+        restart(),
+        waitForText('Start with no projects'),
+      ],
+      'newer-database': [storeNewerVersion, restart(), waitForText(/^Update Sightcone/)],
     },
   },
   {
@@ -40,7 +69,9 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       rename: [tapMenuItem('Rename')],
       delete: [tap('Cancel'), tap('Actions for High Street shop'), tapMenuItem('Delete')],
       'no-match': [tap('Cancel'), search('harbour')],
+      'incoming-pdf': [dropFile(createPlanPdf), waitForText('Shop.pdf')],
       toast: [
+        tap('Close'),
         search(''),
         keepToasts(),
         tap('Actions for High Street shop'),
@@ -54,7 +85,8 @@ export const PROJECT_SCENARIOS: Scenario[] = [
     options: { samples: 'shop' },
     states: {
       filled: [tap(/^High Street shop/)],
-      end: [scrollTo('Project')],
+      checks: [tap(/below their level/)],
+      end: [tap('Close'), scrollTo('Project')],
       'plan-menu': [tap('Actions for Ground floor')],
       details: [tap('Close'), tap('Project actions'), tapMenuItem('Edit details')],
       defaults: [tap('Close'), tap('Project defaults')],

@@ -12,7 +12,7 @@ import {
 /** The request is never answered, so the progress dialog stays. */
 const stallPrinting: Step = ({ page }) => page.route('**/print-pdf', () => {});
 
-export const waitForPreview: Step = ({ page }) =>
+const waitForPreview: Step = ({ page }) =>
   page
     .getByTestId('report-page')
     .first()
@@ -39,7 +39,9 @@ export const REPORT_SCENARIOS: Scenario[] = [
       options: [tap(/^High Street shop/), tap('Report')],
       end: [scrollTo('Report notes')],
       preview: [tap('Generate PDF'), waitForPreview],
+      page: [tap(/^Enlarge page 1/), waitForText('Pinch to zoom')],
       error: [
+        tap('Close'),
         tap('Back'),
         setSwitch('failPrinting'),
         tap('Generate PDF'),

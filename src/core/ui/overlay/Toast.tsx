@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,31 +9,27 @@ import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
 import { Touchable } from '../Touchable';
 import { useOverlayStore, type ToastOptions } from './overlayStore';
 
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 7000;
+/** Clears a screen's header. */
+const TOP_OFFSET = 64;
 /** Clears a screen's bottom bar, and the keyboard's. */
 const BOTTOM_OFFSET = 88;
 
+/** With an action it sits within reach of the thumb. Without one it stays clear of the controls. */
 export function Toast({ toast }: { toast: ToastOptions }) {
   const styles = useStyles();
   const store = useOverlayStore();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { message, action, tone } = toast;
-
-  useEffect(() => {
-    const durationMs =
-      toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeoutId = setTimeout(() => store.setState({ toast: undefined }), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [store, toast]);
 
   return (
     <KeyboardStickyView
+      enabled={!!action}
       offset={{ opened: bottom }}
       style={[
         styles.layer,
-        action ? styles.touchable : styles.untouchable,
-        { bottom: bottom + BOTTOM_OFFSET },
+        action
+          ? [styles.touchable, { bottom: bottom + BOTTOM_OFFSET }]
+          : [styles.untouchable, { top: top + TOP_OFFSET }],
       ]}
     >
       <View style={[styles.toast, tone === 'danger' && styles.dangerToast]}>

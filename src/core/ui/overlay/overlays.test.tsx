@@ -1,6 +1,6 @@
 import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { runInSlices } from '../../services/timeSlicing';
@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { UiProvider } from '../UiProvider';
 import { useDialogs } from '../useDialogs';
+import { useToast } from '../useToast';
 
 function DialogsProbe({ onReady }) {
   const dialogs = useDialogs();
@@ -49,6 +50,14 @@ describe('a dialog', () => {
     expect(screen.queryByRole('button', { name: 'Behind' })).toBeNull();
   });
 
+  it('announces its title to screen readers', () => {
+    const dialogs = renderOverlays();
+
+    startDialog(() => dialogs.alert({ title: 'Could not export', message: 'Message' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Could not export');
+  });
+
   it('resolves to false when a confirmation is cancelled', async () => {
     const dialogs = renderOverlays();
     const result = startDialog(() => dialogs.confirm({ title: 'Delete?', confirmLabel: 'Delete' }));
@@ -82,6 +91,25 @@ describe('a dialog', () => {
 
     await act(async () => expect(await result).toBeUndefined());
     expect(screen.queryByText('Working')).toBeNull();
+  });
+});
+
+describe('a toast', () => {
+  function ToastButton() {
+    const showToast = useToast();
+    return <Button label="Show" onPress={() => showToast({ message: 'Saved' })} />;
+  }
+
+  it('does not restart its timeout after a dialog', async () => {
+    const dialogs = renderOverlays(<ToastButton />);
+    await pressButton('Show');
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+
+    startDialog(() => dialogs.alert({ title: 'Title', message: 'Message' }));
+    await pressButton('OK');
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    expect(setTimeoutSpy).not.toHaveBeenCalledWith(expect.anything(), 3500);
   });
 });
 
