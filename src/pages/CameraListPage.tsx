@@ -15,6 +15,7 @@ import { CameraSheet } from '../features/cameras/list/CameraSheet';
 import { SelectionSheet } from '../features/cameras/list/SelectionSheet';
 import { useCameraSearch } from '../features/cameras/list/useCameraSearch';
 import { deleteEntities, moveEntities } from '../features/editor/document/edits';
+import { OpenPlanButton } from './navigation/OpenPlanButton';
 import type { PageProps } from './routes';
 
 export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
@@ -75,7 +76,9 @@ export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
             icon={CctvIcon}
             title="No cameras yet"
             message="Open a plan and place cameras with the Camera tool. They are all listed here."
-          />
+          >
+            <OpenPlanButton />
+          </EmptyState>
         ) : (
           <CameraList
             rows={rows}

@@ -11,7 +11,9 @@ describe('the calculator', () => {
       await app.touch.drag({ x: box.x + 150, y }, { x: box.x + 200, y }, { x: box.x + 250, y });
 
       await app.waitForText('See clothing and actions');
-      expect(await sideView.getAttribute('aria-label')).toMatch(/person at 16\.\d m · 8\d px\/m/);
+      expect(await sideView.getAttribute('aria-label')).toMatch(
+        /person at 16\.\d m · 8\d(\.\d)? px\/m/,
+      );
     }));
 
   it('keeps the distances in view while the last inputs are on a small screen', () =>

@@ -22,8 +22,8 @@ export const CameraInputs = memo(function CameraInputs({
 }: CameraInputsProps) {
   return (
     <>
-      <CameraChoices form={form} targetHeightM={targetHeightM} />
       <LensCard form={form} />
+      <CameraChoices form={form} targetHeightM={targetHeightM} />
       <ResolutionCard form={form} />
       <SensorCard form={form} onEditPresets={onEditPresets} />
       <MountingCard form={form} targetHeightM={targetHeightM} />

@@ -31,6 +31,7 @@ export const ResolutionCard = memoizeSection(FIELD_KEYS, function ResolutionCard
       <ChipGroup
         label="Resolution"
         isLabelHidden
+        isScrollable
         hint={describeEstimate(camera, 'resolution')}
         options={OPTIONS}
         value={isCustomChosen ? null : resolution}

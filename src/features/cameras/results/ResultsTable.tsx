@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../../core/ui/theme';
 import { MAX_FIXED_FONT_SCALE, spacing } from '../../../core/ui/tokens';
 import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
+import { formatDensity } from '../../optics/densityText';
 import { NO_RESULT, type ResultColumn, type ResultRow } from './resultRows';
 
 /** Characters that fit one of three columns on a small phone; the bold column fits one fewer. */
@@ -91,14 +92,15 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
 
 const RowName = memo(function RowName({ row }: { row: ResultRow }) {
   const styles = useStyles();
+  const formatter = useFormatter();
   return (
     <View style={[styles.name, useIsLargeText() && styles.fullWidthName]}>
       {row.level && <LevelBadge level={row.level} />}
       <View style={styles.nameTexts}>
         <Text numberOfLines={1}>{row.name}</Text>
-        {row.detail && (
+        {row.densityPxPerM !== undefined && (
           <Text variant="micro" color="textMuted">
-            {row.detail}
+            {formatDensity(row.densityPxPerM, formatter)}
           </Text>
         )}
       </View>

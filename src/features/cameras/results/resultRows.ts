@@ -11,7 +11,8 @@ export const NO_RESULT = '—';
 export interface ResultRow {
   readonly name: string;
   readonly level?: DoriLevel;
-  readonly detail?: string;
+  /** Shown under the name. */
+  readonly densityPxPerM?: number;
   readonly formatValue: (camera: Optics, formatter: Formatter) => string;
 }
 
@@ -27,7 +28,7 @@ export const DORI_ROWS = DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
 
 export const LEVEL_2025_ROWS: readonly ResultRow[] = LEVELS_2025.map(({ name, densityPxPerM }) => ({
   name,
-  detail: `${densityPxPerM} px/m`,
+  densityPxPerM,
   formatValue: createDistanceFormat(densityPxPerM),
 }));
 

@@ -1,17 +1,17 @@
 import type { Formatter } from '../../../core/units/formatter';
+import { formatDensity } from '../../optics/densityText';
 import { DORI_LEVELS } from '../../optics/doriLevels';
 import { rateFaceAngle, type FaceAngleRating } from '../../optics/faceAngle';
 import type { PersonView } from './personView';
 
 const FACE_ANGLE_TEXTS: Record<FaceAngleRating, string> = {
-  good: 'good for faces',
+  good: 'a good angle',
   fair: 'a little steep',
   steep: 'faces will be hard to identify',
 };
 
-/** Rounds down, so that a density just under a level's limit never reads as that limit. */
 export function formatPersonDensity({ isInView, densityPxPerM }: PersonView, formatter: Formatter) {
-  return isInView ? `${formatter.formatNumber(Math.floor(densityPxPerM), 0)} px/m` : 'Out of view';
+  return isInView ? formatDensity(densityPxPerM, formatter) : 'Out of view';
 }
 
 export function describePersonLevel({ isInView, level }: PersonView) {

@@ -87,6 +87,7 @@ export function LensSizingSheet({ camera, targetHeightM, onApply, onClose }: Len
         form={form}
         name="level"
         label="Level"
+        isGrid
         hint={values && DORI_LEVELS[values.level].meaning}
         options={LEVEL_OPTIONS}
       />
