@@ -54,13 +54,14 @@ export const lokiDatabaseSource: DatabaseSource = {
   },
   async openAdapter() {
     localStorage.setItem(VERSION_KEY, String(schema.version));
+    const extraLokiOptions = { autosave: false, adapter: new NonDeletingStorage() };
     return new DurableLokiAdapter({
       dbName: DATABASE_NAME,
       schema,
       migrations,
       useWebWorker: false,
       useIncrementalIndexedDB: true,
-      extraLokiOptions: { autosave: false, adapter: new NonDeletingStorage() },
+      extraLokiOptions,
     });
   },
 };
