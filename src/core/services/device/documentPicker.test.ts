@@ -57,3 +57,11 @@ it('rejects when the picked file cannot be read', async () => {
 
   await expect(picker.pickDocument('plan')).rejects.toThrow('ENOENT');
 });
+
+it('refuses a file above every limit before copying it', async () => {
+  pick.mockResolvedValue([{ uri: 'content://videos/1', name: 'Site.mp4', size: 500_000_001 }]);
+
+  const result = createDocumentPicker(new DeviceFileStore()).pickDocument('backup');
+
+  await expect(result).rejects.toMatchObject({ userMessage: expect.stringContaining('500 MB') });
+});
