@@ -1,6 +1,5 @@
 // The entry point on the Hermes VM. Prints one line of JSON per scenario.
-import './arrayAt';
-import './base64';
+import './polyfills';
 import { runScenario, SCENARIOS } from './scenarios';
 
 async function printResults() {

@@ -18,6 +18,7 @@ import { buildReportHtml } from '../../src/features/report/buildReportHtml';
 import { createCsv } from '../../src/features/report/csv/csvTables';
 import { createCamera, createCameraSpecification, createRoute } from '../factories';
 import { FakeFileStore } from '../FakeFileStore';
+import { createPngBytes } from '../pngBytes';
 import { createReportInput, selectSections } from '../reportFixtures';
 
 const NON_ASCII_NAME = 'Müller & Söhne 倉庫 📷';
@@ -76,7 +77,11 @@ export const SCENARIOS = {
 
   async backupRoundTrip() {
     const fileStore = new FakeFileStore();
-    const path = await writeBackup(await prepareExport(createShop(), fileStore), fileStore);
+    const shop = createShop();
+    shop.plans[0].plan = { ...shop.plans[0].plan, source: 'image', imageUri: 'images/plan.png' };
+    const everyByte = Array.from({ length: 256 }, (_, byte) => byte);
+    fileStore.files.set('images/plan.png', createPngBytes({ body: everyByte }));
+    const path = await writeBackup(await prepareExport(shop, fileStore), fileStore);
     const documents: ProjectDocument[] = [];
     const projects = {
       listProjects: async () => [],
@@ -85,7 +90,8 @@ export const SCENARIOS = {
     const file = { path, sizeBytes: await fileStore.getSizeBytes(path) };
     const { repairs } = await importBackup(file, { services: { fileStore }, projects });
     const camerasCsv = createCsv('cameras', await createReportInput(documents[0]));
-    return { name: documents[0].project.name, repairs, camerasCsv };
+    const image = await fileStore.readBase64(documents[0].plans[0].plan.imageUri);
+    return { name: documents[0].project.name, repairs, camerasCsv, image };
   },
 
   shopReport: async () => buildReportHtml(await createReportInput(selectSections(createShop()))),
