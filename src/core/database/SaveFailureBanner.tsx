@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { getUserMessage } from '../model/userFacingError';
 import { Banner } from '../ui/Banner';
+import { spacing } from '../ui/tokens';
 import { useHasSaveFailed, useProjectSession } from './useProjectSession';
 
 export function SaveFailureBanner() {
@@ -13,6 +15,9 @@ export function SaveFailureBanner() {
       message={getUserMessage(saveError, 'Your changes are kept while the app stays open.')}
       actionLabel="Retry"
       onPress={() => void session.save()}
+      style={styles.banner}
     />
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });
