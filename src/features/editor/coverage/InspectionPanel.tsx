@@ -10,6 +10,7 @@ import { Stack } from '../../../core/ui/Stack';
 import { spacing } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
+import { formatDensity } from '../../optics/densityText';
 import { DORI_LEVELS } from '../../optics/doriLevels';
 import { setAreaPhase } from '../areas/areaCommands';
 import { useEditor } from '../store/useEditor';
@@ -48,7 +49,7 @@ function CameraRow({ badge, label, distanceM, result }: CameraRowProps) {
 /** The cameras that see `point` or, if none does, why the nearest ones do not. */
 export function InspectionPanel({ point }: { point: Point }) {
   const editor = useEditor();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { sightings = [], misses = [] } = usePointInspection(point) ?? {};
   const [best] = sightings;
   const blindText =
@@ -76,7 +77,7 @@ export function InspectionPanel({ point }: { point: Point }) {
             badge={<LevelBadge level={level} />}
             label={camera.label}
             distanceM={distanceM}
-            result={`${formatNumber(Math.floor(densityPxPerM), 0)} px/m`}
+            result={formatDensity(densityPxPerM, formatter)}
           />
         ))}
         {misses.slice(0, best ? 0 : MAX_MISS_COUNT).map(({ camera, distanceM, reason }) => (
