@@ -100,7 +100,9 @@ describe('the project list', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: /^Shop, Acme, 0 plans/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Shop, Acme, No plans yet/ }),
+    ).toBeOnTheScreen();
   });
 
   it('starts with the most recently updated project', async () => {

@@ -1,5 +1,6 @@
 import { memo, useCallback } from 'react';
 import { View } from 'react-native';
+import type { ProjectSummary } from '../../../core/database/projectQueries';
 import { useDatabaseQuery } from '../../../core/database/useDatabaseQuery';
 import { useRepositories } from '../../../core/database/useRepositories';
 import type { Project } from '../../../core/model/project';
@@ -36,6 +37,11 @@ function useProjectSummary({ id, updatedAt }: Project) {
   return useDatabaseQuery(loadSummary, []).data;
 }
 
+function listCounts({ planCount, cameraCount }: ProjectSummary): string[] {
+  if (planCount === 0) return ['No plans yet'];
+  return [formatCount(planCount, 'plan'), formatCount(cameraCount, 'camera')];
+}
+
 export const ProjectCard = memo(function ProjectCard({
   project,
   Thumbnail,
@@ -48,9 +54,7 @@ export const ProjectCard = memo(function ProjectCard({
   const summary = useProjectSummary(project);
   const subtitle = project.client || project.site;
   const facts = [
-    ...(summary
-      ? [formatCount(summary.planCount, 'plan'), formatCount(summary.cameraCount, 'camera')]
-      : []),
+    ...(summary ? listCounts(summary) : []),
     formatRelativeDate(project.updatedAt, locale.languageTag),
   ];
 
