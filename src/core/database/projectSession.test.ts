@@ -141,7 +141,10 @@ describe('commit', () => {
     const session = await storage.openSession(document);
     await storage.services.databaseSource.failWrites();
 
-    await expect(session.commit(replaceImage)).rejects.toThrow('injected failure');
+    // `toThrow` does not recognise SQLite's error class once another test file has loaded it.
+    await expect(session.commit(replaceImage)).rejects.toMatchObject({
+      message: 'injected failure',
+    });
 
     expect(session.getDocument().plans[0].plan.imageUri).toBe('images/old.png');
     expect(storage.fileStore.listPaths()).toEqual(['images/old.png']);
