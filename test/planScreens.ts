@@ -71,8 +71,9 @@ export async function enterKnownLength(start: Point, end: Point, lengthText: str
 /** Leaves the calibration screen with the button `label`, and returns the first stored plan. */
 export async function submitScale(app: TestApp, label = 'Set scale') {
   await pressButton(label);
+  // A progress or error dialog only hides the heading.
   await waitFor(() =>
-    expect(screen.queryByRole('heading', { name: 'Calibrate scale' })).toBeNull(),
+    expect(screen.queryByText('Calibrate scale', { includeHiddenElements: true })).toBeNull(),
   );
   return (await loadPlans(app))[0];
 }

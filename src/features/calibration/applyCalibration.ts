@@ -61,7 +61,7 @@ export async function applyAxisScales(
 
   const resizeImage = async (sourcePath: string) => {
     // A plan whose file is missing is shown as a grid, and can still be calibrated.
-    if ((await services.fileStore.getSizeBytes(sourcePath)) === undefined) return sourcePath;
+    if ((await services.fileStore.getSizeBytes(sourcePath)) === null) return sourcePath;
     const source = await openImageSource(services.fileStore, sourcePath);
     const { path } = await writeImage(services, source, {
       computeLayout: (size) => ({
