@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Card } from '../../../core/ui/Card';
@@ -24,7 +23,6 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const { person } = state;
-  const sampleDensityPxPerM = useDeferredValue(person.densityPxPerM);
   const { name, meaning } = isValid
     ? describePersonLevel(person)
     : { name: 'No picture', meaning: 'Correct the marked field' };
@@ -35,13 +33,13 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
       <Stack direction="row" gap="sm" style={styles.pictures}>
         <SampleImage
           sample={FACE_SAMPLE}
-          rowCount={countSampleRows(FACE_SAMPLE, sampleDensityPxPerM)}
+          rowCount={countSampleRows(FACE_SAMPLE, person.densityPxPerM)}
           isDimmed={!isValid || !person.isInView || !person.isFaceInView}
           accessibilityLabel={`Face, ${density}`}
         />
         <SampleImage
           sample={PLATE_SAMPLE}
-          rowCount={countSampleRows(PLATE_SAMPLE, sampleDensityPxPerM)}
+          rowCount={countSampleRows(PLATE_SAMPLE, person.densityPxPerM)}
           isDimmed={!isValid || !person.isInView}
           accessibilityLabel={`Number plate, ${density}`}
         />

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../core/services/useServices';
 import { radii } from '../../../core/ui/tokens';
@@ -22,9 +22,11 @@ export const SampleImage = memo(function SampleImage({
   accessibilityLabel,
 }: SampleImageProps) {
   const { skia } = useServices();
+  // A keystroke or a drag shows first, and the picture follows.
+  const drawnRowCount = useDeferredValue(rowCount);
   const source = useMemo(
-    () => ({ uri: renderSample(skia, sample, rowCount, OUTPUT_HEIGHT_PX) }),
-    [skia, sample, rowCount],
+    () => ({ uri: renderSample(skia, sample, drawnRowCount, OUTPUT_HEIGHT_PX) }),
+    [skia, sample, drawnRowCount],
   );
   const aspectRatio = sample.widthMm / sample.heightMm;
 

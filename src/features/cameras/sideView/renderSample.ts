@@ -3,6 +3,7 @@ import type {
   MipmapMode,
   PaintStyle,
   SkCanvas,
+  SkImage,
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
@@ -26,7 +27,7 @@ export function countSampleRows(sample: DensitySample, densityPxPerM: number): n
 }
 
 /**
- * Rasterizes `sample` at `rowCount` rows and enlarges it unsmoothed, by a whole factor, to about
+ * Rasterizes `sample` at `rowCount` rows and enlarges it unsmoothed, by a whole factor, to at most
  * `outputHeightPx`. Returns a PNG data URI.
  */
 export function renderSample(
@@ -36,25 +37,26 @@ export function renderSample(
   outputHeightPx = MAX_ROW_COUNT,
 ): string {
   const columnCount = Math.round((rowCount * sample.widthMm) / sample.heightMm);
-  const enlargement = Math.max(1, Math.round(outputHeightPx / rowCount));
+  const enlargement = Math.floor(outputHeightPx / rowCount);
 
   const captured = createImage(skia, columnCount, rowCount, (canvas) => {
     canvas.scale(columnCount / sample.widthMm, rowCount / sample.heightMm);
     drawSample(skia, canvas, sample);
   });
-  const enlarged = createImage(
-    skia,
-    columnCount * enlargement,
-    rowCount * enlargement,
-    (canvas) => {
-      canvas.scale(enlargement, enlargement);
-      canvas.drawImageOptions(captured, 0, 0, NEAREST_FILTER, NO_MIPMAP);
-    },
-  );
-  const base64 = enlarged.encodeToBase64();
-  captured.dispose();
-  enlarged.dispose();
+  const image = enlargement > 1 ? enlargeImage(skia, captured, enlargement) : captured;
+  const base64 = image.encodeToBase64();
+  image.dispose();
   return `data:image/png;base64,${base64}`;
+}
+
+/** Disposes of `image`. */
+function enlargeImage(skia: SkiaApi, image: SkImage, factor: number): SkImage {
+  const enlarged = createImage(skia, image.width() * factor, image.height() * factor, (canvas) => {
+    canvas.scale(factor, factor);
+    canvas.drawImageOptions(image, 0, 0, NEAREST_FILTER, NO_MIPMAP);
+  });
+  image.dispose();
+  return enlarged;
 }
 
 function createImage(
