@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choosePlanFile, enterKnownLength, openAddPlan } from '../planScreens';
-import { pressButton } from '../renderApp';
+import { fillField, pressButton } from '../renderApp';
 import { findCanvas } from '../canvasDriver';
 import { createBlankImage } from '../skia';
 
@@ -26,7 +27,15 @@ it('acceptance check 12: a survey goes from plan to PDF and backup with no netwo
   await enterKnownLength({ x: 100, y: 100 }, { x: 500, y: 100 }, '10');
   await pressButton('Set scale');
   await pressButton('Camera');
-  await (await findCanvas()).tap({ x: 300, y: 300 });
+  const canvas = await findCanvas();
+  await canvas.tap({ x: 300, y: 300 });
+  await pressButton('Details');
+  await fillField('Focal length', '6');
+  await pressButton('Close');
+  await pressButton('Cable');
+  await canvas.tap({ x: 300, y: 300 });
+  await canvas.doubleTap({ x: 500, y: 300 });
+  await pressButton('Add cable');
   await pressButton('Back');
 
   await pressButton('Report');
@@ -44,4 +53,10 @@ it('acceptance check 12: a survey goes from plan to PDF and backup with no netwo
   expect(await screen.findByText('Depot (copy)')).toBeOnTheScreen();
   expect(app.services.pdfPrinter.jobs[0].html).toContain('C01');
   expect(networkCall).not.toHaveBeenCalled();
+});
+
+it('acceptance check 12: the Android release manifest removes the INTERNET permission', () => {
+  const manifest = readFileSync('android/app/src/release/AndroidManifest.xml', 'utf8');
+
+  expect(manifest).toMatch(/"android\.permission\.INTERNET"\s+tools:node="remove"/);
 });

@@ -1,18 +1,20 @@
 import { strFromU8, unzipSync } from 'fflate';
 import type { Point } from '../../src/core/geometry/point';
 import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
-import { withBrowserApp, type BrowserApp } from './BrowserApp';
+import { withBrowserApp, type BrowserApp, type BrowserAppOptions } from './BrowserApp';
 
 const PLAN_SIZE = { widthPx: 1200, heightPx: 1400 };
+const PAN_TIMEOUT_MS = 1000;
 /** Two rows of five, far enough apart for a finger. */
 const POSITIONS = [300, 900].flatMap((y) => [120, 360, 600, 840, 1080].map((x) => ({ x, y })));
 
 function withEditor(
   content: Parameters<typeof createPlanDocument>[0],
   runScenario: (app: BrowserApp) => Promise<void>,
+  device: BrowserAppOptions['device'] = 'phone',
 ) {
   const plans = [createPlanDocument({ plan: PLAN_SIZE, ...content })];
-  return withBrowserApp({ projects: [createProjectDocument({ plans })] }, async (app) => {
+  return withBrowserApp({ device, projects: [createProjectDocument({ plans })] }, async (app) => {
     await app.tap(/^Corner shop/);
     await app.tap(/^Ground floor/);
     app.touch.gestureCount = 0;
@@ -69,6 +71,32 @@ it('opens the details when the collapsed sheet is swiped up', () =>
 
     expect(await app.getByRole('textbox', 'Label').inputValue()).toBe('C01');
   }));
+
+describe('on a tablet', () => {
+  const position = POSITIONS[4];
+
+  /** The camera's window x coordinate once the canvas has stopped moving. */
+  async function locateCameraX(app: BrowserApp): Promise<number> {
+    await app.page.waitForTimeout(PAN_TIMEOUT_MS);
+    return (await locatePoint(app, position)).x;
+  }
+
+  it('pans a camera clear of the details, and back when they close', () =>
+    withEditor(
+      { cameras: [createCamera(position)] },
+      async (app) => {
+        await app.tap(await locatePoint(app, position));
+        const initialX = await locateCameraX(app);
+        await app.tap('Details');
+        expect(await locateCameraX(app)).toBeLessThan(initialX - 200);
+
+        await app.tap('Close');
+
+        expect(await locateCameraX(app)).toBeCloseTo(initialX, 0);
+      },
+      'tablet',
+    ));
+});
 
 /** Reads the project back the way a user would get it out of the app. */
 async function loadExportedProject(app: BrowserApp) {

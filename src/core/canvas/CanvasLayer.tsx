@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { useCanvasView } from './canvasContext';
 import { ViewportTransform } from './ViewportTransform';
 
@@ -25,10 +25,4 @@ export function CanvasLayer({ children }: LayerProps) {
       </View>
     </ViewportTransform>
   );
-}
-
-/** A group inside a `CanvasLayer` whose coordinates are plan pixels. */
-export function PlanSpace({ children }: LayerProps) {
-  const { scale, offsetX, offsetY } = useCanvasView().viewport;
-  return <G transform={`matrix(${scale} 0 0 ${scale} ${offsetX} ${offsetY})`}>{children}</G>;
 }

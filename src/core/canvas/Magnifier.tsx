@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { clampNumber } from '../geometry/clamp';
 import type { Point } from '../geometry/point';
 import { createThemedStyles } from '../ui/theme';
 import { floatingShadow, lightColors, spacing } from '../ui/tokens';
-import { useCanvasView } from './canvasContext';
-import { CanvasViewProvider } from './CanvasViewProvider';
-import { convertToScreen, createViewport, NO_INSETS } from './viewport';
+import { CanvasContext, useCanvasView, type CanvasView } from './canvasContext';
+import { computeVisibleBounds, convertToScreen, createViewport, NO_INSETS } from './viewport';
 
 const DIAMETER_DP = 120;
 const RADIUS_DP = DIAMETER_DP / 2;
@@ -18,6 +17,22 @@ const ZOOM_FACTOR = { min: 2, max: 6 };
 /** In dp per plan pixel: single image pixels are just visible. */
 const PREFERRED_SCALE = 0.75;
 const CROSSHAIR_PATH = `M${RADIUS_DP} ${RADIUS_DP}m-22 0h17m10 0h17m-22 -22v17m0 10v17`;
+
+/**
+ * `visibleBounds` covers the lens anywhere in the current cell of a coarse grid, so the layers are
+ * drawn again only when the finger enters another cell, not on every move.
+ */
+function useLensView(point: Point, scale: number): CanvasView {
+  const cellSidePx = DIAMETER_DP / scale;
+  const x = Math.round(point.x / cellSidePx) * cellSidePx;
+  const y = Math.round(point.y / cellSidePx) * cellSidePx;
+  const visibleBounds = useMemo(
+    () => computeVisibleBounds(createViewport({ x, y }, CENTRE, scale), SIZE, RADIUS_DP),
+    [x, y, scale],
+  );
+  const viewport = createViewport(point, CENTRE, scale);
+  return { viewport, visibleBounds, size: SIZE, insets: NO_INSETS, marginDp: 0 };
+}
 
 interface MagnifierProps {
   /** The plan position under the finger. */
@@ -42,18 +57,12 @@ export function Magnifier({ point, children }: MagnifierProps) {
     viewport.scale * ZOOM_FACTOR.min,
     viewport.scale * ZOOM_FACTOR.max,
   );
+  const lensView = useLensView(point, scale);
 
   return (
     <View testID="magnifier" style={[styles.frame, side, { top: insets.top + spacing.md }]}>
       <View style={styles.lens}>
-        <CanvasViewProvider
-          viewport={createViewport(point, CENTRE, scale)}
-          size={SIZE}
-          insets={NO_INSETS}
-          marginDp={0}
-        >
-          {children}
-        </CanvasViewProvider>
+        <CanvasContext value={lensView}>{children}</CanvasContext>
       </View>
       <Svg {...SIZE} style={StyleSheet.absoluteFill}>
         <Path d={CROSSHAIR_PATH} stroke={lightColors.surface} strokeWidth={3.5} />

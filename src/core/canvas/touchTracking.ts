@@ -8,7 +8,8 @@ import {
 
 // These functions run on the UI thread. A worklet must be declared after those that it calls.
 
-export const TAP_TOLERANCE_DP = 6;
+/** Android's touch slop. */
+const TAP_TOLERANCE_DP = 8;
 
 /** A finger, in screen dp. */
 export interface Touch extends Point {

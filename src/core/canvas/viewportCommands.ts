@@ -1,13 +1,11 @@
-import { isPointInBounds, type Bounds } from '../geometry/bounds';
+import type { Bounds } from '../geometry/bounds';
 import { clampNumber } from '../geometry/clamp';
 import type { Point } from '../geometry/point';
 import {
   computeBoundsCentre,
   computeFitViewport,
   computeUncoveredBounds,
-  convertToPlan,
   convertToScreen,
-  createBoundsOfSize,
   createConstrainedViewport,
   createViewport,
   type Insets,
@@ -17,22 +15,18 @@ import {
 
 /** Each command works within the part of the canvas that its insets leave uncovered. */
 export interface CanvasHandle {
-  fitContent(): void;
   fitBounds(bounds: Bounds): void;
   centerOn(point: Point): void;
-  /** Pans by the least distance that makes `point` visible. */
-  revealPoint(point: Point): void;
-  zoomBy(factor: number): void;
-  getViewport(): Viewport;
-}
-
-interface ViewportStore {
+  /** Pans by the least distance that makes `point` visible, and returns the new viewport. */
+  revealPoint(point: Point): Viewport;
+  /** Keeps `point` where it is on the screen. */
+  zoomAt(point: Point, factor: number): void;
   getViewport(): Viewport;
   setViewport(viewport: Viewport): void;
 }
 
 export function createViewportCommands(
-  { getViewport, setViewport }: ViewportStore,
+  { getViewport, setViewport }: Pick<CanvasHandle, 'getViewport' | 'setViewport'>,
   limits: ViewportLimits,
   insets: Insets,
 ): CanvasHandle {
@@ -47,23 +41,24 @@ export function createViewportCommands(
 
   return {
     getViewport,
+    setViewport,
     fitBounds,
-    fitContent: () => fitBounds(createBoundsOfSize(limits.contentSize)),
     centerOn: (point) => setViewport(createViewport(point, centre, getViewport().scale)),
     revealPoint: (point) => {
       const viewport = getViewport();
       const screenPoint = convertToScreen(point, viewport);
-      if (isPointInBounds(screenPoint, uncovered)) return;
       const target = {
         x: clampNumber(screenPoint.x, uncovered.minX, uncovered.maxX),
         y: clampNumber(screenPoint.y, uncovered.minY, uncovered.maxY),
       };
-      setViewport(createViewport(point, target, viewport.scale));
+      const revealingViewport = createViewport(point, target, viewport.scale);
+      setViewport(revealingViewport);
+      return revealingViewport;
     },
-    zoomBy: (factor) => {
+    zoomAt: (point, factor) => {
       const viewport = getViewport();
-      const planCentre = convertToPlan(centre, viewport);
-      setViewport(createConstrainedViewport(planCentre, centre, viewport.scale * factor, limits));
+      const screenPoint = convertToScreen(point, viewport);
+      setViewport(createConstrainedViewport(point, screenPoint, viewport.scale * factor, limits));
     },
   };
 }

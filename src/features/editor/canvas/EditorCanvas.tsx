@@ -1,48 +1,24 @@
-import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import { useMemo, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { Canvas, type CanvasHandle } from '../../../core/canvas/Canvas';
-import { useCanvasView } from '../../../core/canvas/canvasContext';
 import { Magnifier } from '../../../core/canvas/Magnifier';
 import { PlanBackground } from '../../../core/canvas/PlanBackground';
 import { ScaleBar } from '../../../core/canvas/ScaleBar';
-import { computeBoundsCentre, convertToScreen, type Insets } from '../../../core/canvas/viewport';
+import { computeBoundsCentre, type Insets } from '../../../core/canvas/viewport';
 import { computeBounds } from '../../../core/geometry/bounds';
 import type { Point } from '../../../core/geometry/point';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { spacing } from '../../../core/ui/tokens';
-import { findEntity, findSoleEntity, listEntityPoints } from '../document/entities';
+import { findEntity, listEntityPoints } from '../document/entities';
 import { createPointerHandler } from '../store/pointerHandler';
 import { useEditor, useEditorState } from '../store/useEditor';
-import { selectTool } from '../tools/selectTool';
 import { InteractionLayer } from './InteractionLayer';
 import { StaticLayer } from './PlanLayers';
-
-type CanvasRef = RefObject<CanvasHandle | null>;
+import { ViewportSync } from './ViewportSync';
 
 function findEntityCentre(document: PlanDocument, id: string | undefined): Point | undefined {
   const entry = id === undefined ? undefined : findEntity(document, id);
   return entry && computeBoundsCentre(computeBounds(listEntityPoints(entry.entity)));
-}
-
-/** Tells the editor the zoom, and pans when a panel would cover the selected marker. */
-function ViewportSync({ canvasRef }: { canvasRef: CanvasRef }) {
-  const editor = useEditor();
-  const { viewport, size, insets } = useCanvasView();
-  const selection = useEditorState((state) => state.selection);
-
-  useEffect(() => editor.setScale(viewport.scale), [editor, viewport.scale]);
-
-  const revealSelection = useEffectEvent(() => {
-    const { document, tool } = editor.getState();
-    const entity = findSoleEntity(document, selection)?.entity;
-    // Other tools keep the plan still, so that the next tap lands where the user expects.
-    if (!entity || 'points' in entity || tool !== selectTool) return;
-    const { x, y } = convertToScreen(entity, viewport);
-    const isCovered = x > size.width - insets.right || y > size.height - insets.bottom;
-    if (isCovered) canvasRef.current?.revealPoint(entity);
-  });
-  useEffect(() => revealSelection(), [selection, insets.right]);
-  return null;
 }
 
 function Background({ onImageError }: { onImageError?: () => void }) {
@@ -65,7 +41,7 @@ function FingerMagnifier() {
 }
 
 interface EditorCanvasProps {
-  readonly canvasRef: CanvasRef;
+  readonly canvasRef: RefObject<CanvasHandle | null>;
   readonly insets: Insets;
   readonly focusedEntityId?: string;
   readonly onImageError: () => void;

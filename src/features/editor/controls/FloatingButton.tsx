@@ -47,8 +47,7 @@ export function FloatingButton({
         <Text
           variant="label"
           color={color}
-          numberOfLines={1}
-
+          numberOfLines={2}
           style={styles.label}
         >
           {label}

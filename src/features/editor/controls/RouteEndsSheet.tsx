@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { computeDistance, type Point } from '../../../core/geometry/point';
+import { computePolylineLength } from '../../../core/geometry/polyline';
 import { headEndSchema } from '../../../core/model/headEnd';
 import { Button } from '../../../core/ui/Button';
 import { ChipGroup } from '../../../core/ui/Chip';
@@ -8,7 +9,7 @@ import { Sheet } from '../../../core/ui/Sheet';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { HEAD_END_KIND_NAMES } from '../../cabling/headEnds';
 import { useEditor, useEditorState } from '../store/useEditor';
-import type { DrawnRoute, RouteEndsAnswer } from '../tools/cableTool';
+import { connectDrawnRoute, type DrawnRoute, type RouteEndsAnswer } from '../tools/cableTool';
 import { sortByDistance, suggestRouteEnds } from '../tools/routeEndsSuggestion';
 
 /** Any other camera or head-end can be chosen afterwards in the cable's details. */
@@ -25,7 +26,8 @@ interface RouteEndsSheetProps {
 export function RouteEndsSheet({ drawnRoute, onConfirm, onClose }: RouteEndsSheetProps) {
   const editor = useEditor();
   const { formatLength } = useFormatter();
-  const { cameras, headEnds, plan } = useEditorState((state) => state.document);
+  const document = useEditorState((state) => state.document);
+  const { cameras, headEnds, plan } = document;
   const [suggestion] = useState(() => suggestRouteEnds(drawnRoute, editor.getContext()));
   const [answer, setAnswer] = useState(suggestion);
 
@@ -40,6 +42,18 @@ export function RouteEndsSheet({ drawnRoute, onConfirm, onClose }: RouteEndsShee
       }));
   }
 
+  function describeLength(): string {
+    const { pxPerMetre } = plan;
+    if (pxPerMetre === undefined) return 'The line extends to what you choose.';
+    const formatPath = (points: readonly Point[]) =>
+      formatLength(computePolylineLength(points) / pxPerMetre);
+    const drawnText = formatPath(drawnRoute.points);
+    const connectedText = formatPath(connectDrawnRoute(drawnRoute, answer, document));
+    return connectedText === drawnText
+      ? `${drawnText} drawn`
+      : `${drawnText} drawn, ${connectedText} once connected`;
+  }
+
   function selectHeadEnd(value: string | null) {
     const newHeadEndKind = HEAD_END_KINDS.find((kind) => kind === value);
     setAnswer({
@@ -52,7 +66,7 @@ export function RouteEndsSheet({ drawnRoute, onConfirm, onClose }: RouteEndsShee
   return (
     <Sheet
       title="Connect this cable"
-      subtitle="Its length stays as you drew it."
+      subtitle={describeLength()}
       onClose={onClose}
       footer={<Button label="Add cable" grow onPress={() => onConfirm(answer)} />}
     >

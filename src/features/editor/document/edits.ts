@@ -1,5 +1,6 @@
 import { isSamePoint, type Point } from '../../../core/geometry/point';
 import type { CableRoute } from '../../../core/model/cableRoute';
+import type { HeadEnd } from '../../../core/model/headEnd';
 import type {
   PlanCollectionName,
   PlanContent,
@@ -45,7 +46,7 @@ export function replaceEntities(
   );
 }
 
-export function translateEntity<Entity extends PlanEntity>(entity: Entity, offset: Point): Entity {
+function translateEntity<Entity extends PlanEntity>(entity: Entity, offset: Point): Entity {
   return 'points' in entity
     ? { ...entity, points: entity.points.map((point) => translatePoint(point, offset)) }
     : { ...entity, ...translatePoint(entity, offset) };
@@ -109,15 +110,20 @@ function detachRoute(route: CableRoute, deletedIds: IdSet): CableRoute {
   return result;
 }
 
-/** Routes that remain lose their reference to a deleted camera or head-end. */
+function detachHeadEnd(headEnd: HeadEnd, deletedIds: IdSet): HeadEnd {
+  const isUpstreamDeleted = deletedIds.has(headEnd.upstreamHeadEndId ?? '');
+  return isUpstreamDeleted ? { ...headEnd, upstreamHeadEndId: undefined } : headEnd;
+}
+
+/** Routes and head-ends that remain lose their reference to a deleted camera or head-end. */
 export function deleteEntities(document: PlanDocument, ids: IdSet): PlanDocument {
   const remaining = mapCollections(document, (entities) =>
     entities.filter(({ id }) => !ids.has(id)),
   );
-  return replaceEntities(
-    remaining,
-    remaining.routes.map((route) => detachRoute(route, ids)),
-  );
+  return replaceEntities(remaining, [
+    ...remaining.routes.map((route) => detachRoute(route, ids)),
+    ...remaining.headEnds.map((headEnd) => detachHeadEnd(headEnd, ids)),
+  ]);
 }
 
 /** The routes outside `ids` that would lose their camera if `ids` were deleted. */

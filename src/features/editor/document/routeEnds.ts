@@ -24,28 +24,43 @@ export function getEndIndex(route: CableRoute, end: RouteEnd): number {
   return end === 'start' ? 0 : route.points.length - 1;
 }
 
+function isOnDevice(point: Point | undefined, device: Point): boolean {
+  return !!point && computeDistance(device, point) <= ATTACHMENT_TOLERANCE_PX;
+}
+
 /** True when that end of `route` lies on the camera or head-end assigned to it. */
 export function isEndAttached(content: PlanContent, route: CableRoute, end: RouteEnd): boolean {
   const device = findAssignedDevice(content, route, end);
-  const point = route.points[getEndIndex(route, end)];
-  return !!device && !!point && computeDistance(device, point) <= ATTACHMENT_TOLERANCE_PX;
+  return !!device && isOnDevice(route.points[getEndIndex(route, end)], device);
 }
 
-/** Applies `patch`. An attached end that gets another device moves to that device. */
+/** Adds a segment at each end of `points` that stops short of its device. */
+export function extendPath(
+  points: readonly Point[],
+  devices: Partial<Record<RouteEnd, Point>>,
+): Point[] {
+  const { start, end } = devices;
+  const extended = [...points];
+  if (start && !isOnDevice(points[0], start)) extended.unshift(getPosition(start));
+  if (end && !isOnDevice(points[points.length - 1], end)) extended.push(getPosition(end));
+  return extended;
+}
+
+/** Applies `patch`. An end that gets another device moves to it if attached, or else extends to it. */
 export function patchRoute(
   content: PlanContent,
   route: CableRoute,
   patch: Partial<CableRoute>,
 ): CableRoute {
-  const patchedRoute = { ...route, ...patch };
-  const points: Point[] = [...patchedRoute.points];
+  let result = { ...route, ...patch };
   for (const end of ['start', 'end'] as const) {
-    const device = findAssignedDevice(content, patchedRoute, end);
-    if (device && isEndAttached(content, route, end)) {
-      points[getEndIndex(patchedRoute, end)] = getPosition(device);
-    }
+    const device = findAssignedDevice(content, result, end);
+    if (!device || device === findAssignedDevice(content, route, end)) continue;
+    const points = [...result.points];
+    if (isEndAttached(content, route, end)) points[getEndIndex(result, end)] = getPosition(device);
+    result = { ...result, points: extendPath(points, { [end]: device }) };
   }
-  return { ...patchedRoute, points };
+  return result;
 }
 
 export function listUncabledCameras({ cameras, routes }: PlanContent): Camera[] {

@@ -3,8 +3,10 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../core/ui/IconButton';
 import { LayersIcon, Redo2Icon, Undo2Icon } from '../../../core/ui/icons';
 import { ScreenHeader } from '../../../core/ui/ScreenHeader';
-import { typography } from '../../../core/ui/tokens';
+import { MAX_FIXED_FONT_SCALE, typography } from '../../../core/ui/tokens';
+import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
+import { formatShortCableTotal } from '../../cabling/cableText';
 import { selectCabling } from '../../cabling/cableTotals';
 import { describePlan } from '../../cabling/describePlan';
 import { measureText } from '../../drawing/textLayout';
@@ -15,15 +17,25 @@ import { useEditor, useEditorState } from '../store/useEditor';
 /** The width that the back button, the actions and the margins take. */
 const HEADER_CONTROLS_WIDTH = 204;
 
+/** The fullest summary of the plan that fits on one line. */
 function useTotalsText(): string {
   const formatter = useFormatter();
-  const availableWidth = useWindowDimensions().width - HEADER_CONTROLS_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = width - HEADER_CONTROLS_WIDTH;
   const project = useEditorState((state) => state.project);
   const document = useEditorState((state) => state.document);
   const total = selectCabling(project, useSettings()).totalsByPlanId.get(document.plan.id);
-  const fullText = describePlan(document, total, formatter);
-  const isCompact = measureText(fullText, typography.caption.fontSize) > availableWidth;
-  return isCompact ? describePlan(document, total, formatter, { isCompact }) : fullText;
+  const fontSize = typography.caption.fontSize * Math.min(fontScale, MAX_FIXED_FONT_SCALE);
+  const candidateTexts = [
+    describePlan(document, total, formatter),
+    describePlan(document, total, formatter, { isCompact: true }),
+  ];
+  const shortestText = total?.routeCount
+    ? formatShortCableTotal(total, formatter)
+    : formatCount(document.cameras.length, 'camera');
+  return (
+    candidateTexts.find((text) => measureText(text, fontSize) <= availableWidth) ?? shortestText
+  );
 }
 
 export function EditorHeader({ onBack }: { onBack: () => void }) {

@@ -122,6 +122,15 @@ it('moves an attached route end to the camera that the route is reassigned to', 
   expect(driver.getDocument().routes[0].points[0]).toEqual({ x: 300, y: 100 });
 });
 
+it('extends a loose route end to the camera that the route is assigned to', () => {
+  const looseRoute = { ...route, cameraId: null };
+  const driver = createEditorDriver({ cameras: [second], routes: [looseRoute] });
+
+  editRoute(driver.editor, route.id, { cameraId: second.id });
+
+  expect(driver.getDocument().routes[0].points).toEqual([{ x: 300, y: 100 }, ...route.points]);
+});
+
 describe('connectAllCameras', () => {
   it('adds every route as one history entry', () => {
     const driver = createEditorDriver({ cameras: [first, second], headEnds: [recorder] });

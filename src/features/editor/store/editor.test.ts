@@ -169,6 +169,16 @@ describe('deletion', () => {
 
     expect(driver.getDocument().routes).toMatchObject([{ headEndId: null }]);
   });
+
+  it('unlinks a riser from its deleted upstream head-end', async () => {
+    const recorder = createHeadEnd();
+    const riser = createHeadEnd({ kind: 'riser', upstreamHeadEndId: recorder.id });
+    const driver = createEditorDriver({ headEnds: [recorder, riser] });
+
+    await driver.editor.deleteEntities(collectIds([recorder]));
+
+    expect(driver.getDocument().headEnds[0].upstreamHeadEndId).toBeUndefined();
+  });
 });
 
 describe('a locked layer', () => {

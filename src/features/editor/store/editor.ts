@@ -226,11 +226,12 @@ export class Editor {
 
   applyEffects(effects: ToolEffects): void {
     const state = this.getState();
-    const { commit, draft, selection, snap, magnifiedPoint, deletedIds, notice } = effects;
+    const { commit, draft, selection, snap, magnifiedPoint, zoomPoint, deletedIds, notice } = effects;
     this.store.setState({
       draft: draft && createDraft(state, draft, selection ?? state.selection),
       snap,
       magnifiedPoint,
+      zoomPoint,
     });
     if (snap && snap.key !== state.snap?.key) this.environment.playSnap();
     if (commit) this.commitEdit(() => commit);

@@ -33,6 +33,8 @@ export interface EditorState {
   readonly draft?: Draft;
   readonly snap?: SnapTarget;
   readonly magnifiedPoint?: Point;
+  /** Each new value makes the canvas zoom in on it. */
+  readonly zoomPoint?: Point;
   readonly isSnappingEnabled: boolean;
   readonly isDetailsOpen: boolean;
   readonly copiedSpecification?: CameraSpecification;

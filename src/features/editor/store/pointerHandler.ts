@@ -1,5 +1,6 @@
 import type { CanvasPointerHandler } from '../../../core/canvas/canvasPointer';
 import type { Point } from '../../../core/geometry/point';
+import type { PlanDocument } from '../../../core/model/planDocument';
 import { advanceManipulation, type Manipulation } from '../tools/manipulation';
 import type { Editor } from './editor';
 import { getToolState, isToolBlocked } from './editorState';
@@ -8,6 +9,7 @@ import { getToolState, isToolBlocked } from './editorState';
 export function createPointerHandler(editor: Editor): CanvasPointerHandler {
   let origin: Point = { x: 0, y: 0 };
   let manipulation: Manipulation | undefined;
+  let manipulatedDocument: PlanDocument | undefined;
   let isDragging = false;
 
   function startStroke(point: Point): 'pan' | undefined {
@@ -17,6 +19,7 @@ export function createPointerHandler(editor: Editor): CanvasPointerHandler {
     const context = editor.getContext();
     origin = point;
     manipulation = tool.findManipulation?.(point, context);
+    manipulatedDocument = manipulation && state.document;
     const isPanning = !manipulation && tool.shouldPan?.(getToolState(state, tool), point, context);
     return isPanning ? 'pan' : undefined;
   }
@@ -24,6 +27,8 @@ export function createPointerHandler(editor: Editor): CanvasPointerHandler {
   function dispatchDrag(type: 'dragStart' | 'drag' | 'dragEnd', point: Point): void {
     const event = { type, origin, point };
     if (!manipulation) editor.dispatchEvent(event);
+    // Another finger may undo or delete what this one holds, which ends the manipulation.
+    else if (editor.getState().document !== manipulatedDocument) editor.applyEffects({});
     else if (type !== 'dragStart') {
       editor.applyEffects(advanceManipulation(manipulation, event, editor.getContext()));
     }

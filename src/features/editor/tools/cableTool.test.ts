@@ -1,7 +1,7 @@
 import { createEditorDriver } from '../../../../test/editorDriver';
 import { createCamera, createHeadEnd, createRoute } from '../../../../test/factories';
 import { getToolState } from '../store/editorState';
-import { cableTool, completeCable, finishCable } from './cableTool';
+import { cableTool, completeCable, finishCable, type RouteEndsAnswer } from './cableTool';
 import { suggestRouteEnds } from './routeEndsSuggestion';
 
 const CAMERA_POSITION = { x: 103, y: 107 };
@@ -86,6 +86,48 @@ it('creates the head-end at the last vertex, in the same history entry as the ro
   expect(headEnds).toMatchObject([{ kind: 'recorder', ...FREE_POSITION }]);
   expect(routes).toMatchObject([{ cameraId: camera.id, headEndId: headEnds[0].id }]);
   expect(driver.editor.getState().history.past).toHaveLength(1);
+});
+
+it('needs no question for a cable to a head-end on a plan without cameras', () => {
+  const driver = createDriver({ cameras: [] });
+
+  driver.tap(FREE_POSITION, recorder);
+
+  expect(driver.getDocument().routes).toMatchObject([{ cameraId: null, headEndId: recorder.id }]);
+});
+
+describe('drawn in free space', () => {
+  const NEAR_CAMERA = { x: 140, y: 100 };
+  const NEAR_RECORDER = { x: 400, y: 360 };
+  const bothEnds: RouteEndsAnswer = { cameraId: camera.id, headEndId: recorder.id };
+
+  it.each([
+    ['from the camera', NEAR_CAMERA, NEAR_RECORDER],
+    ['from the head-end', NEAR_RECORDER, NEAR_CAMERA],
+  ])('extends to the chosen camera and head-end when drawn %s', (_, first, last) => {
+    const driver = createDriver();
+    driver.tap(first);
+    driver.doubleTap(last);
+
+    driver.editor.updateTool(cableTool, (state, context) => completeCable(state, context, bothEnds));
+
+    expect(driver.getDocument().routes).toMatchObject([
+      { points: [CAMERA_POSITION, NEAR_CAMERA, NEAR_RECORDER, RECORDER_POSITION] },
+    ]);
+  });
+
+  it.each([
+    ['a camera that it just missed', NEAR_CAMERA, camera.id],
+    ['no camera that is far away', CORNER, null],
+  ])('suggests %s', (_, first, expectedCameraId) => {
+    const driver = createDriver();
+    driver.tap(first);
+    driver.doubleTap(FREE_POSITION);
+
+    const answer = suggestRouteEnds(driver.getToolState().drawnRoute!, driver.editor.getContext());
+
+    expect(answer.cameraId).toBe(expectedCameraId);
+  });
 });
 
 it('does not finish a cable of one vertex', () => {

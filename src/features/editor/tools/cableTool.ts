@@ -1,11 +1,14 @@
 import { isSamePoint, type Point } from '../../../core/geometry/point';
+import { computePolylineLength } from '../../../core/geometry/polyline';
 import type { HeadEnd } from '../../../core/model/headEnd';
+import type { PlanContent } from '../../../core/model/planDocument';
 import { createRoute, getRouteDefaults } from '../../cabling/createRoute';
 import { getUplinkRefusal } from '../../cabling/network';
 import { addEntities } from '../document/edits';
 import { collectIds, getPosition, NO_IDS } from '../document/entities';
 import { createLinkedHeadEnd } from '../document/headEndDefaults';
 import { findDevices, type DeviceEntry } from '../document/hitTest';
+import { extendPath } from '../document/routeEnds';
 import type { SnapTarget } from '../document/snapping';
 import {
   advanceSketch,
@@ -39,6 +42,8 @@ export interface RouteEndsAnswer {
 }
 
 const INITIAL_STATE: CableToolState = { sketch: EMPTY_SKETCH };
+/** Keeps rounding error from reversing a line whose two directions are equally long. */
+const REVERSAL_MARGIN_PX = 1;
 
 /** A cable attaches to a camera or head-end under the finger even when snapping is off. */
 function findCableSnap(point: Point, context: ToolContext): SnapTarget | undefined {
@@ -97,17 +102,39 @@ export function finishCable(state: CableToolState, context: ToolContext): ToolSt
   const points = isReversed ? [...sketch.points].reverse() : sketch.points;
   const cameraId = source?.collectionName === 'cameras' ? source.entity.id : undefined;
   const headEndId = target?.collectionName === 'headEnds' ? target.entity.id : undefined;
-  if (cameraId && headEndId) return addRoute({ points, cameraId, headEndId }, context);
+  const hasCameraChoice = !cameraId && context.document.cameras.length > 0;
+  if (headEndId && !hasCameraChoice) return addRoute({ points, cameraId, headEndId }, context);
   return { state: { sketch, drawnRoute: { points, start, end, cameraId, headEndId } } };
+}
+
+/** The drawn line, extended to the chosen camera and head-end in the direction that is shorter. */
+export function connectDrawnRoute(
+  { points }: DrawnRoute,
+  { cameraId, headEndId, newHeadEndKind }: RouteEndsAnswer,
+  { cameras, headEnds }: PlanContent,
+): Point[] {
+  const devices = {
+    start: cameras.find(({ id }) => id === cameraId),
+    end: headEnds.find(({ id }) => id === headEndId),
+  };
+  const forward = extendPath(points, devices);
+  // A new head-end is created at the last vertex, which fixes the direction.
+  if (newHeadEndKind) return forward;
+  const backward = extendPath([...points].reverse(), devices);
+  return computePolylineLength(backward) < computePolylineLength(forward) - REVERSAL_MARGIN_PX
+    ? backward
+    : forward;
 }
 
 export function completeCable(
   state: CableToolState,
   context: ToolContext,
-  { cameraId, headEndId, newHeadEndKind }: RouteEndsAnswer,
+  answer: RouteEndsAnswer,
 ): ToolStep<CableToolState> {
   if (!state.drawnRoute) return { state };
-  const { points, end } = state.drawnRoute;
+  const { cameraId, headEndId, newHeadEndKind } = answer;
+  const { end } = state.drawnRoute;
+  const points = connectDrawnRoute(state.drawnRoute, answer, context.document);
   if (!newHeadEndKind) return addRoute({ points, cameraId, headEndId }, context);
   const planId = context.document.plan.id;
   const headEnd = createLinkedHeadEnd(context.project, { planId, kind: newHeadEndKind, ...end });

@@ -28,6 +28,28 @@ it('records a tap and a drag of the handle as two history entries', () => {
   expect(driver.editor.getState().history.past).toHaveLength(2);
 });
 
+it('takes no bearing from a tap that slipped', () => {
+  const driver = createDriver();
+
+  driver.drag(POSITION, { x: 209, y: 205 });
+
+  expect(driver.getDocument().cameras).toMatchObject([{ bearingDeg: 0 }]);
+});
+
+it.each([
+  ['snaps a bearing within 3° of a multiple of 45°', { x: 300, y: 204 }, true, 90],
+  ['stores a bearing that snaps to 360° as 0', { x: 197, y: 100 }, true, 0],
+  ['keeps a bearing that is further off', { x: 300, y: 210 }, true, 95.7],
+  ['keeps every bearing while snapping is off', { x: 300, y: 204 }, false, 92.3],
+])('%s', (_, target, isSnappingEnabled, bearingDeg) => {
+  const driver = createDriver();
+  driver.editor.store.setState({ isSnappingEnabled });
+
+  driver.drag(POSITION, target);
+
+  expect(driver.getDocument().cameras).toMatchObject([{ bearingDeg }]);
+});
+
 it('places nothing when a second finger cancels the drag', () => {
   const driver = createDriver();
   driver.press(POSITION);

@@ -1,15 +1,17 @@
-import { computeBearingDeg } from '../../../core/geometry/angle';
-import type { Point } from '../../../core/geometry/point';
+import { computeDistance, type Point } from '../../../core/geometry/point';
 import type { Camera, CameraSpecification } from '../../../core/model/camera';
 import { getNextCameraLabel } from '../../cameras/cameraLabels';
 import { createCamera, getNextSpecification } from '../../cameras/createCamera';
 import { addEntities } from '../document/edits';
 import { collectIds, getPosition } from '../document/entities';
 import { findHitIn } from '../document/hitTest';
-import type { SnapTarget } from '../document/snapping';
+import { aimCamera } from './aiming';
 import { findManipulationIn } from './manipulation';
 import { CAMERA_SNAP_SOURCES } from './snapSources';
 import type { Tool, ToolContext, ToolStep } from './tool';
+
+/** A shorter drag is a tap that slipped, and its direction means nothing. */
+const MIN_AIMING_DISTANCE_DP = 16;
 
 /** Where the next camera's settings come from. */
 export type CameraSource =
@@ -19,7 +21,7 @@ export type CameraSource =
 export interface CameraToolState {
   readonly source: CameraSource;
   /** The camera that the current drag is aiming. It is not on the plan yet. */
-  readonly pending?: { readonly camera: Camera; readonly snap?: SnapTarget };
+  readonly pendingCamera?: Camera;
 }
 
 export function getSourceSpecification(
@@ -59,7 +61,7 @@ export const cameraTool: Tool<CameraToolState> = {
   findManipulation: findManipulationIn('cameras'),
 
   handleEvent(state, event, context) {
-    const { source, pending } = state;
+    const { source, pendingCamera } = state;
     switch (event.type) {
       case 'tap': {
         const existingCamera = findHitIn('cameras', event.point, context);
@@ -68,19 +70,24 @@ export const cameraTool: Tool<CameraToolState> = {
         const { camera, snap } = createCameraAt(event.point, source, context);
         return { ...placeCamera(camera, context), snap };
       }
-      case 'dragStart':
-        return { state: { source, pending: createCameraAt(event.origin, source, context) } };
+      case 'dragStart': {
+        const { camera, snap } = createCameraAt(event.origin, source, context);
+        return { state: { source, pendingCamera: camera }, snap };
+      }
       case 'drag':
       case 'dragEnd': {
-        if (!pending) return { state };
+        if (!pendingCamera) return { state };
+        const { origin, point } = event;
+        const isAiming = computeDistance(origin, point) * context.scale >= MIN_AIMING_DISTANCE_DP;
         // Measured from the press, so that a snapped position does not skew a short drag.
-        const bearingDeg = computeBearingDeg(event.origin, event.point);
-        const step = placeCamera({ ...pending.camera, bearingDeg }, context);
+        const aim = isAiming ? aimCamera(pendingCamera, origin, point, context) : undefined;
+        const bearingDeg = aim?.bearingDeg ?? pendingCamera.bearingDeg;
+        const step = placeCamera({ ...pendingCamera, bearingDeg }, context);
         if (event.type === 'dragEnd') return step;
-        return { state, draft: step.commit, selection: step.selection, snap: pending.snap };
+        return { state, draft: step.commit, selection: step.selection, snap: aim?.snap };
       }
       case 'cancel':
-        return { state: pending ? { source } : state };
+        return { state: pendingCamera ? { source } : state };
     }
   },
 

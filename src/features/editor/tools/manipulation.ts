@@ -1,4 +1,3 @@
-import { computeBearingDeg } from '../../../core/geometry/angle';
 import type { Point } from '../../../core/geometry/point';
 import type { CableRoute } from '../../../core/model/cableRoute';
 import type {
@@ -25,6 +24,7 @@ import {
   moveVertex,
   type ShapeEntry,
 } from '../document/vertices';
+import { aimCamera } from './aiming';
 import { findHandle, type Handle, type VertexHandle } from './handles';
 import { CAMERA_SNAP_SOURCES, MARKER_SNAP_SOURCES, VERTEX_SNAP_SOURCES } from './snapSources';
 import type { ToolContext, ToolEffects, ToolEvent } from './tool';
@@ -154,8 +154,8 @@ function previewManipulation(
     }
     case 'rotation': {
       const camera = manipulation.entry.entity;
-      const bearingDeg = computeBearingDeg(camera, point);
-      return { draft: updateEntity(context.document, 'cameras', camera.id, { bearingDeg }) };
+      const { bearingDeg, snap } = aimCamera(camera, camera, point, context);
+      return { draft: updateEntity(context.document, 'cameras', camera.id, { bearingDeg }), snap };
     }
     case 'vertex':
     case 'insertion':

@@ -249,3 +249,35 @@ describe('vertices', () => {
     expect(driver.getDocument().routes[0].points).toEqual([START, CORNER]);
   });
 });
+
+it('drops a vertex drag when another finger undoes an edit of the same route', () => {
+  const driver = createEditorDriver(cabledCamera);
+  driver.tap(ON_FIRST_SEGMENT);
+  driver.drag(FIRST_MIDPOINT, { x: 300, y: 200 });
+  driver.press(CORNER);
+  driver.moveTo({ x: 600, y: 100 });
+
+  driver.editor.undo();
+  driver.release({ x: 600, y: 100 });
+
+  expect(driver.getDocument().routes).toEqual([route]);
+});
+
+describe('in a crowd of cameras', () => {
+  const cameras = [100, 110, 120, 130].map((x) => createCamera({ x, y: 100 }));
+
+  it('a drag pans', () => {
+    const driver = createEditorDriver({ cameras });
+
+    expect(driver.press(START)).toBe('pan');
+  });
+
+  it('a drag moves the selected camera', () => {
+    const driver = createEditorDriver({ cameras });
+    driver.tap(START);
+
+    driver.drag(START, END);
+
+    expect(driver.getDocument().cameras[0]).toMatchObject(END);
+  });
+});

@@ -1,7 +1,7 @@
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import { replaceEntities } from '../document/edits';
 import { collectIds, findSoleEntity, NO_IDS, type IdSet } from '../document/entities';
-import { findEnclosingAreas, findHits } from '../document/hitTest';
+import { findEnclosingAreas, findHits, TOUCH_RADIUS_DP } from '../document/hitTest';
 import {
   canRemoveVertex,
   findShapeError,
@@ -10,7 +10,7 @@ import {
   removeVertex,
 } from '../document/vertices';
 import { findHandle, type VertexHandle } from './handles';
-import { findManipulation } from './manipulation';
+import { findManipulation, type Manipulation } from './manipulation';
 import type { Tool, ToolContext, ToolStep } from './tool';
 
 export type SelectState =
@@ -20,6 +20,8 @@ export type SelectState =
 const IDLE: SelectState = { phase: 'idle' };
 /** A tap this close to the previous one is aimed at the same spot. */
 const REPEAT_TAP_RADIUS_DP = 12;
+const CROWD_RADIUS_DP = 2 * TOUCH_RADIUS_DP;
+const MIN_CROWD_SIZE = 4;
 
 /** The selected vertex, unless its shape was deselected or has lost it since. */
 export function findSelectedVertex(
@@ -91,15 +93,35 @@ function handleTap(state: SelectState, point: Point, context: ToolContext): Tool
   };
 }
 
+/** In a crowd every press lands on a camera, so only a selected marker moves and other drags pan. */
+function findIntendedManipulation(point: Point, context: ToolContext): Manipulation | undefined {
+  const { document, selection, scale } = context;
+  const manipulation = findManipulation(point, context);
+  if (!manipulation || selection.has(manipulation.entry.entity.id)) return manipulation;
+  const nearbyCameras = document.cameras.filter(
+    (camera) => computeDistance(camera, point) * scale <= CROWD_RADIUS_DP,
+  );
+  return nearbyCameras.length < MIN_CROWD_SIZE ? manipulation : undefined;
+}
+
+function isEmptyAt(point: Point, context: ToolContext): boolean {
+  return !findHandle(point, context) && findHits(context.document, point, context.scale).length === 0;
+}
+
 export const selectTool: Tool<SelectState> = {
   isSelectionKept: true,
   initialState: IDLE,
 
-  findManipulation,
+  findManipulation: findIntendedManipulation,
   shouldPan: () => true,
 
-  handleEvent: (state, event, context) =>
-    event.type === 'tap' ? handleTap(state, event.point, context) : { state },
+  handleEvent(state, event, context) {
+    if (event.type !== 'tap') return { state };
+    if (event.isDouble && isEmptyAt(event.point, context)) {
+      return { state: IDLE, selection: NO_IDS, zoomPoint: event.point };
+    }
+    return handleTap(state, event.point, context);
+  },
 
   getHint(_state, { document, selection }) {
     const entry = findSoleEntity(document, selection);

@@ -31,7 +31,7 @@ export interface ToolContext {
   ): SnapTarget | undefined;
 }
 
-/** What an event asks of the editor. `draft`, `snap` and `magnifiedPoint` last until the next step. */
+/** What an event asks of the editor. `draft`, `snap` and the points last until the next step. */
 export interface ToolEffects {
   /** The edited document, saved as one history entry. */
   readonly commit?: PlanDocument;
@@ -41,6 +41,8 @@ export interface ToolEffects {
   readonly selection?: IdSet;
   readonly snap?: SnapTarget;
   readonly magnifiedPoint?: Point;
+  /** The canvas zooms in on this position. */
+  readonly zoomPoint?: Point;
   /** Entities to delete, once the user has answered any question about their routes. */
   readonly deletedIds?: IdSet;
   /** A message for the user. */
