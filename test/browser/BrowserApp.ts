@@ -25,6 +25,8 @@ export interface BrowserAppOptions extends SeedData {
   readonly samples?: string;
   readonly deviceScaleFactor?: number;
   readonly cpuSlowdown?: number;
+  /** Runs in the page before the app loads. */
+  readonly initScript?: () => void;
 }
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -65,6 +67,7 @@ export class BrowserApp {
     try {
       await app.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await app.blockRemoteRequests();
+      if (options.initScript) await page.addInitScript(options.initScript);
       await app.load(options);
     } catch (error) {
       await app.close();

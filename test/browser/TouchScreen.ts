@@ -103,7 +103,7 @@ export class TouchScreen {
     await this.waitForFrames();
   }
 
-  private dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
+  dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
     const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
     return this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }

@@ -34,7 +34,7 @@ export function ViewportSync({ canvasRef }: { canvasRef: RefObject<CanvasHandle 
     const after = canvasRef.current?.revealPoint(entity);
     if (after && isDetailsOpen) detailsPan.current = { before: viewport, after };
   });
-  useEffect(() => revealSelection(), [selection, insets.right]);
+  useEffect(() => revealSelection(), [selection, insets.right, insets.bottom]);
 
   const revertDetailsPan = useEffectEvent(() => {
     const pan = detailsPan.current;

@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
+import type { CameraSpecification } from '../../../core/model/camera';
 import type { CameraTemplate } from '../../../core/model/cameraTemplate';
 import { CctvIcon, ChevronDownIcon } from '../../../core/ui/icons';
+import type { Formatter } from '../../../core/units/formatter';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { applyRecordingDefaults } from '../../cameras/createCamera';
 import { TemplatePicker } from '../../cameras/templates/TemplatePicker';
@@ -8,6 +10,15 @@ import { formatOpticsSummary } from '../../optics/cameraSummary';
 import { useEditor, useEditorState, useToolState } from '../store/useEditor';
 import { cameraTool, getSourceSpecification, type CameraToolState } from '../tools/cameraTool';
 import { FloatingButton } from './FloatingButton';
+
+/** The model, and the parts of its optics that the model's name does not state. */
+function describeCamera(specification: CameraSpecification, formatter: Formatter): string {
+  const { model = '' } = specification;
+  const opticsParts = formatOpticsSummary(specification, formatter).split(' · ');
+  return [model, ...opticsParts.filter((part) => !model.includes(part))]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 /** Shows what the next camera will be, and offers My cameras instead. */
 export function CameraControls() {
@@ -21,9 +32,7 @@ export function CameraControls() {
     () => getSourceSpecification(source, { project, document }),
     [source, project, document],
   );
-  const label = [specification.model, formatOpticsSummary(specification, formatter)]
-    .filter(Boolean)
-    .join(' · ');
+  const label = describeCamera(specification, formatter);
 
   function selectTemplate(template: CameraTemplate) {
     const chosen = applyRecordingDefaults(template.specification, project.project);

@@ -44,12 +44,7 @@ export function FloatingButton({
         style={[styles.button, { backgroundColor: colors[fill] }]}
       >
         {icon && <Icon icon={icon} size={18} color={color} />}
-        <Text
-          variant="label"
-          color={color}
-          numberOfLines={2}
-          style={styles.label}
-        >
+        <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={16} color="textMuted" />}

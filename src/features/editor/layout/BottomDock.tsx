@@ -38,14 +38,22 @@ function SwipeablePanel({ children }: { children: ReactNode }) {
   );
 }
 
+interface BottomDockProps {
+  readonly onMorePress: () => void;
+  readonly onHeightChange: (height: number) => void;
+}
+
 /** The portrait layout. It lies over the canvas, so the plan stays still when its height changes. */
-export function BottomDock({ onMorePress }: { onMorePress: () => void }) {
+export function BottomDock({ onMorePress, onHeightChange }: BottomDockProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const Panel = usePanel();
   const isDetailsOpen = useEditorState((state) => state.isDetailsOpen);
   return (
-    <View style={styles.dock}>
+    <View
+      style={styles.dock}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+    >
       <ToolControls />
       <View style={[styles.sheet, { paddingBottom: Math.max(bottom, spacing.sm) }]}>
         {Panel && (

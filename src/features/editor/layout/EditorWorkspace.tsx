@@ -32,7 +32,7 @@ export interface EditorWorkspaceProps {
 export function EditorWorkspace({ focusedEntityId, ...planActions }: EditorWorkspaceProps) {
   const editor = useEditor();
   const isSideLayout = useIsSideLayout();
-  const { insets, controlsRight } = useCanvasInsets(isSideLayout);
+  const { insets, controlsRight, setDockHeight } = useCanvasInsets(isSideLayout);
   const canvasRef = useRef<CanvasHandle>(null);
   const pictureRef = useRef<View>(null);
   const imageUri = useEditorState(({ document }) => document.plan.imageUri);
@@ -85,7 +85,11 @@ export function EditorWorkspace({ focusedEntityId, ...planActions }: EditorWorks
             }
           />
         </View>
-        {isSideLayout ? <SideDock /> : <BottomDock onMorePress={showMoreMenu} />}
+        {isSideLayout ? (
+          <SideDock />
+        ) : (
+          <BottomDock onMorePress={showMoreMenu} onHeightChange={setDockHeight} />
+        )}
       </View>
       {isCameraListOpen && (
         <CameraListSheet

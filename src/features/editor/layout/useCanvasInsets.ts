@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Insets } from '../../../core/canvas/viewport';
@@ -5,9 +6,9 @@ import { useEditorState } from '../store/useEditor';
 import { SIDE_PANEL_WIDTH } from './SideDock';
 import { usePanel } from './usePanel';
 
-const SCALE_BAR_INSET = 44;
-const BANNER_INSET = 56;
-/** A camera's summary and the toolbar. It is constant, so that selecting does not move the plan. */
+/** The scale bar or a banner, the Fit button, and a caption above a camera on the plan's edge. */
+const TOP_INSET = 64;
+/** A camera's summary and the toolbar. It is always kept free, so that selecting covers nothing. */
 const BOTTOM_DOCK_INSET = 228;
 /** The summary card and the hint of the side layout. */
 const SUMMARY_CARD_INSET = 160;
@@ -16,32 +17,40 @@ const SIDE_CONTROLS_INSET = 200;
 /** A shorter window has no room for the summary card under the plan. */
 const MIN_TALL_WINDOW_HEIGHT = 600;
 
-/**
- * `insets` are the parts of the canvas that the plan is fitted clear of. `controlsRight` is the
- * width that the safe area and the details pane take from the right edge.
- */
-export function useCanvasInsets(isSideLayout: boolean): { insets: Insets; controlsRight: number } {
+interface CanvasInsets {
+  /** The parts of the canvas that the plan is fitted clear of. */
+  readonly insets: Insets;
+  /** The width that the safe area and the details pane take from the right edge. */
+  readonly controlsRight: number;
+  /** Takes the height of the bottom dock, with its floating controls. */
+  readonly setDockHeight: (height: number) => void;
+}
+
+export function useCanvasInsets(isSideLayout: boolean): CanvasInsets {
   const { right, bottom } = useSafeAreaInsets();
+  const [dockExcess, setDockExcess] = useState(0);
+  const minDockHeight = bottom + BOTTOM_DOCK_INSET;
+  // Only the excess is state, so that a dock within the inset causes no render.
+  const setDockHeight = (height: number) => setDockExcess(Math.max(0, height - minDockHeight));
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const hasPanel = usePanel() !== undefined;
   const isDetailsOpen = useEditorState((state) => state.isDetailsOpen);
-  const isCalibrated = useEditorState(({ document }) => document.plan.pxPerMetre !== undefined);
-  const top = isCalibrated ? SCALE_BAR_INSET : BANNER_INSET;
 
   if (!isSideLayout) {
     return {
-      insets: { top, right, bottom: bottom + BOTTOM_DOCK_INSET, left: 0 },
+      insets: { top: TOP_INSET, right, bottom: minDockHeight + dockExcess, left: 0 },
       controlsRight: right,
+      setDockHeight,
     };
   }
   const controlsRight = right + (isDetailsOpen ? SIDE_PANEL_WIDTH : 0);
   const insets = isTall
-    ? { top, right: controlsRight, bottom: bottom + SUMMARY_CARD_INSET, left: 0 }
+    ? { top: TOP_INSET, right: controlsRight, bottom: bottom + SUMMARY_CARD_INSET, left: 0 }
     : {
         top: 0,
         right: right + (hasPanel ? SIDE_PANEL_WIDTH : SIDE_CONTROLS_INSET),
         bottom,
         left: 0,
       };
-  return { insets, controlsRight };
+  return { insets, controlsRight, setDockHeight };
 }

@@ -226,7 +226,8 @@ export class Editor {
 
   applyEffects(effects: ToolEffects): void {
     const state = this.getState();
-    const { commit, draft, selection, snap, magnifiedPoint, zoomPoint, deletedIds, notice } = effects;
+    const { commit, draft, selection, snap, magnifiedPoint, zoomPoint, deletedIds, notice } =
+      effects;
     this.store.setState({
       draft: draft && createDraft(state, draft, selection ?? state.selection),
       snap,

@@ -109,7 +109,9 @@ describe('drawn in free space', () => {
     driver.tap(first);
     driver.doubleTap(last);
 
-    driver.editor.updateTool(cableTool, (state, context) => completeCable(state, context, bothEnds));
+    driver.editor.updateTool(cableTool, (state, context) =>
+      completeCable(state, context, bothEnds),
+    );
 
     expect(driver.getDocument().routes).toMatchObject([
       { points: [CAMERA_POSITION, NEAR_CAMERA, NEAR_RECORDER, RECORDER_POSITION] },

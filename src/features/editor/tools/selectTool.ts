@@ -105,7 +105,9 @@ function findIntendedManipulation(point: Point, context: ToolContext): Manipulat
 }
 
 function isEmptyAt(point: Point, context: ToolContext): boolean {
-  return !findHandle(point, context) && findHits(context.document, point, context.scale).length === 0;
+  return (
+    !findHandle(point, context) && findHits(context.document, point, context.scale).length === 0
+  );
 }
 
 export const selectTool: Tool<SelectState> = {
