@@ -62,6 +62,20 @@ function isClipped(rect: DOMRect, element: Element): boolean {
   });
 }
 
+/** True when `element` is wider than a box that holds it, and so runs under its neighbour. */
+function isOverflowing(element: Element): boolean {
+  const { right } = element.getBoundingClientRect();
+  for (let child = element; child.parentElement; child = child.parentElement) {
+    const { position, marginRight } = getComputedStyle(child);
+    const parent = child.parentElement;
+    if (position === 'absolute' || parseFloat(marginRight) < 0) return false;
+    if (getComputedStyle(parent).overflowX !== 'visible') return false;
+    const bounds = parent.getBoundingClientRect();
+    if (bounds.width > 0 && right > bounds.right + TOLERANCE_PX) return true;
+  }
+  return false;
+}
+
 function hasBrokenWord(element: Element): boolean {
   const range = document.createRange();
   return [...element.childNodes].some(
@@ -82,6 +96,7 @@ function* auditText(text: Element): Generator<Violation> {
     (getComputedStyle(text).webkitLineClamp !== 'none' &&
       text.scrollHeight > text.clientHeight * 1.2);
   if (isClipped(text.getBoundingClientRect(), text)) yield { rule: 'clipped-text', description };
+  else if (isOverflowing(text)) yield { rule: 'overflowing-text', description };
   else if (isTruncated) yield { rule: 'truncated-text', description };
   else if (hasBrokenWord(text)) yield { rule: 'broken-word', description };
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { IconComponent } from './icons';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
@@ -8,7 +9,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <Glyph size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -15,7 +15,7 @@ export function PanelHeader({ title, subtitle, actions }: PanelHeaderProps) {
   return (
     <View style={isLargeText ? styles.column : styles.row}>
       <View style={!isLargeText && styles.texts}>
-        <Text variant="heading" role="heading" numberOfLines={1}>
+        <Text variant="heading" role="heading" numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (

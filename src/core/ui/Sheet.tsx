@@ -25,8 +25,8 @@ interface SheetProps extends Omit<BottomPanelProps, 'exitAnimation' | 'onDismiss
 }
 
 /**
- * A modal bottom sheet that is open while it is mounted. iOS presents one modal per parent, so a
- * second sheet must be a child of the first.
+ * A modal bottom sheet that is open while it is mounted. A sheet opens over another only as its
+ * child; any other waits until the first has closed.
  */
 export function Sheet({
   onClose,

@@ -69,7 +69,7 @@ export function SliderField(props: SliderFieldProps) {
           label={label}
           isInvalid={!!error}
           accessibilityHint={error ?? rules.unit}
-          style={[styles.input, { width: INPUT_WIDTH * Math.max(fontScale, 1) }]}
+          style={[styles.input, !isLargeText && { width: INPUT_WIDTH * Math.max(fontScale, 1) }]}
           {...inputProps}
         />
       </Stack>

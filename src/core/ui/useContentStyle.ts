@@ -1,16 +1,19 @@
-import { createContext, useContext, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetIdContext } from './overlay/sheetIdContext';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
 
 /** A sheet is narrower than the window, and clears the safe area itself. */
-export const IsInSheetContext = createContext(false);
+function useIsInSheet(): boolean {
+  return useContext(SheetIdContext) !== undefined;
+}
 
 /** The page margin, widened to clear a notch in landscape and to centre content on a tablet. */
 export function usePageMargin(): number {
   const { left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isInSheet = useContext(IsInSheetContext);
+  const isInSheet = useIsInSheet();
   if (isInSheet) return spacing.lg;
   return Math.max(spacing.lg + Math.max(left, right), (width - MAX_CONTENT_WIDTH) / 2);
 }
@@ -19,7 +22,7 @@ export function usePageMargin(): number {
 export function useContentStyle() {
   const pageMargin = usePageMargin();
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(IsInSheetContext) ? 0 : insets.bottom;
+  const bottomInset = useIsInSheet() ? 0 : insets.bottom;
   return useMemo(
     () => ({
       paddingHorizontal: pageMargin,

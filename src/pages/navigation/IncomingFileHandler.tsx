@@ -27,7 +27,7 @@ export function IncomingFileHandler() {
   const { incomingFiles, fileStore } = useServices();
   const dialogs = useDialogs();
   const showToast = useToast();
-  const hasOpenSheet = useStore(useOverlayStore(), ({ sheetIds }) => sheetIds.length > 0);
+  const hasOpenSheet = useStore(useOverlayStore(), ({ sheets }) => sheets.length > 0);
   const [pendingFile, setPendingFile] = useState<PickedFile>();
   const [pdfFile, setPdfFile] = useState<PickedFile>();
 

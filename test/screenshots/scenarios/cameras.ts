@@ -15,7 +15,7 @@ export const CAMERA_SCENARIOS: Scenario[] = [
     name: 'calculator',
     states: {
       fixed: [tap('Camera calculator')],
-      varifocal: [tapRadio('Varifocal'), scrollTo('Identification')],
+      varifocal: [tapRadio('Varifocal')],
       invalid: [fill('Wide end', '20')],
       picture: [fill('Wide end', '2.8'), tap('Show picture')],
       mounting: [scrollTo('Mounting')],

@@ -19,6 +19,9 @@ const waitForPreview: Step = ({ page }) =>
     .locator('img')
     .waitFor({ state: 'attached', timeout: 90_000 });
 
+const waitForPage: Step = ({ page }) =>
+  page.getByRole('dialog').locator('img').waitFor({ state: 'attached' });
+
 export const REPORT_SCENARIOS: Scenario[] = [
   {
     name: 'totals',
@@ -39,7 +42,7 @@ export const REPORT_SCENARIOS: Scenario[] = [
       options: [tap(/^High Street shop/), tap('Report')],
       end: [scrollTo('Report notes')],
       preview: [tap('Generate PDF'), waitForPreview],
-      page: [tap(/^Enlarge page 1/), waitForText('Pinch to zoom')],
+      page: [tap(/^Enlarge page 1/), waitForPage],
       error: [
         tap('Close'),
         tap('Back'),

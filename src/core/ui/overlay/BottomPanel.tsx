@@ -27,6 +27,8 @@ export interface BottomPanelProps {
   /** Controls in the header, before the close button. */
   actions?: ReactNode;
   isFullHeight?: boolean;
+  /** Lifts the size limits on a tablet or in landscape, for a picture. */
+  isMaximized?: boolean;
   /** Belongs to the host that stays when the panel closes. */
   exitAnimation: ExitAnimation;
   onDismiss: () => void;
@@ -39,6 +41,7 @@ export function BottomPanel({
   subtitle,
   actions,
   isFullHeight,
+  isMaximized,
   exitAnimation,
   onDismiss,
   children,
@@ -105,6 +108,7 @@ export function BottomPanel({
             styles.panel,
             isCentred && styles.centredPanel,
             isFullHeight && styles.fill,
+            isMaximized && styles.maximizedPanel,
             slideStyle,
           ]}
         >
@@ -158,6 +162,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   centredLayer: { justifyContent: 'center' },
   centredPanel: { maxHeight: 860, marginBottom: spacing.xl, borderRadius: radii.sheet },
+  maximizedPanel: { maxWidth: '100%', maxHeight: '100%' },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -1,25 +1,25 @@
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LimitedFontScale } from '../fontScale';
 import { KeyboardBar } from '../KeyboardBar';
 import { ExitAnimationContext, useNewExitAnimation } from './exitAnimation';
 import { ExitLayer } from './ExitLayer';
-import { dismissTopDialog, useOverlayStore } from './overlayStore';
+import { dismissTopDialog, findPresentedSheetId, useOverlayStore } from './overlayStore';
+import { SheetIdContext } from './sheetIdContext';
 import { Toast } from './Toast';
 
-interface OverlayHostProps {
-  /** Omitted for the host at the root of the app. */
-  sheetId?: string;
-  children: ReactNode;
-}
-
-/** Draws the dialogs, the toast and the keyboard bar over `children` while it is the topmost host. */
-export function OverlayHost({ sheetId, children }: OverlayHostProps) {
+/**
+ * Draws the dialogs, the toast and the keyboard bar over `children`. A sheet is a native modal that
+ * covers the whole app, so each has its own host, and only the topmost host draws them.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
   const store = useOverlayStore();
-  const { dialogs, toast, sheetIds } = useStore(store);
+  const state = useStore(store);
+  const { dialogs, toast } = state;
+  const sheetId = useContext(SheetIdContext);
   const exitAnimation = useNewExitAnimation();
-  const isTopmost = sheetIds.at(-1) === sheetId;
+  const isTopmost = findPresentedSheetId(state, sheetId) === undefined;
   const hostedDialogs = isTopmost ? dialogs : [];
   const hasDialog = hostedDialogs.length > 0;
 

@@ -1,11 +1,17 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import { MaxFontScaleContext } from '../fontScale';
 import { MAX_FONT_SCALE } from '../tokens';
-import { IsInSheetContext } from '../useContentStyle';
 import { OverlayHost } from './OverlayHost';
-import { dismissTopDialog, registerSheet, useOverlayStore } from './overlayStore';
+import {
+  dismissTopDialog,
+  findPresentedSheetId,
+  registerSheet,
+  useOverlayStore,
+} from './overlayStore';
+import { SheetIdContext } from './sheetIdContext';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'portrait',
@@ -22,8 +28,11 @@ interface SheetModalProps {
 /** The native modal of a sheet, with its own host for the dialogs above it. */
 export function SheetModal({ onBackButton, children }: SheetModalProps) {
   const store = useOverlayStore();
-  const sheetId = useId();
-  useEffect(() => registerSheet(store, sheetId), [store, sheetId]);
+  const id = useId();
+  const parentId = useContext(SheetIdContext);
+  const isPresented = useStore(store, (state) => findPresentedSheetId(state, parentId) === id);
+  useLayoutEffect(() => registerSheet(store, { id, parentId }), [store, id, parentId]);
+  if (!isPresented) return null;
 
   return (
     <Modal
@@ -38,9 +47,9 @@ export function SheetModal({ onBackButton, children }: SheetModalProps) {
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
-          <IsInSheetContext value={true}>
-            <OverlayHost sheetId={sheetId}>{children}</OverlayHost>
-          </IsInSheetContext>
+          <SheetIdContext value={id}>
+            <OverlayHost>{children}</OverlayHost>
+          </SheetIdContext>
         </MaxFontScaleContext>
       </GestureHandlerRootView>
     </Modal>

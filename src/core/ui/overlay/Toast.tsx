@@ -5,7 +5,7 @@ import { Icon } from '../Icon';
 import { CircleAlertIcon } from '../icons';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
+import { floatingShadow, MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
 import { Touchable } from '../Touchable';
 import { useOverlayStore, type ToastOptions } from './overlayStore';
 
@@ -64,14 +64,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
   dangerToast: { backgroundColor: colors.danger },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md },
   action: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

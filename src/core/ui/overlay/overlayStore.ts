@@ -14,14 +14,16 @@ export interface ToastOptions {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
+interface MountedSheet {
+  readonly id: string;
+  readonly parentId: string | undefined;
+}
+
 interface OverlayState {
   readonly dialogs: readonly OpenDialog[];
   readonly toast?: ToastOptions;
-  /**
-   * The mounted sheets, topmost last. A sheet is a native modal that covers the whole app, so the
-   * topmost one renders the dialogs and the toast.
-   */
-  readonly sheetIds: readonly string[];
+  /** In the order in which they mounted. */
+  readonly sheets: readonly MountedSheet[];
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -29,7 +31,7 @@ export type OverlayStore = StoreApi<OverlayState>;
 export const OverlayStoreContext = createContext<OverlayStore | undefined>(undefined);
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>(() => ({ dialogs: [], sheetIds: [] }));
+  return createStore<OverlayState>(() => ({ dialogs: [], sheets: [] }));
 }
 
 export function useOverlayStore(): OverlayStore {
@@ -55,9 +57,17 @@ export function dismissTopDialog(store: OverlayStore): boolean {
   return dialog !== undefined;
 }
 
-/** Adds `sheetId` as the topmost sheet. Returns the function that removes it. */
-export function registerSheet(store: OverlayStore, sheetId: string): () => void {
-  store.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+/** Returns the function that removes `sheet`. */
+export function registerSheet(store: OverlayStore, sheet: MountedSheet): () => void {
+  store.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
   return () =>
-    store.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
+    store.setState(({ sheets }) => ({ sheets: sheets.filter((entry) => entry !== sheet) }));
+}
+
+/**
+ * The id of the sheet shown over `parentId`, or over the app when that is undefined. iOS presents
+ * one modal per parent and drops a second, so a later sibling waits for the earlier one to close.
+ */
+export function findPresentedSheetId({ sheets }: OverlayState, parentId: string | undefined) {
+  return sheets.find((sheet) => sheet.parentId === parentId)?.id;
 }

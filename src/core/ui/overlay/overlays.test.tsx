@@ -1,5 +1,5 @@
-import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { act, fireEventAsync, render, screen, within } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -110,6 +110,45 @@ describe('a toast', () => {
 
     expect(screen.getByText('Saved')).toBeOnTheScreen();
     expect(setTimeoutSpy).not.toHaveBeenCalledWith(expect.anything(), 3500);
+  });
+});
+
+describe('a second sheet', () => {
+  function TwoSheets() {
+    const [isFirstOpen, setIsFirstOpen] = useState(true);
+    return (
+      <>
+        {isFirstOpen && <Sheet title="First" onClose={() => setIsFirstOpen(false)} />}
+        <Sheet title="Second" onClose={() => {}} />
+      </>
+    );
+  }
+
+  it('is not presented while its sibling is open', () => {
+    renderOverlays(<TwoSheets />);
+
+    expect(screen.queryByText('Second')).toBeNull();
+  });
+
+  it('is presented once its sibling has closed', async () => {
+    renderOverlays(<TwoSheets />);
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+
+  it('hosts the dialogs when it mounts together with its parent', () => {
+    const dialogs = renderOverlays(
+      <Sheet title="Parent" onClose={() => {}}>
+        <Sheet title="Child" onClose={() => {}} />
+      </Sheet>,
+    );
+
+    startDialog(() => dialogs.alert({ title: 'Title', message: 'Message' }));
+
+    const [, childModal] = screen.UNSAFE_getAllByType(Modal);
+    expect(within(childModal).getByText('Message')).toBeOnTheScreen();
   });
 });
 

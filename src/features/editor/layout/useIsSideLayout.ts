@@ -10,7 +10,7 @@ export function useIsSideLayout(): boolean {
   const isWide = useWindowDimensions().width >= MIN_SIDE_LAYOUT_WIDTH;
   const hasOverlay = useStore(
     useOverlayStore(),
-    ({ sheetIds, dialogs }) => sheetIds.length + dialogs.length > 0,
+    ({ sheets, dialogs }) => sheets.length + dialogs.length > 0,
   );
   const [isSideLayout, setIsSideLayout] = useState(isWide);
   if (!hasOverlay && isSideLayout !== isWide) setIsSideLayout(isWide);
