@@ -154,7 +154,7 @@ describe('mounting', () => {
 
     await fillField('Tilt', '30');
 
-    expect(screen.getByText('Covers 1.1 to 9.2 m ahead, at face height 1.6 m')).toBeOnTheScreen();
+    expect(screen.getByText('Covers 1.1 to 9.2 m at face height 1.6 m')).toBeOnTheScreen();
   });
 
   it('offers the tilt that reaches furthest when the view is cut short', async () => {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { cameraSchema, type Camera } from '../../../core/model/camera';
 import { Disclosure } from '../../../core/ui/Disclosure';
-import { FieldRow } from '../../../core/ui/FieldRow';
 import { formatCount } from '../../../core/units/formatCount';
 import type { CameraEdit } from '../cameraEdit';
 import { CameraForm } from '../form/CameraForm';
 import { CameraTextField } from '../form/CameraTextField';
 import { useCameraForm } from '../form/useCameraForm';
 import { SaveTemplateButton } from '../templates/SaveTemplateButton';
+import { NameFields } from './NameFields';
 import { SitePhotos } from './SitePhotos';
 
 interface CameraDetailsProps {
@@ -30,34 +30,13 @@ export function CameraDetails({
   children,
 }: CameraDetailsProps) {
   const form = useCameraForm(camera, onEdit);
-  const { label, purpose, note, photoUris = [] } = camera;
+  const { note, photoUris = [] } = camera;
   const summary = [note && 'A note', photoUris.length > 0 && formatCount(photoUris.length, 'photo')]
     .filter(Boolean)
     .join(' · ');
 
   return (
-    <CameraForm
-      form={form}
-      planHeightM={targetHeightM}
-      header={
-        <FieldRow>
-          <CameraTextField
-            label="Label"
-            value={label}
-            schema={cameraSchema.shape.label}
-            autoCorrect={false}
-            onChange={(value) => onEdit({ label: value })}
-          />
-          <CameraTextField
-            label="Purpose"
-            placeholder="Front door"
-            value={purpose}
-            schema={cameraSchema.shape.purpose}
-            onChange={(value) => onEdit({ purpose: value })}
-          />
-        </FieldRow>
-      }
-    >
+    <CameraForm form={form} planHeightM={targetHeightM} header={<NameFields form={form} />}>
       <Disclosure title="Note and site photos" summary={summary || 'For whoever installs it'}>
         <CameraTextField
           label="Note"

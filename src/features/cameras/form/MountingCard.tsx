@@ -63,7 +63,7 @@ function GroundRangeText({ form, targetHeightM }: MountingCardProps) {
   const range = `${formatter.formatLengthValue(Math.max(0, outerBand.nearM))} to ${formatter.formatLength(outerBand.farM)}`;
   return (
     <Text variant="caption" color="textMuted">
-      {`Covers ${range} ahead, at ${describeTargetPlane(targetHeightM, formatter).toLowerCase()}`}
+      {`Covers ${range} at ${describeTargetPlane(targetHeightM, formatter).toLowerCase()}`}
     </Text>
   );
 }
