@@ -1,38 +1,24 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { clampNumber } from '../geometry/clamp';
 import type { Point } from '../geometry/point';
 import { createThemedStyles } from '../ui/theme';
 import { floatingShadow, lightColors, spacing } from '../ui/tokens';
-import { CanvasContext, useCanvasView, type CanvasView } from './canvasContext';
-import { computeVisibleBounds, convertToScreen, createViewport, NO_INSETS } from './viewport';
+import { useCanvasView } from './canvasContext';
+import { CanvasViewProvider } from './CanvasViewProvider';
+import { convertToScreen, createViewport, NO_INSETS } from './viewport';
 
 const DIAMETER_DP = 120;
 const RADIUS_DP = DIAMETER_DP / 2;
 const SIZE = { width: DIAMETER_DP, height: DIAMETER_DP };
-const CENTRE = { x: RADIUS_DP, y: RADIUS_DP };
+const TILE_SIZE = { width: 2 * DIAMETER_DP, height: 2 * DIAMETER_DP };
+const TILE_CENTRE = { x: DIAMETER_DP, y: DIAMETER_DP };
 const FINGER_CLEARANCE_DP = 48;
 const ZOOM_FACTOR = { min: 2, max: 6 };
 /** In dp per plan pixel: single image pixels are just visible. */
 const PREFERRED_SCALE = 0.75;
 const CROSSHAIR_PATH = `M${RADIUS_DP} ${RADIUS_DP}m-22 0h17m10 0h17m-22 -22v17m0 10v17`;
-
-/**
- * `visibleBounds` covers the lens anywhere in the current cell of a coarse grid, so the layers are
- * drawn again only when the finger enters another cell, not on every move.
- */
-function useLensView(point: Point, scale: number): CanvasView {
-  const cellSidePx = DIAMETER_DP / scale;
-  const x = Math.round(point.x / cellSidePx) * cellSidePx;
-  const y = Math.round(point.y / cellSidePx) * cellSidePx;
-  const visibleBounds = useMemo(
-    () => computeVisibleBounds(createViewport({ x, y }, CENTRE, scale), SIZE, RADIUS_DP),
-    [x, y, scale],
-  );
-  const viewport = createViewport(point, CENTRE, scale);
-  return { viewport, visibleBounds, size: SIZE, insets: NO_INSETS, marginDp: 0 };
-}
 
 interface MagnifierProps {
   /** The plan position under the finger. */
@@ -40,6 +26,47 @@ interface MagnifierProps {
   /** Canvas children, drawn again at the larger scale. */
   readonly children: ReactNode;
 }
+
+/**
+ * Draws `children` on a tile larger than the lens, and translates that tile under it. The tile is
+ * drawn again only when `point` has moved by about one lens width, not on every move.
+ */
+function LensContent({ point, scale, children }: MagnifierProps & { readonly scale: number }) {
+  const styles = useStyles();
+  const stepPx = DIAMETER_DP / scale;
+  const x = Math.round(point.x / stepPx) * stepPx;
+  const y = Math.round(point.y / stepPx) * stepPx;
+  const viewport = useMemo(() => createViewport({ x, y }, TILE_CENTRE, scale), [x, y, scale]);
+  const tilePoint = convertToScreen(point, viewport);
+  const transform = [
+    { translateX: RADIUS_DP - tilePoint.x },
+    { translateY: RADIUS_DP - tilePoint.y },
+  ];
+  return (
+    <View style={[styles.tile, { transform }]}>
+      <CanvasViewProvider viewport={viewport} size={TILE_SIZE} insets={NO_INSETS} marginDp={0}>
+        {children}
+      </CanvasViewProvider>
+    </View>
+  );
+}
+
+const Crosshair = memo(function Crosshair() {
+  return (
+    <Svg {...SIZE} style={StyleSheet.absoluteFill}>
+      <Path d={CROSSHAIR_PATH} stroke={lightColors.surface} strokeWidth={3.5} />
+      <Path d={CROSSHAIR_PATH} stroke={lightColors.accent} strokeWidth={1.5} />
+      <Circle
+        cx={RADIUS_DP}
+        cy={RADIUS_DP}
+        r={RADIUS_DP - 1.5}
+        stroke={lightColors.accent}
+        strokeWidth={3}
+        fill="none"
+      />
+    </Svg>
+  );
+});
 
 /** Shows what the finger covers. It sits at the top left, or top right when the finger is there. */
 export function Magnifier({ point, children }: MagnifierProps) {
@@ -57,31 +84,22 @@ export function Magnifier({ point, children }: MagnifierProps) {
     viewport.scale * ZOOM_FACTOR.min,
     viewport.scale * ZOOM_FACTOR.max,
   );
-  const lensView = useLensView(point, scale);
 
   return (
     <View testID="magnifier" style={[styles.frame, side, { top: insets.top + spacing.md }]}>
       <View style={styles.lens}>
-        <CanvasContext value={lensView}>{children}</CanvasContext>
+        <LensContent point={point} scale={scale}>
+{children}
+</LensContent>
       </View>
-      <Svg {...SIZE} style={StyleSheet.absoluteFill}>
-        <Path d={CROSSHAIR_PATH} stroke={lightColors.surface} strokeWidth={3.5} />
-        <Path d={CROSSHAIR_PATH} stroke={lightColors.accent} strokeWidth={1.5} />
-        <Circle
-          cx={RADIUS_DP}
-          cy={RADIUS_DP}
-          r={RADIUS_DP - 1.5}
-          stroke={lightColors.accent}
-          strokeWidth={3}
-          fill="none"
-        />
-      </Svg>
+      <Crosshair />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { ...SIZE, position: 'absolute', borderRadius: RADIUS_DP, boxShadow: floatingShadow },
+  tile: { ...TILE_SIZE, position: 'absolute' },
   lens: {
     ...SIZE,
     borderRadius: RADIUS_DP,

@@ -45,7 +45,7 @@ import { WallOverlay } from './walls/WallOverlay';
 import { wallTool } from './walls/wallTool';
 
 /** A tool and the components that are mounted while it is active. */
-export interface ToolEntry {
+interface ToolEntry {
   readonly tool: Tool;
   readonly label: string;
   readonly icon: IconComponent;

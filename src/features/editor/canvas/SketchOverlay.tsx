@@ -19,8 +19,10 @@ const CAPTION_OFFSET_DP = 40;
 
 /** SVG elements for a short text above `point`, which is in plan pixels. */
 export function CaptionShapes({ point, text }: { point: Point; text: string }) {
-  const { viewport, size } = useCanvasView();
+  const { viewport, liveViewport, size } = useCanvasView();
   const colors = useOverlayColors();
+  // In the magnifier, a caption would hide what is being magnified.
+  if (!liveViewport) return null;
   const { x, y } = convertToScreen(point, viewport);
   const halfWidth = measureText(text, CAPTION_FONT_SIZE) / 2 + spacing.sm;
   const centreX = clampNumber(x, halfWidth + spacing.xs, size.width - halfWidth - spacing.xs);

@@ -18,7 +18,7 @@ export type PlanEntry<Name extends PlanCollectionName = PlanCollectionName> = {
 export type IdSet = ReadonlySet<string>;
 export const NO_IDS: IdSet = new Set();
 
-export type LockableLayerName = keyof Plan['layerLocks'];
+type LockableLayerName = keyof Plan['layerLocks'];
 
 export const LAYER_BY_COLLECTION: Record<PlanCollectionName, LockableLayerName> = {
   cameras: 'cameras',

@@ -1,7 +1,7 @@
 import type { Camera } from '../../../core/model/camera';
 import type { PlanContent, PlanDocument } from '../../../core/model/planDocument';
 
-export const MAX_HISTORY_LENGTH = 100;
+const MAX_HISTORY_LENGTH = 100;
 
 /** Snapshots share their unchanged entities, so an entry costs only what it changed. */
 export interface History {

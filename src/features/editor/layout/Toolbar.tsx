@@ -8,8 +8,8 @@ import { Touchable } from '../../../core/ui/Touchable';
 import { useEditor } from '../store/useEditor';
 import { MORE_ENTRIES, TOOLBAR_ENTRIES, useActiveToolEntry } from '../toolRegistry';
 
-export const TOOLBAR_HEIGHT = 54;
-export const TOOL_RAIL_WIDTH = 68;
+const TOOLBAR_HEIGHT = 54;
+const TOOL_RAIL_WIDTH = 68;
 /** Six labels share the width of a phone. */
 const MAX_LABEL_FONT_SCALE = 1.15;
 
