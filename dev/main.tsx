@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { openRepositories } from '../src/core/database/repositories';
 import type { Services } from '../src/core/services/services';
+import { preventCanvasFling } from './canvasFling';
 import { installFontScale } from './fontScale';
 import { createSampleProjectWithImages } from './samples/planImages';
 import { SAMPLE_SETS } from './samples/sampleSets';
@@ -33,6 +34,7 @@ async function addSamples(setNames: string, services: Services, fileStore: Brows
 
 watermelonLogger.silence();
 installWheelZoom();
+preventCanvasFling();
 installFontScale();
 
 if (consumeParameter('erase') !== null) {

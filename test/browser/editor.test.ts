@@ -72,6 +72,18 @@ it('opens the details when the collapsed sheet is swiped up', () =>
     expect(await app.getByRole('textbox', 'Label').inputValue()).toBe('C01');
   }));
 
+it('takes a button press straight after a fast drag', () =>
+  withEditor({}, async (app) => {
+    await app.tap('Camera');
+    const start = await app.touch.press(await locatePoint(app, POSITIONS[0]));
+    await app.touch.moveFingers([start], [await locatePoint(app, POSITIONS[9])]);
+    await app.touch.release();
+
+    await app.tap('Undo');
+
+    expect(await app.getByText(/^0 cameras$/).isVisible()).toBe(true);
+  }));
+
 describe('on a tablet', () => {
   const position = POSITIONS[4];
 

@@ -89,8 +89,8 @@ export function Magnifier({ point, children }: MagnifierProps) {
     <View testID="magnifier" style={[styles.frame, side, { top: insets.top + spacing.md }]}>
       <View style={styles.lens}>
         <LensContent point={point} scale={scale}>
-{children}
-</LensContent>
+          {children}
+        </LensContent>
       </View>
       <Crosshair />
     </View>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { formatCameraTitle } from '../../../core/model/cameraTitle';
 import { Button } from '../../../core/ui/Button';
 import { IconButton } from '../../../core/ui/IconButton';
 import { ClipboardListIcon, ClipboardPasteIcon, CopyIcon, TrashIcon } from '../../../core/ui/icons';
@@ -31,7 +32,9 @@ export function SelectionActions({
   function showCopyMenu() {
     const state = editor.getState();
     const [camera, ...otherCameras] = listSelectedCameras(state);
+    const isSingle = camera && state.selection.size === 1;
     dialogs.showMenu({
+      title: isSingle ? formatCameraTitle(camera) : `${state.selection.size} selected`,
       items: [
         { label: 'Duplicate', icon: CopyIcon, onPress: () => duplicateSelection(editor) },
         otherCameras.length === 0 &&

@@ -9,6 +9,7 @@ import {
   type ProjectDocument,
 } from '../../../core/model/projectDocument';
 import type { Settings } from '../../../core/model/settings';
+import type { RoutesQuestion } from '../../cameras/askAboutRoutes';
 import { deleteEntities, listOrphanedRoutes } from '../document/edits';
 import { collectIds, isEditable, NO_IDS, pickEntities, type IdSet } from '../document/entities';
 import {
@@ -31,11 +32,6 @@ import {
   reuseIds,
   type EditorState,
 } from './editorState';
-
-export interface RoutesQuestion {
-  readonly cameraLabels: readonly string[];
-  readonly routeCount: number;
-}
 
 /** What the editor needs from the screen around it. */
 export interface EditorEnvironment {
