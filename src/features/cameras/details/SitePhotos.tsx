@@ -79,6 +79,7 @@ export function SitePhotos({ photoUris, onChange }: SitePhotosProps) {
           title={`Site photo ${photoUris.indexOf(openPath) + 1}`}
           isScrollable={false}
           isFullHeight
+          isMaximized
           onClose={() => setOpenPath(undefined)}
           footer={
             <Button

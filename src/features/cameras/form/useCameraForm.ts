@@ -98,6 +98,7 @@ export function useCameraForm(camera: FormCamera, onEdit: (edit: CameraEdit) => 
 
   return {
     camera,
+    getCamera: () => latestRef.current.camera,
     applyEdit,
     isValid: draftKeys.length === 0,
     hasValidOptics: draftKeys.every((key) => NON_OPTICAL_KEYS.includes(key)),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { MAX_FIXED_FONT_SCALE, spacing } from '../../../core/ui/tokens';
+import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, spacing } from '../../../core/ui/tokens';
 import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatDensity } from '../../optics/densityText';
@@ -30,6 +30,7 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
       text: column.camera ? row.formatValue(column.camera, formatter) : NO_RESULT,
     })),
   }));
+  const maxCellFontScale = columns.length > 1 ? MAX_FIXED_FONT_SCALE : MAX_FONT_SCALE;
   const isUnitInTitle =
     columns.length > 1 &&
     body.some(({ cells }) =>
@@ -52,7 +53,7 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
                 variant="caption"
                 weight={isCurrent(column) ? 'semibold' : 'regular'}
                 color={isCurrent(column) ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                maxFontSizeMultiplier={maxCellFontScale}
                 style={styles.cell}
               >
                 {column.name}
@@ -77,7 +78,7 @@ export const ResultsTable = memo(function ResultsTable({ rows, columns }: Result
                 key={index}
                 variant={isCurrent(column) ? 'label' : 'caption'}
                 color={isCurrent(column) ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                maxFontSizeMultiplier={maxCellFontScale}
                 style={styles.cell}
               >
                 {isUnitInTitle ? text.replace(` ${formatter.lengthUnit}`, '') : text}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Card } from '../../../core/ui/Card';
@@ -55,14 +56,7 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
           </Text>
         </Stack>
         <View style={[styles.distance, isLargeText && styles.fullWidth]}>
-          <LengthField
-            label="Person's distance"
-            isLabelHidden
-            value={state.distanceM}
-            onChange={state.movePerson}
-            schema={distanceSchema}
-            maxDecimals={1}
-          />
+          <DistanceField distanceM={state.distanceM} onChange={state.movePerson} />
         </View>
       </Stack>
       {isValid && person.isInView && (
@@ -81,6 +75,24 @@ export function SampleCard({ state, isValid }: { state: SideViewState; isValid: 
     </Card>
   );
 }
+
+interface DistanceFieldProps {
+  distanceM: number;
+  onChange: (distanceM: number) => void;
+}
+
+const DistanceField = memo(function DistanceField({ distanceM, onChange }: DistanceFieldProps) {
+  return (
+    <LengthField
+      label="Person's distance"
+      isLabelHidden
+      value={distanceM}
+      onChange={onChange}
+      schema={distanceSchema}
+      maxDecimals={1}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   pictures: { maxWidth: 400 },

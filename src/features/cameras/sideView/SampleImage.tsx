@@ -5,8 +5,8 @@ import { radii } from '../../../core/ui/tokens';
 import type { DensitySample } from './densitySamples';
 import { renderSample } from './renderSample';
 
-/** Enough to show single pixels as blocks. Encoding takes time in proportion to the area. */
-const OUTPUT_HEIGHT_PX = 120;
+/** Enough to show large pixels as blocks. Encoding takes time in proportion to the area. */
+const OUTPUT_HEIGHT_PX = 64;
 
 interface SampleImageProps {
   sample: DensitySample;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { FootprintCamera } from '../../coverage/coverageCamera';
 import { computeGroundBands } from './groundBands';
 import { computePersonView, MIN_PERSON_DISTANCE_M } from './personView';
@@ -18,6 +18,11 @@ export function useSideViewState(camera: FootprintCamera, initialHeightM: number
   // With the picture shown the person stays put, so that another lens gives another picture.
   if (isSampleVisible && chosenDistanceM === undefined) setChosenDistanceM(distanceM);
 
+  const movePerson = useCallback((nextDistanceM: number) => {
+    setChosenDistanceM(Math.max(MIN_PERSON_DISTANCE_M, nextDistanceM));
+    setIsSampleVisible(true);
+  }, []);
+
   return {
     targetHeightM,
     setTargetHeightM,
@@ -25,10 +30,7 @@ export function useSideViewState(camera: FootprintCamera, initialHeightM: number
     person: computePersonView(camera, targetHeightM, distanceM),
     isSampleVisible,
     setIsSampleVisible,
-    movePerson(nextDistanceM: number) {
-      setChosenDistanceM(Math.max(MIN_PERSON_DISTANCE_M, nextDistanceM));
-      setIsSampleVisible(true);
-    },
+    movePerson,
   };
 }
 

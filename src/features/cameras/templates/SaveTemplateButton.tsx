@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useRepositories } from '../../../core/database/useRepositories';
 import { createId } from '../../../core/model/createId';
 import { Button } from '../../../core/ui/Button';
@@ -9,39 +10,48 @@ import { formatLens, formatMegapixels } from '../../optics/cameraSummary';
 import type { CameraFormState } from '../form/useCameraForm';
 import { extractSpecification } from '../specification';
 
-export function SaveTemplateButton({ form: { camera, isValid } }: { form: CameraFormState }) {
-  const { cameraTemplates } = useRepositories();
-  const dialogs = useDialogs();
-  const showToast = useToast();
-  const formatter = useFormatter();
-
-  async function saveTemplate() {
-    const name = await dialogs.prompt({
-      title: 'Save to My cameras',
-      label: 'Name',
-      initialValue: `${formatMegapixels(camera, formatter)} ${camera.model ?? 'camera'}, ${formatLens(camera, formatter)}`,
-      confirmLabel: 'Save',
-    });
-    if (name === undefined) return;
-    try {
-      await cameraTemplates.saveEntity({
-        id: createId(),
-        name,
-        specification: extractSpecification(camera),
-      });
-      showToast({ message: 'Saved to My cameras' });
-    } catch (error) {
-      await dialogs.showError('Camera not saved', error);
-    }
-  }
-
-  return (
-    <Button
-      label="Save to My cameras"
-      icon={BookmarkPlusIcon}
-      variant="secondary"
-      disabled={!isValid}
-      onPress={saveTemplate}
-    />
-  );
+interface SaveTemplateButtonProps {
+  form: Pick<CameraFormState, 'getCamera' | 'isValid'>;
 }
+
+/** Reads the camera when pressed, so it renders only when the form's validity changes. */
+export const SaveTemplateButton = memo(
+  function SaveTemplateButton({ form: { getCamera, isValid } }: SaveTemplateButtonProps) {
+    const { cameraTemplates } = useRepositories();
+    const dialogs = useDialogs();
+    const showToast = useToast();
+    const formatter = useFormatter();
+
+    async function saveTemplate() {
+      const camera = getCamera();
+      const name = await dialogs.prompt({
+        title: 'Save to My cameras',
+        label: 'Name',
+        initialValue: `${formatMegapixels(camera, formatter)} ${camera.model ?? 'camera'}, ${formatLens(camera, formatter)}`,
+        confirmLabel: 'Save',
+      });
+      if (name === undefined) return;
+      try {
+        await cameraTemplates.saveEntity({
+          id: createId(),
+          name,
+          specification: extractSpecification(camera),
+        });
+        showToast({ message: 'Saved to My cameras' });
+      } catch (error) {
+        await dialogs.showError('Camera not saved', error);
+      }
+    }
+
+    return (
+      <Button
+        label="Save to My cameras"
+        icon={BookmarkPlusIcon}
+        variant="secondary"
+        disabled={!isValid}
+        onPress={saveTemplate}
+      />
+    );
+  },
+  (previous, next) => previous.form.isValid === next.form.isValid,
+);
