@@ -1,13 +1,11 @@
 import { withBrowserApp, type BrowserApp } from '../browser/BrowserApp';
 import { auditAccessibility, auditLayout, installAudits } from './audit';
 import type { Violation } from './layoutAudit';
-import type { Scenario } from './scenario';
+import { runSteps, type Scenario } from './scenario';
 import { applyVariant, BASE_VARIANT, type Variant } from './variants';
 
 export const OUTPUT_DIRECTORY = 'output/screenshots';
 
-/** Longer than the animation of a sheet, a dialog or the canvas. */
-const ANIMATION_TIMEOUT_MS = 400;
 const ELLIPSIS_RULES = ['truncated-text', 'broken-word'];
 
 export interface Capture {
@@ -27,17 +25,22 @@ async function captureState(app: BrowserApp, stateName: string, variant: Variant
   return { stateName, variant, path, violations };
 }
 
-/** Reaches each state once, and calls `onCapture` for each of its `variants`. */
-export function captureScenario(
-  { name, options = {}, isOverfull, states }: Scenario,
-  variants: readonly Variant[],
+/** Reaches each state once, and calls `onCapture` for each of its variants. */
+export async function captureScenario(
+  { name, options = {}, devices, isOverfull, states }: Scenario,
+  requestedVariants: readonly Variant[],
   onCapture: (capture: Capture) => void,
 ): Promise<void> {
-  return withBrowserApp(options, async (app) => {
+  const variants = requestedVariants.filter(({ device }) => devices?.includes(device) ?? true);
+  if (variants.length === 0) return;
+  const stepVariant = { ...BASE_VARIANT, device: devices?.[0] ?? BASE_VARIANT.device };
+
+  await withBrowserApp(options, async (app) => {
     for (const [state, steps] of Object.entries(states)) {
-      await applyVariant(app, BASE_VARIANT);
-      for (const runStep of steps) await runStep(app);
-      await app.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await applyVariant(app, stepVariant);
+      await runSteps(app, steps).catch((error) => {
+        throw new Error(`State "${state}" was not reached: ${error}`);
+      });
       for (const variant of variants) {
         const capture = await captureState(app, `${name}.${state}`, variant);
         const violations = capture.violations.filter(

@@ -43,8 +43,7 @@ async function captureScenarios(
         await captureScenario(scenario, variants, (capture) => captures[index].push(capture));
         console.log(`${scenario.name}: ${captures[index].length} screenshots`);
       } catch (error) {
-        const state = Object.keys(scenario.states)[(captures[index].length / variants.length) | 0];
-        console.error(`${scenario.name} failed at state ${state}: ${error}`);
+        console.error(`${scenario.name} failed. ${error}`);
         process.exitCode = 1;
       }
     }

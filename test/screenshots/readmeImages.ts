@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { withBrowserApp, type BrowserApp } from '../browser/BrowserApp';
 import { shareReport } from '../browser/jobSteps';
-import { tap, tapRadio, type Step } from './scenario';
+import { runSteps, tap, tapRadio, type Step } from './scenario';
 import { OPEN_SHOP_PLAN, SELECT_CAMERA } from './scenarios/editor';
 import { applyVariant, BASE_VARIANT, type Variant } from './variants';
 
@@ -40,7 +40,7 @@ async function writeRow(fileName: string, images: Buffer[], cornerRadiusPx: numb
 
 async function captureScreen(app: BrowserApp, steps: Step[], variant: Partial<Variant> = {}) {
   await applyVariant(app, BASE_VARIANT);
-  for (const runStep of steps) await runStep(app);
+  await runSteps(app, steps);
   await applyVariant(app, { ...BASE_VARIANT, ...variant });
   await app.page.waitForTimeout(1000);
   return app.page.screenshot();

@@ -1,5 +1,6 @@
 import type { SwitchName } from '../../dev/switches';
 import type { BrowserApp, BrowserAppOptions } from '../browser/BrowserApp';
+import type { Variant } from './variants';
 
 export type Step = (app: BrowserApp) => Promise<unknown>;
 
@@ -8,6 +9,8 @@ export interface Scenario {
   readonly options?: BrowserAppOptions;
   /** The names are too long on purpose, so an ellipsis is no violation. */
   readonly isOverfull?: boolean;
+  /** Limits the scenario to these devices. Its steps run on the first. */
+  readonly devices?: readonly Variant['device'][];
   /** The steps that lead to each state from the one before it. Each state is captured. */
   readonly states: Readonly<Record<string, readonly Step[]>>;
 }
@@ -15,8 +18,15 @@ export interface Scenario {
 type Name = string | RegExp;
 type ChosenFile = Parameters<BrowserApp['chooseFile']>[1];
 
+/** Longer than the animation of a sheet, a dialog or the canvas. */
+const ANIMATION_TIMEOUT_MS = 400;
 /** The shortest delay that `keepToasts` treats as a toast's timeout. */
 const MIN_TOAST_DURATION_MS = 3000;
+
+export async function runSteps(app: BrowserApp, steps: readonly Step[]): Promise<void> {
+  for (const runStep of steps) await runStep(app);
+  await app.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+}
 
 export function tap(name: Name): Step {
   return (app) => app.tap(name);

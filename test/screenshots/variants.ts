@@ -7,7 +7,7 @@ export interface Variant {
   readonly fontScale?: number;
 }
 
-/** Every scenario's steps run in this variant. */
+/** A scenario's steps run in this variant, unless it names its devices. */
 export const BASE_VARIANT: Variant = { name: 'phone-light', device: 'phone', colorScheme: 'light' };
 
 export const VARIANTS: readonly Variant[] = [

@@ -11,22 +11,14 @@ interface DisclosureProps {
   title: string;
   /** The current values, in one line. */
   summary?: string;
-  isInitiallyOpen?: boolean;
   /** Opens it and keeps it open, such as while a field inside has an error. */
   isForcedOpen?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Disclosure({
-  title,
-  summary,
-  isInitiallyOpen = false,
-  isForcedOpen,
-  style,
-  children,
-}: DisclosureProps) {
-  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+export function Disclosure({ title, summary, isForcedOpen, style, children }: DisclosureProps) {
+  const [isOpen, setIsOpen] = useState(false);
   if (isForcedOpen && !isOpen) setIsOpen(true);
 
   return (

@@ -5,6 +5,7 @@ import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   title: string;
@@ -26,10 +27,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.container, style]}>
       {illustration}
-      {icon && (
+      {icon && !isShortWindow && (
         <View style={styles.iconTile}>
           <Icon icon={icon} size={30} color="accent" />
         </View>

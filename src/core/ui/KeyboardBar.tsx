@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardController,
   KeyboardStickyView,
@@ -8,10 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE, spacing } from './tokens';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export const KEYBOARD_BAR_HEIGHT = MIN_TOUCH_SIZE;
-
-const MIN_HEIGHT_FOR_FIXED_BARS = 500;
 
 export function useIsKeyboardVisible(): boolean {
   return useKeyboardState((state) => state.isVisible);
@@ -19,8 +18,8 @@ export function useIsKeyboardVisible(): boolean {
 
 /** True when the keyboard leaves room for little but the edited field, as on a phone in landscape. */
 export function useIsTypingInShortWindow(): boolean {
-  const { height } = useWindowDimensions();
-  return useIsKeyboardVisible() && height < MIN_HEIGHT_FOR_FIXED_BARS;
+  const isShortWindow = useIsShortWindow();
+  return useIsKeyboardVisible() && isShortWindow;
 }
 
 /** Previous, Next and Done above the keyboard: the iOS number pads have no return key. */

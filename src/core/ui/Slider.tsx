@@ -18,7 +18,7 @@ import { lightColors, MIN_TOUCH_SIZE } from './tokens';
 const THUMB_SIZE = 28;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export interface SliderProps extends SliderRange {
+interface SliderProps extends SliderRange {
   /** The accessible name. */
   label: string;
   value: number;

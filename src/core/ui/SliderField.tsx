@@ -12,7 +12,7 @@ import { useIsLargeText } from './useIsLargeText';
 
 const INPUT_WIDTH = 96;
 
-export interface SliderFieldProps
+interface SliderFieldProps
   extends
     FieldFrameProps,
     SliderRange,

@@ -44,6 +44,16 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'editor-side-details',
+    options: { samples: 'shop' },
+    devices: ['tablet', 'landscape'],
+    states: {
+      camera: [...OPEN_SHOP_PLAN, SELECT_CAMERA, tap('Details')],
+      recorder: [tapPlan(10.5, 5.9)],
+      cable: [tapPlan(5, 1.6)],
+    },
+  },
+  {
     name: 'editor-tools',
     options: { samples: 'shop' },
     states: {
@@ -54,7 +64,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       wall: [tap('Add cable'), tap('Wall')],
       equipment: [tap('More'), tapMenuItem('Equipment')],
       measure: [tap('More'), tapMenuItem('Measure'), tapPlan(3, 12), tapPlan(12, 16)],
-      label: [tap('More'), tapMenuItem('Label'), tapPlan(8, 18)],
+      label: [tap('More'), tapMenuItem('Label'), tapPlan(16, 3), waitForText('New label')],
     },
   },
   {

@@ -9,7 +9,7 @@ import { LimitedFontScale } from '../fontScale';
 import { IconButton } from '../IconButton';
 import { XIcon } from '../icons';
 import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
-import { Text } from '../Text';
+import { PanelHeader } from '../PanelHeader';
 import { createThemedStyles } from '../theme';
 import { MAX_SHEET_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
 import { playExit, type ExitAnimation } from './exitAnimation';
@@ -118,16 +118,7 @@ export function BottomPanel({
               <LimitedFontScale>
                 <View style={styles.header}>
                   <View style={styles.titles}>
-                    {!!title && (
-                      <Text variant="heading" role="heading" numberOfLines={2}>
-                        {title}
-                      </Text>
-                    )}
-                    {!!subtitle && (
-                      <Text variant="caption" color="textMuted" numberOfLines={2}>
-                        {subtitle}
-                      </Text>
-                    )}
+                    {!!title && <PanelHeader title={title} subtitle={subtitle} />}
                   </View>
                   {actions}
                   <IconButton

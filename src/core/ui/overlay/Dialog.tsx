@@ -3,6 +3,7 @@ import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LimitedFontScale } from '../fontScale';
 import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -65,7 +66,11 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
               {!!message && <Text color="textMuted">{message}</Text>}
             </Stack>
             {children}
-            {!!actions && <Stack gap="sm">{actions}</Stack>}
+            {!!actions && (
+              <Stack gap="sm">
+                <LimitedFontScale>{actions}</LimitedFontScale>
+              </Stack>
+            )}
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>

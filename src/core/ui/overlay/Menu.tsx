@@ -7,7 +7,7 @@ import { useExitAnimation } from './exitAnimation';
 import { MenuTiles, type MenuTile } from './MenuTiles';
 import { usePanelPlacement } from './usePanelPlacement';
 
-export interface MenuItem {
+interface MenuItem {
   readonly label: string;
   readonly onPress: () => void;
   readonly icon?: IconComponent;

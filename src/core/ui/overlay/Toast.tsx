@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../Icon';
-import { CircleAlertIcon } from '../icons';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { floatingShadow, MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
+import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
 import { Touchable } from '../Touchable';
+import { usePageMargin } from '../useContentStyle';
 import { useOverlayStore, type ToastOptions } from './overlayStore';
 
 /** Clears a screen's header. */
@@ -19,7 +18,8 @@ export function Toast({ toast }: { toast: ToastOptions }) {
   const styles = useStyles();
   const store = useOverlayStore();
   const { top, bottom } = useSafeAreaInsets();
-  const { message, action, tone } = toast;
+  const pageMargin = usePageMargin();
+  const { message, action } = toast;
 
   return (
     <KeyboardStickyView
@@ -27,13 +27,13 @@ export function Toast({ toast }: { toast: ToastOptions }) {
       offset={{ opened: bottom }}
       style={[
         styles.layer,
+        { paddingHorizontal: pageMargin },
         action
           ? [styles.touchable, { bottom: bottom + BOTTOM_OFFSET }]
           : [styles.untouchable, { top: top + TOP_OFFSET }],
       ]}
     >
-      <View style={[styles.toast, tone === 'danger' && styles.dangerToast]}>
-        {tone === 'danger' && <Icon icon={CircleAlertIcon} size={18} color="background" />}
+      <View style={styles.toast}>
         <Text role="status" weight="medium" color="background" style={styles.message}>
           {message}
         </Text>
@@ -57,21 +57,18 @@ export function Toast({ toast }: { toast: ToastOptions }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  layer: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center' },
+  layer: { position: 'absolute', left: 0, right: 0 },
   touchable: { pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
-  dangerToast: { backgroundColor: colors.danger },
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     justifyContent: 'center',

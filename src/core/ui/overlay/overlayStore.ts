@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-export interface OpenDialog {
+interface OpenDialog {
   readonly id: number;
   readonly element: ReactElement;
   /** Handles the Android back button. */
@@ -10,7 +10,6 @@ export interface OpenDialog {
 
 export interface ToastOptions {
   readonly message: string;
-  readonly tone?: 'default' | 'danger';
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 

@@ -10,8 +10,7 @@ export function useToastTimeout(store: OverlayStore): void {
   const toast = useStore(store, (state) => state.toast);
   useEffect(() => {
     if (!toast) return;
-    const durationMs =
-      toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const durationMs = toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeoutId = setTimeout(() => store.setState({ toast: undefined }), durationMs);
     return () => clearTimeout(timeoutId);
   }, [store, toast]);
