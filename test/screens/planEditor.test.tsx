@@ -88,6 +88,17 @@ it('extends a cable drawn in free space to the camera that is chosen', async () 
   expect(await screen.findByLabelText('Horizontal 15.0 m')).toBeOnTheScreen();
 });
 
+it('draws an edit made in the details once they are closed', async () => {
+  const { canvas } = await openEditor({ cameras: [camera] });
+  await canvas.tap(CAMERA_POSITION);
+  await pressButton('Details');
+  await fillField('Label', 'Gate');
+
+  await pressButton('Close');
+
+  expect(screen.getByTestId('canvas').findAllByProps({ content: 'Gate' })).not.toHaveLength(0);
+});
+
 it('zooms in on a double tap on empty canvas', async () => {
   const { canvas } = await openEditor();
   const { scale } = canvas.getViewport();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LimitedFontScale } from '../ui/fontScale';
 import { KEYBOARD_BAR_HEIGHT } from '../ui/KeyboardBar';
 import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
@@ -41,36 +42,38 @@ export function CanvasScreen({ canvas, footer, children, ...headerProps }: Canva
 
   return (
     <Screen {...headerProps} headerTone="surface" isScrollable={false}>
-      <View
-        style={[styles.body, isLandscape && styles.landscapeBody, { paddingLeft: insets.left }]}
-      >
-        {canvas}
-        {isLandscape ? (
-          <View style={[styles.sidePanel, sidePanelLayout]}>
-            <KeyboardAwareScrollView
-              bottomOffset={KEYBOARD_BAR_HEIGHT + spacing.xl}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.controls}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-            {buttons}
-          </View>
-        ) : (
-          <KeyboardStickyView offset={{ opened: insets.bottom - KEYBOARD_BAR_HEIGHT }}>
-            <View style={[styles.bottomPanel, bottomPanelLayout]}>
-              <ScrollView
-                alwaysBounceVertical={false}
+      <LimitedFontScale>
+        <View
+          style={[styles.body, isLandscape && styles.landscapeBody, { paddingLeft: insets.left }]}
+        >
+          {canvas}
+          {isLandscape ? (
+            <View style={[styles.sidePanel, sidePanelLayout]}>
+              <KeyboardAwareScrollView
+                bottomOffset={KEYBOARD_BAR_HEIGHT + spacing.xl}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.controls}
               >
                 {children}
-              </ScrollView>
+              </KeyboardAwareScrollView>
               {buttons}
             </View>
-          </KeyboardStickyView>
-        )}
-      </View>
+          ) : (
+            <KeyboardStickyView offset={{ opened: insets.bottom - KEYBOARD_BAR_HEIGHT }}>
+              <View style={[styles.bottomPanel, bottomPanelLayout]}>
+                <ScrollView
+                  alwaysBounceVertical={false}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.controls}
+                >
+                  {children}
+                </ScrollView>
+                {buttons}
+              </View>
+            </KeyboardStickyView>
+          )}
+        </View>
+      </LimitedFontScale>
     </Screen>
   );
 }

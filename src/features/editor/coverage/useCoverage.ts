@@ -31,7 +31,7 @@ export function usePointInspection(point: Point) {
 
 /** The document to draw, with any proposed cameras, and the coverage to draw over it. */
 export function useCoverageDrawing() {
-  const savedDocument = useEditorState((state) => state.document);
+  const savedDocument = useEditorState((state) => state.coveredDocument ?? state.document);
   const targetHeightM = useTargetHeightM();
   const isMapShown = useEditorState(({ tool }) => tool === areaTool);
   const proposedCameras = useEditorState((state) => {

@@ -8,14 +8,16 @@ import { usePanel } from './usePanel';
 
 /** The scale bar or a banner, the Fit button, and a caption above a camera on the plan's edge. */
 const TOP_INSET = 64;
-/** A camera's summary and the toolbar. It is always kept free, so that selecting covers nothing. */
+/** A camera's summary and the toolbar. It is kept free, so that selecting covers nothing. */
 const BOTTOM_DOCK_INSET = 228;
+/** The toolbar and one row of controls: all that a small phone can spare. */
+const SMALL_BOTTOM_DOCK_INSET = 152;
 /** The summary card and the hint of the side layout. */
 const SUMMARY_CARD_INSET = 160;
 /** The floating controls of the side layout, which may overlap a corner of the plan. */
 const SIDE_CONTROLS_INSET = 200;
-/** A shorter window has no room for the summary card under the plan. */
-const MIN_TALL_WINDOW_HEIGHT = 600;
+/** A shorter window has no room to keep free for a summary under the plan. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface CanvasInsets {
   /** The parts of the canvas that the plan is fitted clear of. */
@@ -28,11 +30,11 @@ interface CanvasInsets {
 
 export function useCanvasInsets(isSideLayout: boolean): CanvasInsets {
   const { right, bottom } = useSafeAreaInsets();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const [dockExcess, setDockExcess] = useState(0);
-  const minDockHeight = bottom + BOTTOM_DOCK_INSET;
+  const minDockHeight = bottom + (isTall ? BOTTOM_DOCK_INSET : SMALL_BOTTOM_DOCK_INSET);
   // Only the excess is state, so that a dock within the inset causes no render.
   const setDockHeight = (height: number) => setDockExcess(Math.max(0, height - minDockHeight));
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const hasPanel = usePanel() !== undefined;
   const isDetailsOpen = useEditorState((state) => state.isDetailsOpen);
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Sheet } from '../../../core/ui/Sheet';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { DetailsContent, getDetailsTitle } from './DetailsContent';
@@ -6,6 +7,12 @@ import { DetailsContent, getDetailsTitle } from './DetailsContent';
 export function DetailsSheet() {
   const editor = useEditor();
   const title = useEditorState(getDetailsTitle);
+
+  useEffect(() => {
+    editor.store.setState(({ document }) => ({ coveredDocument: document }));
+    return () => editor.store.setState({ coveredDocument: undefined });
+  }, [editor]);
+
   return (
     <Sheet
       title={title}

@@ -37,6 +37,8 @@ export interface EditorState {
   readonly zoomPoint?: Point;
   readonly isSnappingEnabled: boolean;
   readonly isDetailsOpen: boolean;
+  /** What the canvas keeps drawing while a sheet covers it, so that typing there redraws nothing. */
+  readonly coveredDocument?: PlanDocument;
   readonly copiedSpecification?: CameraSpecification;
 }
 
