@@ -1,13 +1,14 @@
 import type { CableType, Settings } from '../../core/model/settings';
 
 export const DEFAULT_CABLE_TYPE_NAME = 'Cat6';
+export const FIBRE_CABLE_TYPE_NAME = 'Fibre';
 
 const BUILT_IN_CABLE_TYPES: readonly CableType[] = [
   { name: 'Cat5e', medium: 'twistedPair' },
   { name: DEFAULT_CABLE_TYPE_NAME, medium: 'twistedPair' },
   { name: 'Cat6A', medium: 'twistedPair' },
   { name: 'Cat6 outdoor', medium: 'twistedPair' },
-  { name: 'Fibre', medium: 'fibre' },
+  { name: FIBRE_CABLE_TYPE_NAME, medium: 'fibre' },
   { name: 'Coax', medium: 'other' },
 ];
 

@@ -1,11 +1,15 @@
 import type { Point } from '../../../core/geometry/point';
 import { listSegments, type Segment } from '../../../core/geometry/polyline';
+import type { Courtyards } from './Courtyards';
 import { createInterval } from './intervals';
 import { computeStepCosts, LaneIndex } from './LaneIndex';
+import { swapSegmentAxes } from './wallLookup';
 
 const MAX_LANE_COUNT = 8;
 /** In metres of open run. */
 const TURN_COST = 1.5;
+/** Bounds the recursion when a way around one courtyard crosses another. */
+const MAX_DETOUR_DEPTH = 3;
 
 /** The cheapest way to reach a grid node by a step along one axis. */
 interface Arrival {
@@ -13,10 +17,6 @@ interface Arrival {
   readonly y: number;
   readonly cost: number;
   readonly lastCorner: Arrival | undefined;
-}
-
-function swapAxes({ x, y }: Point): Point {
-  return { x: y, y: x };
 }
 
 /** The grid lines on one axis, ordered from `first` to `last`. */
@@ -38,20 +38,34 @@ function listCorners({ lastCorner }: Arrival): Point[] {
   return lastCorner ? [...listCorners(lastCorner), { x: lastCorner.x, y: lastCorner.y }] : [];
 }
 
+/** Drops each inner point that lies on one axis-parallel line with its neighbours. */
+function removeCollinearPoints(points: readonly Point[]): Point[] {
+  const kept: Point[] = [];
+  for (const point of points) {
+    const [before, last] = kept.slice(-2);
+    const isCollinear = (axis: keyof Point) =>
+      before?.[axis] === point[axis] && last?.[axis] === point[axis];
+    if (isCollinear('x') || isCollinear('y')) kept.pop();
+    kept.push(point);
+  }
+  return kept;
+}
+
 /**
- * Finds right-angled paths in metres. A path never moves away from its end, so every candidate uses
- * the same, shortest length of cable. Dynamic programming over a small grid of promising lanes
- * picks the one that best follows walls and earlier cables, with few turns and wall crossings.
+ * Finds right-angled paths in metres. Except to go around a courtyard, a path never moves away from
+ * its end, so every candidate uses the same, shortest length of cable. Dynamic programming over a
+ * small grid of promising lanes picks the one that best follows walls and earlier cables, with few
+ * turns and wall crossings.
  */
 export class CableRouter {
   private readonly rows: LaneIndex;
   private readonly columns: LaneIndex;
+  private readonly courtyards: Courtyards;
 
-  constructor(walls: readonly Segment[]) {
+  constructor(walls: readonly Segment[], courtyards: Courtyards) {
     this.rows = new LaneIndex(walls);
-    this.columns = new LaneIndex(
-      walls.map(({ start, end }) => ({ start: swapAxes(start), end: swapAxes(end) })),
-    );
+    this.columns = new LaneIndex(walls.map(swapSegmentAxes));
+    this.courtyards = courtyards;
   }
 
   /** Makes later paths prefer the axis-parallel segments of `points`. */
@@ -62,8 +76,26 @@ export class CableRouter {
     }
   }
 
-  /** Returns the path's corners, without `start` and `end`. */
-  findCorners(start: Point, end: Point): Point[] {
+  /** Returns at least two points, from `start` to `end`. */
+  findPath(start: Point, end: Point, detourDepth = 0): Point[] {
+    const path = [start, ...this.findCorners(start, end), end];
+    if (detourDepth === MAX_DETOUR_DEPTH) return path;
+
+    for (const segment of listSegments(path)) {
+      const { x, y } = segment.start;
+      const lane = y === segment.end.y ? this.rows.getLane(y) : this.columns.getLane(x);
+      const detour = this.courtyards.findDetour(segment, lane.crossings);
+      if (!detour) continue;
+      return removeCollinearPoints([
+        ...this.findPath(start, detour[0], detourDepth + 1),
+        ...this.findPath(detour[1], end, detourDepth + 1),
+      ]);
+    }
+    return path;
+  }
+
+  /** The corners of the best shortest path, without `start` and `end`. */
+  private findCorners(start: Point, end: Point): Point[] {
     const { rows, columns } = this;
     const xRange = createInterval(start.x, end.x);
     const yRange = createInterval(start.y, end.y);

@@ -1,7 +1,7 @@
-import Flatbush from 'flatbush';
 import { findFirstMatchIndex } from '../../../core/collections/binarySearch';
 import type { Segment } from '../../../core/geometry/polyline';
 import { computeOverlap, createInterval, mergeIntervals, type Interval } from './intervals';
+import { createCrossingLookup, indexWalls, type CrossingLookup } from './wallLookup';
 
 /** A horizontal line that cables may follow. All values are in metres. */
 export interface Lane {
@@ -12,7 +12,7 @@ export interface Lane {
   cableIntervals: readonly Interval[];
 }
 
-const WALL_OFFSET_M = 0.25;
+export const WALL_OFFSET_M = 0.25;
 /** A lane within this distance of a parallel wall runs along it. */
 const MAX_WALL_DISTANCE_M = 0.6;
 const MAX_PARALLEL_SLOPE = 0.1;
@@ -45,17 +45,6 @@ function listWallLines(horizontalWalls: readonly Segment[]): number[] {
     .map(({ y }) => y);
 }
 
-/** Returns a lookup of the `walls` that come within `margin` of a horizontal line. */
-function indexWalls(walls: readonly Segment[], margin: number): (y: number) => Segment[] {
-  if (walls.length === 0) return () => [];
-  const tree = new Flatbush(walls.length);
-  for (const { start, end } of walls) {
-    tree.add(0, Math.min(start.y, end.y) - margin, 0, Math.max(start.y, end.y) + margin);
-  }
-  tree.finish();
-  return (y) => tree.search(0, y, 0, y).map((index) => walls[index]!);
-}
-
 function computeDiscount(lane: Lane, xRange: Interval): number {
   return (
     WALL_DISCOUNT * computeOverlap(lane.wallIntervals, xRange) +
@@ -78,17 +67,14 @@ export function computeStepCosts(lane: Lane, stops: readonly number[]): number[]
 /** The horizontal lanes of a plan. Its vertical lanes are a second index with x and y swapped. */
 export class LaneIndex {
   private readonly listParallelWalls: (y: number) => Segment[];
-  private readonly listCrossedWalls: (y: number) => Segment[];
+  private readonly listCrossings: CrossingLookup;
   /** Sorted by `y`. */
   private readonly lanes: Lane[] = [];
 
   constructor(walls: readonly Segment[]) {
     const horizontalWalls = walls.filter(isHorizontal);
     this.listParallelWalls = indexWalls(horizontalWalls, MAX_WALL_DISTANCE_M);
-    this.listCrossedWalls = indexWalls(
-      walls.filter(({ start, end }) => start.y !== end.y),
-      0,
-    );
+    this.listCrossings = createCrossingLookup(walls);
     for (const y of listWallLines(horizontalWalls)) {
       this.getLane(y - WALL_OFFSET_M);
       this.getLane(y + WALL_OFFSET_M);
@@ -131,13 +117,10 @@ export class LaneIndex {
     const wallIntervals = this.listParallelWalls(y).map(({ start, end }) =>
       createInterval(start.x, end.x),
     );
-    const crossings = this.listCrossedWalls(y).map(
-      ({ start, end }) => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x),
-    );
     return {
       y,
       wallIntervals: mergeIntervals(wallIntervals),
-      crossings: crossings.sort((first, second) => first - second),
+      crossings: this.listCrossings(y),
       cableIntervals: [],
     };
   }

@@ -77,6 +77,123 @@ describe('the choice of head-end', () => {
   });
 });
 
+describe('uplinks', () => {
+  const poeSwitch = createHeadEnd({ id: 'switch', kind: 'switch', x: 0 });
+  const recorder = createHeadEnd({ id: 'recorder', x: 400 });
+
+  it('connects a switch to the nearest recorder', () => {
+    const { routes } = connectPlan({ headEnds: [poeSwitch, createHeadEnd({ x: 900 }), recorder] });
+
+    expect(routes).toMatchObject([
+      { cameraId: null, sourceHeadEndId: 'switch', headEndId: 'recorder' },
+    ]);
+  });
+
+  it('prefers the upstream that the user chose', () => {
+    const headEnds = [
+      { ...poeSwitch, upstreamHeadEndId: 'far' },
+      recorder,
+      createHeadEnd({ id: 'far', x: 900 }),
+    ];
+
+    expect(connectPlan({ headEnds }).routes).toMatchObject([{ headEndId: 'far' }]);
+  });
+
+  it('reaches a recorder on another plan through a riser', () => {
+    const riser = createHeadEnd({ id: 'riser', kind: 'riser', upstreamHeadEndId: 'recorder' });
+    const document = createProjectDocument({
+      plans: [
+        createPlanDocument({ headEnds: [poeSwitch, riser] }),
+        createPlanDocument({ plan: { id: 'plan-2' }, headEnds: [recorder] }),
+      ],
+    });
+
+    expect(connectAll(document, 'plan-1', ALLOWANCES).routes).toMatchObject([
+      { sourceHeadEndId: 'switch', headEndId: 'riser' },
+    ]);
+  });
+
+  it('gives the last port of a recorder to an uplink before a camera', () => {
+    const { routes } = connectPlan({
+      cameras: [createCamera({ x: 390 })],
+      headEnds: [poeSwitch, { ...recorder, portCount: 1 }],
+    });
+
+    expect(routes.map(({ headEndId }) => headEndId)).toEqual(['recorder', 'switch']);
+  });
+
+  it.each([
+    [80, 'Cat6'],
+    [90, 'Fibre'],
+  ])('makes an uplink that is drawn %d m long %s', (drawnLengthM, cableType) => {
+    const headEnds = [poeSwitch, { ...recorder, x: drawnLengthM * 40 }];
+
+    expect(connectPlan({ headEnds }).routes).toMatchObject([{ cableType }]);
+  });
+
+  it('adds no second uplink', () => {
+    const routes = [createRoute({ sourceHeadEndId: 'switch', headEndId: 'recorder' })];
+
+    expect(connectPlan({ headEnds: [poeSwitch, recorder], routes }).routes).toEqual([]);
+  });
+
+  it('closes no cycle with a recorder that is plugged into the switch', () => {
+    const headEnds = [poeSwitch, { ...recorder, upstreamHeadEndId: 'switch' }];
+
+    expect(connectPlan({ headEnds }).routes).toEqual([]);
+  });
+
+  it('says when the recorder has no port for an uplink', () => {
+    const result = connectPlan({
+      headEnds: [poeSwitch, { ...recorder, portCount: 1 }],
+      routes: [createRoute({ headEndId: 'recorder' })],
+    });
+
+    expect(describeConnectResult(result)).toMatch(/^No free port for 1 switch/);
+  });
+
+  it('counts cameras and switches apart', () => {
+    const result = connectPlan({ cameras: [createCamera()], headEnds: [poeSwitch, recorder] });
+
+    expect(describeConnectResult(result)).toBe('Connected 1 camera and 1 switch.');
+  });
+});
+
+describe('between two wings, at 40 px/m', () => {
+  const courtyard = createPoints([400, 0], [400, 600], [800, 600], [800, 0]);
+  const outerWall = createPoints([400, 0], [0, 0], [0, 800], [1200, 800], [1200, 0], [800, 0]);
+
+  function measureCable(wallPoints, transformPoint = (point) => point) {
+    const { routes } = connectPlan({
+      cameras: [createCamera(transformPoint({ x: 200, y: 100 }))],
+      headEnds: [createHeadEnd(transformPoint({ x: 1000, y: 100 }))],
+      walls: wallPoints.map((points) => createWall({ points: points.map(transformPoint) })),
+    });
+    return computePolylineLength(routes[0].points);
+  }
+
+  it.each([
+    ['up', ({ x, y }) => ({ x, y })],
+    ['down', ({ x, y }) => ({ x, y: 800 - y })],
+    ['left', ({ x, y }) => ({ x: y, y: x })],
+    ['right', ({ x, y }) => ({ x: 800 - y, y: 1200 - x })],
+  ])('goes around a courtyard that opens %s', (_, transformPoint) => {
+    expect(measureCable([courtyard, outerWall], transformPoint)).toBeCloseTo(800 + 2 * 510);
+  });
+
+  it('crosses a room with a door in its outer wall', () => {
+    const doorSides = [createPoints([400, 0], [580, 0]), createPoints([620, 0], [800, 0])];
+
+    expect(measureCable([courtyard, outerWall, ...doorSides])).toBeCloseTo(800);
+  });
+
+  it('crosses an aisle between free-standing racks', () => {
+    const racks = [400, 800].map((x) => createPoints([x, 0], [x, 600]));
+
+    expect(measureCable([...racks, outerWall])).toBeCloseTo(800);
+  });
+});
+
 describe('the path', () => {
   const headEnds = [createHeadEnd({ x: 800, y: 600 })];
 
@@ -162,10 +279,10 @@ describe('on any plan with axis-parallel walls', () => {
     );
   });
 
-  it('uses the shortest right-angled length to any head-end', () => {
+  it('uses the shortest right-angled length when two walls leave no courtyard', () => {
     fc.assert(
       fc.property(planContent, (content) => {
-        const { routes } = connectPlan(content);
+        const { routes } = connectPlan({ ...content, walls: content.walls.slice(0, 2) });
 
         for (const { id, x, y } of content.cameras) {
           const distances = content.headEnds.map(
