@@ -9,7 +9,7 @@ import {
   type CableTotal,
   type CablingSettings,
 } from './cableTotals';
-import { computeCutList } from './cutList';
+import { computeGroupedCutList } from './cutList';
 import { convertToMicrometres, sumLengths } from './exactLength';
 
 export interface CableBox {
@@ -34,16 +34,16 @@ export interface CableOrder {
 export type CableOrderSettings = CablingSettings & Pick<Settings, 'boxLengthM'>;
 
 function createCableOrder(runs: [CableRun, ...CableRun[]], boxLengthM: number): CableOrder {
-  const cutList = computeCutList(
-    runs.flatMap((run) =>
-      run.length ? [{ routeId: run.route.id, lengthM: run.length.totalM, run }] : [],
-    ),
-    boxLengthM,
+  const routeLengths = runs.flatMap((run) =>
+    run.length ? [{ routeId: run.route.id, lengthM: run.length.totalM, run }] : [],
   );
-  const boxes = cutList.boxes.map(({ routeLengths }): CableBox => {
-    const usedM = sumLengths(routeLengths.map(({ lengthM }) => lengthM));
+  // Cable is pulled from a box that stands at the head-end.
+  const lengthsByHeadEndId = groupBy(routeLengths, ({ run }) => run.route.headEndId);
+  const cutList = computeGroupedCutList([...lengthsByHeadEndId.values()], boxLengthM);
+  const boxes = cutList.boxes.map(({ routeLengths: cuts }): CableBox => {
+    const usedM = sumLengths(cuts.map(({ lengthM }) => lengthM));
     const remainingM = sumLengths([boxLengthM, -usedM]);
-    return { runs: routeLengths.map(({ run }) => run), usedM, remainingM };
+    return { runs: cuts.map(({ run }) => run), usedM, remainingM };
   });
   const boxedLengthM = sumLengths(boxes.map(({ usedM }) => usedM));
   return {

@@ -46,6 +46,7 @@ export interface Cabling {
   readonly runs: readonly CableRun[];
   readonly runsById: ReadonlyMap<string, CableRun>;
   readonly runsByPlanId: ReadonlyMap<string, readonly CableRun[]>;
+  readonly runsByCameraId: ReadonlyMap<string, readonly CableRun[]>;
   readonly total: CableTotal;
   readonly totalsByPlanId: ReadonlyMap<string, CableTotal>;
   /** Contains only the cameras that have a route. */
@@ -123,13 +124,15 @@ export const selectCabling = createSelector(
       ]),
     );
     const runs = [...runsByPlanId.values()].flat();
+    const runsByCameraId = groupBy(runs, ({ route }) => route.cameraId ?? undefined);
     return {
       runs,
       runsById: new Map(runs.map((run) => [run.route.id, run])),
       runsByPlanId,
+      runsByCameraId,
       total: sumRuns(runs),
       totalsByPlanId: sumRunGroups(runsByPlanId),
-      totalsByCameraId: sumRunGroups(groupBy(runs, ({ route }) => route.cameraId ?? undefined)),
+      totalsByCameraId: sumRunGroups(runsByCameraId),
     };
   },
 );

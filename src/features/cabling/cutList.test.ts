@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { computeCutList } from './cutList';
+import { computeCutList, computeGroupedCutList } from './cutList';
 
 const BOX_TENTHS = 3050;
 const tenthsArbitrary = fc.array(fc.integer({ min: 1, max: 3400 }), { maxLength: 80, size: 'max' });
@@ -67,5 +67,23 @@ describe('computeCutList', () => {
         );
       }),
     );
+  });
+});
+
+describe('computeGroupedCutList', () => {
+  const createGroup = (name, lengthsM) => lengthsM.map((lengthM) => ({ routeId: name, lengthM }));
+  const listBoxNames = ({ boxes }) =>
+    boxes.map(({ routeLengths }) => routeLengths.map(({ routeId }) => routeId).join(''));
+
+  it('shares only the last box of each group', () => {
+    const groups = [createGroup('A', [60, 35, 10]), createGroup('B', [55, 40, 20])];
+
+    expect(listBoxNames(computeGroupedCutList(groups, 100))).toEqual(['AA', 'BB', 'BA']);
+  });
+
+  it('mixes the groups when that saves a box', () => {
+    const groups = [createGroup('A', [60, 60, 60]), createGroup('B', [40, 40, 40])];
+
+    expect(listBoxNames(computeGroupedCutList(groups, 100))).toEqual(['AB', 'AB', 'AB']);
   });
 });

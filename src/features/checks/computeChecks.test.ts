@@ -91,6 +91,13 @@ describe('computeCheckGroups', () => {
     expect((await findGroup(kind, content)).title).toBe(expectedTitle);
   });
 
+  it('asks for no uplink from a switch that the recorder is plugged into', async () => {
+    const headEnds = [createHeadEnd({ id: 'switch', kind: 'switch' }), recorder];
+    const routes = [createRoute({ sourceHeadEndId: 'recorder', headEndId: 'switch' })];
+
+    expect(await findGroup('switchWithoutUplink', { headEnds, routes })).toBeUndefined();
+  });
+
   it('reports the PoE load over the budget', async () => {
     const cameras = [25, 25, 15].map((poeW) => createCamera({ poeW }));
 

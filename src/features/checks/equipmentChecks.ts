@@ -1,6 +1,6 @@
 import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
-import type { Network } from '../cabling/network';
+import { canConnectUpstream, type Network } from '../cabling/network';
 import { describeExcess, describePoeExcess } from '../equipment/equipmentText';
 import type { HeadEndLoad } from '../equipment/headEndLoads';
 import type { PoeLoad } from '../equipment/power';
@@ -10,6 +10,13 @@ export function checkPoeBudget(poeLoad: PoeLoad, formatter: Formatter): Check[] 
   const text = describePoeExcess(poeLoad, formatter);
   if (text === undefined) return [];
   return [{ kind: 'poeBudgetExceeded', subject: 'PoE load', text, target: { type: 'equipment' } }];
+}
+
+/** A switch that a recorder is plugged into is the top of the network, and needs no uplink. */
+function hasRecorderBehind(switchId: string, network: Network): boolean {
+  return [...network.headEndsById.values()].some(
+    ({ id, kind }) => kind === 'recorder' && !canConnectUpstream(network, switchId, id),
+  );
 }
 
 export function checkHeadEnd(load: HeadEndLoad, network: Network, formatter: Formatter): Check[] {
@@ -31,7 +38,12 @@ export function checkHeadEnd(load: HeadEndLoad, network: Network, formatter: For
   if (kind === 'riser' && usedPortCount > 0 && !upstream) {
     addCheck('riserWithoutUpstream', `Riser ${label} leads nowhere`);
   }
-  if (kind === 'switch' && usedPortCount > 0 && !network.uplinksById.has(id)) {
+  if (
+    kind === 'switch' &&
+    usedPortCount > 0 &&
+    !network.uplinksById.has(id) &&
+    !hasRecorderBehind(id, network)
+  ) {
     addCheck('switchWithoutUplink', `${label} has no uplink cable`);
   }
   return checks;

@@ -8,7 +8,7 @@ export function PoeLoadTile({ poeLoad, onPress }: { poeLoad: PoeLoad; onPress?: 
   const { loadW, budgetW, excessW } = poeLoad;
   const budgetProps =
     budgetW === undefined
-      ? { unit: 'W' }
+      ? { unit: 'W', caption: 'Before cable loss' }
       : {
           unit: `of ${formatter.formatPower(budgetW)}`,
           progress: { fraction: loadW / budgetW, isOver: excessW > 0 },

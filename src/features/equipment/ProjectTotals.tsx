@@ -1,11 +1,12 @@
 import type { ProjectDocument } from '../../core/model/projectDocument';
 import { FieldRow } from '../../core/ui/FieldRow';
-import { CableIcon, CctvIcon } from '../../core/ui/icons';
+import { CctvIcon } from '../../core/ui/icons';
 import { StatTile } from '../../core/ui/StatTile';
 import { formatCount } from '../../core/units/formatCount';
 import { useFormatter } from '../../core/units/useFormatter';
 import { countBoxes, selectCableOrders } from '../cabling/cableOrder';
-import { formatBoxCount, formatShortCableTotal, formatUnmeasuredCount } from '../cabling/cableText';
+import { formatBoxCount } from '../cabling/cableText';
+import { CableTotalTile } from '../cabling/CableTotalTile';
 import { selectCabling } from '../cabling/cableTotals';
 import { useSettings } from '../settings/useSettings';
 import { PoeLoadTile } from './PoeLoadTile';
@@ -33,28 +34,12 @@ function CamerasTile({ document: { plans }, onPress }: TileProps) {
 
 function CableTile({ document, onPress }: TileProps) {
   const settings = useSettings();
-  const formatter = useFormatter();
-  const { total } = selectCabling(document, settings);
   const boxCount = countBoxes(selectCableOrders(document, settings));
-  const hasLength = total.routeCount > total.unmeasuredCount;
-  const caption = [
-    boxCount > 0 && formatBoxCount(boxCount),
-    total.unmeasuredCount > 0 && formatUnmeasuredCount(total),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
   return (
-    <StatTile
-      icon={CableIcon}
-      label={hasLength && total.unmeasuredCount > 0 ? 'Cable, at least' : 'Cable'}
-      value={
-        hasLength
-          ? formatter.formatLengthValue(total.lengthM)
-          : formatShortCableTotal(total, formatter)
-      }
-      unit={hasLength ? formatter.lengthUnit : undefined}
-      caption={caption}
+    <CableTotalTile
+      label="Cable"
+      total={selectCabling(document, settings).total}
+      caption={boxCount > 0 ? formatBoxCount(boxCount) : undefined}
       onPress={onPress}
     />
   );

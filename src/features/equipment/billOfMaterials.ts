@@ -23,14 +23,14 @@ export interface BillOfMaterials {
   readonly unpricedCount: number;
 }
 
-function applyPrice(line: MaterialLine, unitPriceCents: number | undefined): MaterialLine {
+function applyPrice(line: MaterialLine, currencyCode: string): MaterialLine {
+  const { unitPriceCents, quantity } = line;
   if (unitPriceCents === undefined) return line;
-  const totalCents = computeLineTotalCents(unitPriceCents, line.quantity);
-  return { ...line, unitPriceCents, totalCents };
+  return { ...line, totalCents: computeLineTotalCents(unitPriceCents, quantity, currencyCode) };
 }
 
-function convertCustomLine({ id, unitPriceCents, ...fields }: CustomLine): MaterialLine {
-  return applyPrice({ ...fields, key: id, category: 'custom' }, unitPriceCents);
+function convertCustomLine({ id, ...fields }: CustomLine): MaterialLine {
+  return { ...fields, key: id, category: 'custom' };
 }
 
 function computeBillOfMaterials(
@@ -39,7 +39,8 @@ function computeBillOfMaterials(
   formatter: Formatter,
   includeStorage: boolean = true,
 ): BillOfMaterials {
-  const { unitPricesCents, customLines, currencyCode, taxPct } = document.pricing;
+  const { unitPricesCents, customLines, taxPct } = document.pricing;
+  const currencyCode = document.pricing.currencyCode ?? formatter.locale.currencyCode;
   const cameras = document.plans.flatMap((planDocument) => planDocument.cameras);
   const loads = [...selectHeadEndLoads(document, settings).values()];
   const derivedLines = [
@@ -50,15 +51,15 @@ function computeBillOfMaterials(
     ...listCableLines(selectCableOrders(document, settings), settings.boxLengthM, formatter),
   ];
   const lines = [
-    ...derivedLines.map((line) => applyPrice(line, unitPricesCents[line.key])),
+    ...derivedLines.map((line) => ({ ...line, unitPriceCents: unitPricesCents[line.key] })),
     ...customLines.map(convertCustomLine),
-  ];
+  ].map((line) => applyPrice(line, currencyCode));
 
   const subtotalCents = lines.reduce((sum, { totalCents = 0 }) => sum + totalCents, 0);
-  const taxCents = computeTaxCents(subtotalCents, taxPct ?? 0);
+  const taxCents = computeTaxCents(subtotalCents, taxPct ?? 0, currencyCode);
   return {
     lines,
-    currencyCode: currencyCode ?? formatter.locale.currencyCode,
+    currencyCode,
     subtotalCents,
     taxPct,
     taxCents,

@@ -45,8 +45,8 @@ export function listRecorderLines(
 ): MaterialLine[] {
   const recorders = loads
     .filter(({ headEnd }) => headEnd.kind === 'recorder')
-    .map(({ headEnd, cameraCount: channelCount }) => ({
-      label: headEnd.label,
+    .map(({ headEnd, usedPortCount, cameraCount: channelCount }) => ({
+      label: `${headEnd.label} (${formatCount(usedPortCount, 'port')} in use)`,
       portCount: headEnd.portCount ?? 0,
       channelCount,
     }));

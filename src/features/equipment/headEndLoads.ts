@@ -39,7 +39,11 @@ function getTwistedPairLengthM({ medium, length }: CableRun): number {
 }
 
 /** A camera counts once per head-end, and draws its power over its longest twisted-pair run. */
-function listCameraDemands(camera: Camera, runs: CableRun[], network: Network): CameraDemand[] {
+function listCameraDemands(
+  camera: Camera,
+  runs: readonly CableRun[],
+  network: Network,
+): CameraDemand[] {
   const [supply] = runs
     .map((run) => ({
       terminal: traceCablePath(network, run.route.headEndId).terminal,
@@ -77,8 +81,7 @@ function createLoad(headEnd: HeadEnd, demands: CameraDemand[], network: Network)
 /** Keyed by head-end id, in plan order and then label order. */
 export const selectHeadEndLoads = createSelector(
   [selectPlans, selectNetwork, selectCabling],
-  (plans, network, { runs }): ReadonlyMap<string, HeadEndLoad> => {
-    const runsByCameraId = groupBy(runs, ({ route }) => route.cameraId ?? undefined);
+  (plans, network, { runsByCameraId }): ReadonlyMap<string, HeadEndLoad> => {
     const demands = plans
       .flatMap(({ cameras }) => cameras)
       .flatMap((camera) => listCameraDemands(camera, runsByCameraId.get(camera.id) ?? [], network));

@@ -1,11 +1,10 @@
-import { groupBy } from '../../../core/collections/groupBy';
 import { formatCameraTitle } from '../../../core/model/cameraTitle';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import type { ProjectDocument } from '../../../core/model/projectDocument';
 import { Banner } from '../../../core/ui/Banner';
 import { CardSectionList, type CardSection } from '../../../core/ui/CardSectionList';
 import { FieldRow } from '../../../core/ui/FieldRow';
-import { CableIcon, PackageIcon } from '../../../core/ui/icons';
+import { PackageIcon } from '../../../core/ui/icons';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { Stack } from '../../../core/ui/Stack';
 import { StatTile } from '../../../core/ui/StatTile';
@@ -15,12 +14,8 @@ import { sortNaturally } from '../../../core/units/naturalOrder';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { useSettings } from '../../settings/useSettings';
 import { countBoxes, selectCableOrders } from '../cableOrder';
-import {
-  formatCableTotal,
-  formatRunLength,
-  formatShortCableTotal,
-  formatUnmeasuredCount,
-} from '../cableText';
+import { formatCableTotal, formatRunLength, formatShortCableTotal } from '../cableText';
+import { CableTotalTile } from '../CableTotalTile';
 import { selectCabling, type CableRun, type CableTotal, type Cabling } from '../cableTotals';
 import { RunRow, type OpenEntity } from './RunRow';
 
@@ -50,13 +45,12 @@ function createPlanSection(
   { onOpenEntity, onCalibrate }: CableTotalsListProps,
 ): CardSection {
   const total = cabling.totalsByPlanId.get(plan.id);
-  const runsByCameraId = groupBy(
-    cabling.runsByPlanId.get(plan.id) ?? [],
-    ({ route }) => route.cameraId,
+  const runsWithoutCamera = (cabling.runsByPlanId.get(plan.id) ?? []).filter(
+    ({ route }) => route.cameraId === null,
   );
 
   const cameraRows = sortNaturally(cameras, ({ label }) => label).map((camera) => {
-    const runs = runsByCameraId.get(camera.id) ?? [];
+    const runs = cabling.runsByCameraId.get(camera.id) ?? [];
     const soleRoute = runs.length === 1 ? runs[0]?.route : undefined;
     return (
       <RunRow
@@ -69,7 +63,7 @@ function createPlanSection(
       />
     );
   });
-  const otherRows = (runsByCameraId.get(null) ?? []).map((run) => (
+  const otherRows = runsWithoutCamera.map((run) => (
     <RunRow
       key={run.route.id}
       title={run.name}
@@ -109,15 +103,10 @@ export function CableTotalsList(props: CableTotalsListProps) {
 
   const tiles = (
     <FieldRow>
-      <StatTile
-        icon={CableIcon}
+      <CableTotalTile
         label="Project total"
-        value={formatShortCableTotal(total, formatter)}
-        caption={
-          total.unmeasuredCount > 0
-            ? formatUnmeasuredCount(total)
-            : formatCount(total.routeCount, 'cable')
-        }
+        total={total}
+        caption={formatCount(total.routeCount, 'cable')}
       />
       <StatTile
         icon={PackageIcon}

@@ -19,28 +19,27 @@ export function PricedLineRow({ line, currencyCode, onPriceChange }: PricedLineR
   const formatter = useFormatter();
   const isStacked = useIsLargeText();
   const { description, totalCents } = line;
+  const title =
+    line.category === 'custom' && line.unit
+      ? `${description}, ${formatQuantity(line, formatter)}`
+      : `${formatter.formatCompactNumber(line.quantity, 3)} × ${description}`;
   // Only the lens tells two lines of one camera model apart.
   const detail = line.category === 'cameras' ? line.detail : undefined;
 
   return (
     <Stack direction={isStacked ? 'column' : 'row'} style={styles.row}>
       <View style={!isStacked && styles.texts}>
-        <Text weight="semibold" numberOfLines={2}>
-          {description}
-        </Text>
+        <Text weight="semibold">{title}</Text>
         {!!detail && (
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
         )}
-        <Text variant="caption" color="textMuted">
-          {`× ${formatQuantity(line, formatter)}`}
-          {totalCents !== undefined && (
-            <Text variant="caption" weight="semibold">
-              {` = ${formatMoney(totalCents, currencyCode, formatter)}`}
-            </Text>
-          )}
-        </Text>
+        {totalCents !== undefined && (
+          <Text variant="caption" weight="semibold">
+            {formatMoney(totalCents, currencyCode, formatter)}
+          </Text>
+        )}
       </View>
       <PriceField
         label={`Unit price of ${[description, detail].filter(Boolean).join(', ')}`}
