@@ -1,9 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { generatePDF } from 'react-native-html-to-pdf';
+import { createPdfPrinter, PRINT_TIMEOUT_MS } from '../../src/core/services/device/pdfPrinter';
 import { SECTION_TEXTS } from '../../src/features/report/options/reportSections';
 import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 import { selectSections } from '../reportFixtures';
 import { loadSkia } from '../skia';
+
+jest.mock('react-native-html-to-pdf', () => ({
+  generatePDF: jest.fn(() => new Promise(() => {})),
+}));
 
 const PROJECT = createProjectDocument({
   project: { name: 'Müller/Laden' },
@@ -22,6 +28,15 @@ async function openPreview() {
   await pressButton('Generate PDF');
   await screen.findByText('Share');
   return app;
+}
+
+/** Runs the timer of `delayMs` now. Fake timers would also run every animation frame until then. */
+function expireTimer(setTimeoutSpy, delayMs) {
+  const { calls, results } = setTimeoutSpy.mock;
+  const callIndex = calls.findIndex(([, callDelayMs]) => callDelayMs === delayMs);
+  clearTimeout(results[callIndex].value);
+  calls[callIndex][0]();
+  setTimeoutSpy.mockRestore();
 }
 
 const loadOptions = async (app) => (await app.loadStoredProject()).reportOptions;
@@ -89,6 +104,19 @@ describe('generation', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Share')).toBeOnTheScreen();
+  });
+
+  it('shows an error when the print view never answers', async () => {
+    const app = await openReportPage();
+    const devicePrinter = createPdfPrinter(app.services.fileStore);
+    jest.spyOn(app.services.pdfPrinter, 'printPdf').mockImplementation(devicePrinter.printPdf);
+    const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+    await pressButton('Generate PDF');
+    await waitFor(() => expect(generatePDF).toHaveBeenCalled());
+
+    await act(async () => expireTimer(setTimeoutSpy, PRINT_TIMEOUT_MS));
+
+    expect(await screen.findByText('The PDF could not be generated')).toBeOnTheScreen();
   });
 
   it('can be cancelled while the printer hangs', async () => {

@@ -97,6 +97,17 @@ describe('user text', () => {
     expect((await buildText(document)).match(/w\d+x/g)).toEqual(words);
   });
 
+  it.each(['markup', 'unbroken', 'chinese', 'arabic'])(
+    'keeps the totals on a Letter cover with the longest %s text',
+    async (caseName) => {
+      const { document, settings } = LAYOUT_CASES[caseName]();
+
+      const [cover] = await buildPages(document, { ...settings, paperSize: 'letter' });
+
+      expect(cover).toContain('8 Cameras');
+    },
+  );
+
   it('prints no private project notes', async () => {
     const document = selectSections(createSite({ project: { notes: 'Gate code 1234' } }));
 
@@ -128,6 +139,12 @@ describe('warnings and notices', () => {
       );
     },
   );
+
+  it('prints a warning on the first page when the cover is off', async () => {
+    const [firstPage] = await buildPages(selectSections(createSite(), ['plan', 'bom']));
+
+    expect(firstPage).toContain('C01 has no cable');
+  });
 
   it('omits the obstacle notice when walls are drawn', async () => {
     expect(await buildText(createSite({ plan: { walls: [createWall()] } }))).not.toContain(
@@ -182,6 +199,32 @@ describe('sections', () => {
     expect(text).toMatch(/Till Identification .* 0% Below level/);
   });
 
+  it('prints pixel densities per foot in imperial', async () => {
+    expect(await buildText(createSite(), { units: 'imperial' })).toContain('(38.1 px/ft)');
+  });
+
+  it('prints a mounting height as it was typed', async () => {
+    const cameras = [createCamera({ mountHeightM: 2.75 })];
+
+    expect(await buildText(createSite({ plan: { cameras } }))).toContain('2.75 m');
+  });
+
+  it('counts down what is left in a box after each cut', async () => {
+    const routes = [80, 20].map((measuredLengthM) => createRoute({ measuredLengthM }));
+
+    const text = await buildText(selectSections(createSite({ plan: { routes } }), ['pullList']));
+
+    expect(text).toMatch(/80\.0 m 225\.0 m .* 20\.0 m 205\.0 m/);
+  });
+
+  it('lists a cable without a length in the pull list', async () => {
+    const plan = { plan: { pxPerMetre: undefined }, routes: [createRoute()] };
+
+    const text = await buildText(selectSections(createSite({ plan }), ['pullList']));
+
+    expect(text).toContain('Cat6 · Not measured');
+  });
+
   it('repeats the header and the box on each page of a pull list', async () => {
     const routes = Array.from({ length: 50 }, () =>
       createRoute({ points: createLine({ lengthPx: 40 }) }),
@@ -189,7 +232,7 @@ describe('sections', () => {
 
     const pages = await buildPages(selectSections(createSite({ plan: { routes } }), ['pullList']));
 
-    expect(pages[1]).toMatch(/Pull list, continued .* Cut length Cat6 · Box 1 of 1, continued/);
+    expect(pages[1]).toMatch(/Pull list, continued .* Pulled Cat6 · Box 1 of 1, continued/);
   });
 });
 
@@ -231,6 +274,14 @@ describe('plan sheets', () => {
     expect(sheetWords).toEqual(
       expect.arrayContaining(document.plans[0].cameras.map(({ label }) => label)),
     );
+  });
+
+  it('keeps the index of sheets on the page of the key plan when the cover is off', async () => {
+    const { document } = LAYOUT_CASES.warehouse();
+
+    const [firstPage] = await buildPages(selectSections(document, ['plan']));
+
+    expect(firstPage).toContain('Enlarged sheets');
   });
 
   it('adds no sheets for cameras at one position, which no scale separates', async () => {

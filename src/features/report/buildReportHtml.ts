@@ -39,21 +39,20 @@ function listBuildSteps(context: ReportContext): BuildStep[] {
 
   const steps: (BuildStep | false)[] = [
     () => {
-      if (sections.cover) warnings = addCover(context, warnings);
-      else addMasthead(context);
+      warnings = sections.cover ? addCover(context, warnings) : addMasthead(context, warnings);
     },
     ...document.plans.flatMap((planDocument) => [
       sections.plan && (() => addPlanPages(context, planDocument)),
       sections.coverage && (() => addCoveragePage(context, planDocument)),
     ]),
     sections.cameras && !sections.plan && (() => addTable(flow, createProjectCameraTable(context))),
+    hasCameras && showsLevels && (() => addLevelGuide(context)),
     sections.cables && (() => addTable(flow, createCableTable(context))),
     sections.pullList && (() => addTable(flow, createPullList(context))),
     sections.bom && (() => addMaterials(context)),
     sections.notes && (() => addNotes(context)),
     () => addWarnings(context, warnings),
     () => addObstacleNotice(context),
-    hasCameras && showsLevels && (() => addLevelGuide(context)),
     ...(sections.cameraSheets ? document.plans : []).flatMap((planDocument) =>
       sortCameras(planDocument).map(
         (camera) => () => addCameraSheet(context, planDocument, camera),

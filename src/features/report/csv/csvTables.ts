@@ -14,7 +14,12 @@ import { computeFieldOfView } from '../../optics/fieldOfView';
 import type { ExportInput } from '../reportInput';
 import { LENGTH_PARTS } from '../sections/cableTables';
 import { listPriceTotals } from '../sections/materials';
-import { computeLevelDistanceM, formatResolution, sortCameras } from '../sections/reportText';
+import {
+  computeLevelDistanceM,
+  convertMountHeight,
+  formatResolution,
+  sortCameras,
+} from '../sections/reportText';
 import { formatCsv, type CsvCell } from './formatCsv';
 
 interface CsvColumn<Item> {
@@ -80,7 +85,7 @@ function listCameraRows({ document, settings, formatter }: ExportInput): CsvCell
     },
     {
       title: `Height (${unit})`,
-      getCell: ({ mountHeightM }) => convertLength(mountHeightM, formatter),
+      getCell: (camera) => convertMountHeight(camera, formatter),
     },
     { title: 'Bearing (°)', getCell: ({ bearingDeg }) => bearingDeg },
     { title: 'Tilt (°)', getCell: ({ tiltDeg }) => tiltDeg },

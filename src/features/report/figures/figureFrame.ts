@@ -5,12 +5,19 @@ import type { PageSize } from '../../../core/services/services';
 import { createCentredBox } from '../../drawing/markerSizes';
 
 /** Points per screen unit of the drawing. It sets the drawing's 11-unit captions at 7.04 pt. */
-export const POINTS_PER_UNIT = 0.64;
+export const MIN_POINTS_PER_UNIT = 0.64;
+/** For a plan with room to spare: 9 pt captions, and markers to match. */
+export const LARGE_POINTS_PER_UNIT = 0.82;
 /** Room, in screen units, for the marker and the caption of a camera at the edge of the extent. */
 export const FRAME_PADDING = 38;
 
+export interface FigureSize extends PageSize {
+  /** `MIN_POINTS_PER_UNIT` when absent. */
+  readonly pointsPerUnit?: number;
+}
+
 /** A rectangle on the page and the part of the plan that it shows. */
-export interface FigureFrame extends PageSize {
+export interface FigureFrame extends Required<FigureSize> {
   /** In plan pixels. */
   readonly centre: Point;
   /** Screen units per plan pixel. */
@@ -19,27 +26,31 @@ export interface FigureFrame extends PageSize {
 }
 
 /** The frame's sides in screen units, along the plan's x and y axes. */
-export function computePlanSides(size: PageSize, isTurned: boolean): Point {
-  const width = size.widthPt / POINTS_PER_UNIT;
-  const height = size.heightPt / POINTS_PER_UNIT;
+function computePlanSides(size: Required<FigureSize>, isTurned: boolean): Point {
+  const width = size.widthPt / size.pointsPerUnit;
+  const height = size.heightPt / size.pointsPerUnit;
   return isTurned ? { x: height, y: width } : { x: width, y: height };
 }
 
-export function fitFrame(extent: Bounds, size: PageSize, isTurned = false): FigureFrame {
+export function fitFrame(
+  extent: Bounds,
+  { widthPt, heightPt, pointsPerUnit = MIN_POINTS_PER_UNIT }: FigureSize,
+  isTurned = false,
+): FigureFrame {
+  const size = { widthPt, heightPt, pointsPerUnit };
   const sides = computePlanSides(size, isTurned);
   const scale = Math.min(
     (sides.x - 2 * FRAME_PADDING) / (extent.maxX - extent.minX),
     (sides.y - 2 * FRAME_PADDING) / (extent.maxY - extent.minY),
   );
-  const { widthPt, heightPt } = size;
-  return { widthPt, heightPt, centre: computeBoundsCentre(extent), scale, isTurned };
+  return { ...size, centre: computeBoundsCentre(extent), scale, isTurned };
 }
 
 /** Like `fitFrame`, but no taller than `extent` needs. */
-export function fitSnugFrame(extent: Bounds, maxSize: PageSize, isTurned = false): FigureFrame {
+export function fitSnugFrame(extent: Bounds, maxSize: FigureSize, isTurned = false): FigureFrame {
   const frame = fitFrame(extent, maxSize, isTurned);
   const extentHeightPx = isTurned ? extent.maxX - extent.minX : extent.maxY - extent.minY;
-  const heightPt = (extentHeightPx * frame.scale + 2 * FRAME_PADDING) * POINTS_PER_UNIT;
+  const heightPt = (extentHeightPx * frame.scale + 2 * FRAME_PADDING) * frame.pointsPerUnit;
   return { ...frame, heightPt: Math.min(maxSize.heightPt, Math.ceil(heightPt)) };
 }
 

@@ -8,7 +8,8 @@ import {
   fitFrame,
   fitSnugFrame,
   FRAME_PADDING,
-  POINTS_PER_UNIT,
+  LARGE_POINTS_PER_UNIT,
+  MIN_POINTS_PER_UNIT,
   type FigureFrame,
 } from './figureFrame';
 import { createDrawingOptions } from './planFigure';
@@ -16,33 +17,48 @@ import { createDrawingOptions } from './planFigure';
 /** With less paper per marker than this, markers and captions hide the plan under them. */
 const MIN_AREA_PER_MARKER_PT2 = 6500;
 const MIN_CROWD_SIZE = 30;
-/** Leaves room for the index of sheets under the key plan. */
-const KEY_PLAN_HEIGHT_FRACTION = 0.68;
+const MAX_LARGE_MARKER_COUNT = 16;
 const MAX_TILES_PER_SIDE = 12;
 /** A tiling is tried only if it shows the plan this much larger than the one before it. */
 const MIN_SCALE_GAIN = 1.1;
 
-export interface PlanSheets {
-  /** Shows the whole plan. With `enlargements` it is a key plan, without captions. */
-  readonly main: FigureFrame;
-  readonly enlargements: readonly FigureFrame[];
-}
+/** The whole plan in one figure, or the enlarged sheets that a key plan refers to. */
+type PlanSheets =
+  { readonly whole: FigureFrame } | { readonly enlargements: readonly FigureFrame[] };
 
 interface SheetSpace {
-  /** The main figure's limit when the camera table is to share its page. */
+  /** The whole plan's limit when the camera table is to share its page. */
   readonly sharedSize: PageSize;
+  /** The whole plan's limit when it has the rest of its page. */
   readonly fullSize: PageSize;
+  readonly enlargementSize: PageSize;
 }
 
 function countOmissions(document: PlanDocument, frame: FigureFrame, targetHeightM: number): number {
   return countOmittedCaptions(document, createDrawingOptions(frame, targetHeightM));
 }
 
+function countMarkers({ cameras, headEnds }: PlanDocument): number {
+  return cameras.length + headEnds.length;
+}
+
 export function isCrowded(document: PlanDocument, extent: Bounds, scale: number): boolean {
-  const markerCount = document.cameras.length + document.headEnds.length;
+  const markerCount = countMarkers(document);
   const areaPx2 = (extent.maxX - extent.minX) * (extent.maxY - extent.minY);
-  const areaPt2 = areaPx2 * (scale * POINTS_PER_UNIT) ** 2;
+  const areaPt2 = areaPx2 * (scale * MIN_POINTS_PER_UNIT) ** 2;
   return markerCount >= MIN_CROWD_SIZE && areaPt2 < MIN_AREA_PER_MARKER_PT2 * markerCount;
+}
+
+/** A frame with large markers and captions; undefined when the plan has no room for them. */
+export function fitLargeCaptionFrame(
+  document: PlanDocument,
+  extent: Bounds,
+  maxSize: PageSize,
+  targetHeightM: number,
+): FigureFrame | undefined {
+  if (countMarkers(document) > MAX_LARGE_MARKER_COUNT) return undefined;
+  const frame = fitSnugFrame(extent, { ...maxSize, pointsPerUnit: LARGE_POINTS_PER_UNIT });
+  return countOmissions(document, frame, targetHeightM) === 0 ? frame : undefined;
 }
 
 interface Tiling {
@@ -141,15 +157,18 @@ function chooseTiling(
 }
 
 /**
- * Captions have one size, so a plan on which they do not all fit is shown larger: on a whole page,
+ * Captions have a minimum size, so a plan on which they do not all fit is shown larger: on a whole page,
  * cropped to what is drawn, turned, and at last split into sheets.
  */
 export function layOutPlanSheets(
   document: PlanDocument,
   targetHeightM: number,
-  { sharedSize, fullSize }: SheetSpace,
+  { sharedSize, fullSize, enlargementSize }: SheetSpace,
 ): PlanSheets {
   const planExtent = computePlanExtent(document, targetHeightM);
+  const largeCaptionFrame = fitLargeCaptionFrame(document, planExtent, sharedSize, targetHeightM);
+  if (largeCaptionFrame) return { whole: largeCaptionFrame };
+
   const drawnExtent = computeDrawnExtent(document, targetHeightM);
   const singleFrames = [
     fitSnugFrame(planExtent, sharedSize),
@@ -162,17 +181,10 @@ export function layOutPlanSheets(
       !isCrowded(document, drawnExtent, frame.scale) &&
       countOmissions(document, frame, targetHeightM) === 0,
   );
-  if (legibleFrame) return { main: legibleFrame, enlargements: [] };
+  if (legibleFrame) return { whole: legibleFrame };
 
   const single = fitSnugFrame(drawnExtent, fullSize);
-  const tiling = chooseTiling(document, drawnExtent, single, fullSize, targetHeightM);
-  if (!tiling) return { main: single, enlargements: [] };
-  return {
-    main: fitSnugFrame(
-      drawnExtent,
-      { ...fullSize, heightPt: fullSize.heightPt * KEY_PLAN_HEIGHT_FRACTION },
-      tiling.isTurned,
-    ),
-    enlargements: listTileFrames(document, drawnExtent, tiling, fullSize),
-  };
+  const tiling = chooseTiling(document, drawnExtent, single, enlargementSize, targetHeightM);
+  if (!tiling) return { whole: single };
+  return { enlargements: listTileFrames(document, drawnExtent, tiling, enlargementSize) };
 }

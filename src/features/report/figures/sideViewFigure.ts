@@ -3,8 +3,10 @@ import type { PageSize } from '../../../core/services/services';
 import {
   BAND_THICKNESS_PX,
   computeSideView,
+  type SideView,
   type Span,
 } from '../../cameras/sideView/sideViewGeometry';
+import { describeTargetPlane } from '../../cameras/sideView/targetPlane';
 import { CAMERA_GLYPH } from '../../drawing/glyphs';
 import { CAMERA_RADIUS, CAPTION_FONT_SIZE } from '../../drawing/markerSizes';
 import { LIGHT_PALETTE as palette } from '../../drawing/palette';
@@ -14,9 +16,35 @@ import { renderShapes } from '../../drawing/svgMarkup';
 import { measureText } from '../../drawing/textLayout';
 import type { Block } from '../html/blocks';
 import type { ReportContext } from '../reportContext';
-import { POINTS_PER_UNIT } from './figureFrame';
+import { formatMountHeight } from '../sections/reportText';
+import { MIN_POINTS_PER_UNIT } from './figureFrame';
 
 const TEXT_MARGIN = 8;
+const BEAM_OPACITY = 0.3;
+/** Above this ratio of the vertical scale to the horizontal one, the tilt looks steeper than it is. */
+const MAX_UNLABELLED_STRETCH = 1.2;
+
+/** The vertical field of view, tinted by the level that it reaches at each distance. */
+function drawBeam({ beam, bands, groundY }: SideView): Shape[] {
+  const beamPathData = formatRings([beam]);
+  const tints = bands.flatMap(({ level, startX, endX }, index) => {
+    const nearerEndX = bands[index + 1]?.endX ?? startX;
+    return mergePaths(`beam-${level}`, [`M${nearerEndX} 0H${endX}V${groundY}H${nearerEndX}z`], {
+      fill: palette.level[level],
+      fillOpacity: BEAM_OPACITY,
+      clipPathData: beamPathData,
+    });
+  });
+  return [
+    ...mergePaths('beam', [beamPathData], { fill: palette.accent, fillOpacity: 0.06 }),
+    ...tints,
+    ...mergePaths('beam-edges', [formatPolyline([beam.at(-1)!, beam[0]!, beam[1]!])], {
+      stroke: palette.accent,
+      strokeOpacity: 0.7,
+      strokeWidth: 1,
+    }),
+  ];
+}
 
 /** The camera's height, tilt and vertical view, with the distance bands on the ground. */
 export function createSideViewFigure(
@@ -26,8 +54,8 @@ export function createSideViewFigure(
 ): Block {
   const { formatter } = context;
   const { targetHeightM } = context.document.project;
-  const widthPx = size.widthPt / POINTS_PER_UNIT;
-  const heightPx = size.heightPt / POINTS_PER_UNIT;
+  const widthPx = size.widthPt / MIN_POINTS_PER_UNIT;
+  const heightPx = size.heightPt / MIN_POINTS_PER_UNIT;
   const view = computeSideView(camera, { targetHeightM, widthPx, heightPx, extent: 'near' });
   const { cameraPoint, groundY, targetY } = view;
 
@@ -48,8 +76,10 @@ export function createSideViewFigure(
   const dashedLine = { strokeWidth: 1, dashLengths: [3, 4] };
   const tickY = groundY + BAND_THICKNESS_PX + 15;
 
+  const isStretched = view.verticalPxPerM / view.horizontalPxPerM > MAX_UNLABELLED_STRETCH;
+
   const shapes: Shape[] = [
-    ...mergePaths('beam', [formatRings([view.beam])], { fill: palette.accent, fillOpacity: 0.14 }),
+    ...drawBeam(view),
     ...mergePaths('axis', [formatPolyline([cameraPoint, view.axisEnd])], {
       stroke: palette.accent,
       ...dashedLine,
@@ -72,14 +102,24 @@ export function createSideViewFigure(
       strokeWidth: 1.4,
     }),
     createLabel(
-      formatter.formatLength(camera.mountHeightM),
-      cameraPoint.x - 26,
-      Math.min(cameraPoint.y + 32, groundY - 18),
+      formatMountHeight(camera, formatter),
+      cameraPoint.x,
+      cameraPoint.y - CAMERA_RADIUS - 5,
     ),
-    createLabel(`Coverage height ${formatter.formatLength(targetHeightM)}`, widthPx, targetY - 5),
-    createLabel(`Side view, ground distances in ${formatter.lengthUnit}`, widthPx, 18),
-    ...view.ticks.map(({ x, distanceM }) =>
-      createLabel(formatter.formatLengthValue(distanceM), x, tickY),
+    createLabel(describeTargetPlane(targetHeightM, formatter), widthPx, targetY - 5),
+    createLabel(
+      `Distances along the ground${isStretched ? ', heights exaggerated' : ''}`,
+      widthPx,
+      18,
+    ),
+    ...view.ticks.map(({ x, distanceM }, index) =>
+      createLabel(
+        index === view.ticks.length - 1
+          ? formatter.formatLength(distanceM)
+          : formatter.formatLengthValue(distanceM),
+        x,
+        tickY,
+      ),
     ),
   ];
   const html =

@@ -12,6 +12,7 @@ import {
 } from './blocks';
 
 export const SECTION_SPACE_PT = 30;
+export const FIGURE_TABLE_SPACE_PT = 16.5;
 const ASIDE_GAP_PT = 18;
 const MAX_ASIDE_FRACTION = 0.56;
 

@@ -4,8 +4,9 @@ import interSubset from './interSubset.json';
 import { computeContentSize, PAGE_MARGIN_PT, PAGE_SLACK_PT } from './pageGeometry';
 import { TEXT_STYLES } from './textStyles';
 
+/** iOS prints as soon as the page has loaded. `swap` keeps text visible if the font is not decoded yet. */
 function createFontFace(weight: number, base64: string): string {
-  return `@font-face{font-family:ReportInter;font-weight:${weight};src:url(data:font/woff2;base64,${base64}) format("woff2")}`;
+  return `@font-face{font-family:ReportInter;font-weight:${weight};font-display:swap;src:url(data:font/woff2;base64,${base64}) format("woff2")}`;
 }
 
 const TEXT_RULES = Object.entries(TEXT_STYLES).map(
@@ -13,6 +14,10 @@ const TEXT_RULES = Object.entries(TEXT_STYLES).map(
     `.${name}{font-size:${sizePt}pt;line-height:${lineHeightPt}pt;min-height:${lineHeightPt}pt;font-weight:${weight};color:${color}}`,
 );
 
+/**
+ * iOS lays a page out at 1.25 px per point, not CSS's 1.33, and then shrinks wider content to fit.
+ * `.page` has the paper's full width, so that this shrinking restores the true size.
+ */
 export function createStylesheet(pageSize: PageSize): string {
   const content = computeContentSize(pageSize);
   return `
@@ -21,7 +26,7 @@ ${createFontFace(600, interSubset.semibold)}
 @page{size:${pageSize.widthPt}pt ${pageSize.heightPt}pt;margin:0}
 *{box-sizing:border-box;margin:0}
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:none}
-body{font-family:ReportInter,sans-serif;background:#fff;text-rendering:geometricPrecision}
+body{font-family:ReportInter,system-ui,sans-serif;background:#fff;text-rendering:geometricPrecision}
 p{white-space:pre;unicode-bidi:plaintext;text-align:left}
 p[dir]{unicode-bidi:isolate;text-align:start}
 svg,img{display:block}
@@ -47,6 +52,7 @@ footer .footerTitle{flex:1;overflow:hidden;text-overflow:ellipsis;margin-right:2
 .tableGroup{background:${colors.background}}
 .tableTotal{background:${colors.accentMuted}}
 .tableContinued{border-bottom-color:transparent}
+.checkbox p:empty::after{content:"";display:block;width:9pt;height:9pt;margin:1.5pt 0 0 auto;box-sizing:border-box;border:.75pt solid ${colors.textMuted};border-radius:2pt}
 .panel{border-radius:8pt;background:${colors.background}}
 .warningPanel{border-radius:6pt;background:${colors.warningMuted}}
 .statistic{border-left:1.5pt solid ${colors.accent};padding-left:9pt}

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from 'reselect';
+import type { PageSize } from '../../../core/services/services';
 import {
   createBox,
   createLines,
@@ -9,7 +10,7 @@ import {
   sumHeights,
   type Block,
 } from './blocks';
-import { createHeading, SECTION_SPACE_PT } from './elements';
+import { createHeading, FIGURE_TABLE_SPACE_PT, SECTION_SPACE_PT } from './elements';
 import type { PageFlow } from './pageFlow';
 import type { TextStyleName } from './textStyles';
 
@@ -18,14 +19,17 @@ const CELL_PADDING_Y_PT = 4.5;
 const RULE_PT = 0.75;
 /** A table up to this share of a page moves to the next page whole. */
 const MAX_UNBROKEN_FRACTION = 0.5;
+const MIN_SHARED_FIGURE_HEIGHT_PT = 340;
 const MIN_TEXT_COLUMN_WIDTH_PT = 56;
 /** A taller row is split into parts, so that no cell can outgrow a page. */
 const MAX_ROW_LINE_COUNT = 24;
 
+const CELL_CLASS_NAMES = { text: '', number: 'right', checkbox: 'right checkbox' };
+
 export interface TableColumn {
   readonly title: string;
-  /** A number is right-aligned and keeps its width; text wraps when the table is too wide. */
-  readonly kind: 'text' | 'number';
+  /** Text wraps when the table is too wide. The others keep their width and are right-aligned. */
+  readonly kind: 'text' | 'number' | 'checkbox';
 }
 
 interface RichCell {
@@ -136,9 +140,13 @@ function createRowParts(
     const firstLine = partIndex * MAX_ROW_LINE_COUNT;
     const columns = layouts.map(({ kind, widthPt }, index) => {
       const lines = cellLines[index]?.slice(firstLine, firstLine + MAX_ROW_LINE_COUNT) ?? [];
-      const alignment = kind === 'number' ? 'right' : '';
       return {
-        block: createBox(stackBlocks(lines), alignment, CELL_PADDING_Y_PT, CELL_PADDING_X_PT),
+        block: createBox(
+          stackBlocks(lines),
+          CELL_CLASS_NAMES[kind],
+          CELL_PADDING_Y_PT,
+          CELL_PADDING_X_PT,
+        ),
         widthPt,
       };
     });
@@ -216,8 +224,13 @@ function sumSegmentHeights(segments: readonly TableSegment[]): number {
   return sumHeights(segments.map(({ block }) => block));
 }
 
-export function measureTableHeight(table: Table, widthPt: number): number {
-  return sumSegmentHeights(getSegments(table, widthPt));
+/** What `table` leaves of `fullSize` for a figure above it; all of it when that would be too little. */
+export function computeFigureSizeAbove(table: Table | undefined, fullSize: PageSize): PageSize {
+  if (!table) return fullSize;
+  const { widthPt } = fullSize;
+  const tableHeightPt = FIGURE_TABLE_SPACE_PT + sumSegmentHeights(getSegments(table, widthPt));
+  const heightPt = fullSize.heightPt - tableHeightPt;
+  return heightPt >= MIN_SHARED_FIGURE_HEIGHT_PT ? { widthPt, heightPt } : fullSize;
 }
 
 /** Adds `table` row by row, repeating its header on each page. A table without rows adds nothing. */

@@ -36,7 +36,7 @@ function PageTile({ pages, pageIndex, onPress }: PageTileProps) {
             style={StyleSheet.absoluteFill}
           />
         )}
-        {image.status === 'loading' && <ActivityIndicator color={lightColors.accent} />}
+        {image.status === 'loading' && <ActivityIndicator aria-hidden color={lightColors.accent} />}
         {image.status === 'error' && (
           <Text variant="caption" align="center" style={styles.error}>
             This page could not be shown. Tap to try again.

@@ -1,6 +1,11 @@
 import { formatCount } from '../../../core/units/formatCount';
 import type { Formatter } from '../../../core/units/formatter';
-import { countBoxes, selectCableOrders, type CableOrder } from '../../cabling/cableOrder';
+import {
+  countBoxes,
+  selectCableOrders,
+  type CableBox,
+  type CableOrder,
+} from '../../cabling/cableOrder';
 import {
   formatBoxCount,
   formatCableTotal,
@@ -9,6 +14,7 @@ import {
   formatUnmeasuredCount,
 } from '../../cabling/cableText';
 import { selectCabling, type CableRun } from '../../cabling/cableTotals';
+import { sumLengths } from '../../cabling/exactLength';
 import type { RouteLength } from '../../cabling/routeLength';
 import type { Cell, Table, TableColumn, TableRow } from '../html/table';
 import type { ExportInput } from '../reportInput';
@@ -57,7 +63,7 @@ export function createCableTable({ document, settings, formatter }: ExportInput)
   });
   const rows = document.plans.flatMap(({ plan }): TableRow[] => {
     const planRuns = runsByPlanId.get(plan.id) ?? [];
-    if (planRuns.length === 0) return [];
+    if (planRuns.length === 0 || document.plans.length === 1) return planRuns.map(createRunRow);
     const aside = formatCableTotal(totalsByPlanId.get(plan.id), formatter);
     return [{ kind: 'group', text: plan.name, aside }, ...planRuns.map(createRunRow)];
   });
@@ -82,34 +88,44 @@ export function createCableTable({ document, settings, formatter }: ExportInput)
   };
 }
 
+/** What a box holds after each of its runs has been cut, in order. */
+function listRemainingLengthsM({ runs, usedM, remainingM }: CableBox): number[] {
+  let lengthM = sumLengths([usedM, remainingM]);
+  return runs.map(({ length }) => (lengthM = sumLengths([lengthM, -(length?.totalM ?? 0)])));
+}
+
 function listPullRows(
   order: CableOrder,
   planNames: ReadonlyMap<string, string>,
   formatter: Formatter,
 ): TableRow[] {
-  const createGroup = (title: string, aside: string, runs: readonly CableRun[]): TableRow[] =>
-    runs.length === 0
+  const createRunRow = (run: CableRun, remainingM: number | undefined): TableRow => ({
+    kind: 'data',
+    cells: [
+      ...listRunCells(run),
+      planNames.get(run.route.planId) ?? '',
+      createLengthCell(run, formatter),
+      remainingM === undefined ? '–' : formatter.formatLength(remainingM),
+    ],
+  });
+  const createGroup = (title: string, aside: string, rows: readonly TableRow[]): TableRow[] =>
+    rows.length === 0
       ? []
-      : [
-          { kind: 'group', text: `${order.cableType} · ${title}`, aside },
-          ...runs.map((run): TableRow => ({
-            kind: 'data',
-            cells: [
-              ...listRunCells(run),
-              planNames.get(run.route.planId) ?? '',
-              createLengthCell(run, formatter),
-            ],
-          })),
-        ];
+      : [{ kind: 'group', text: `${order.cableType} · ${title}`, aside }, ...rows];
+  const listUnboxedRows = (runs: readonly CableRun[]) =>
+    runs.map((run) => createRunRow(run, undefined));
+
   return [
-    ...order.boxes.flatMap(({ runs, usedM, remainingM }, index) =>
-      createGroup(
-        `Box ${index + 1} of ${order.boxes.length}`,
-        `${formatter.formatLength(usedM)} used · ${formatter.formatLength(remainingM)} left`,
-        runs,
-      ),
-    ),
-    ...createGroup('Special lengths', 'Longer than a box', order.specialRuns),
+    ...order.boxes.flatMap((box, boxIndex) => {
+      const remainingLengthsM = listRemainingLengthsM(box);
+      return createGroup(
+        `Box ${boxIndex + 1} of ${order.boxes.length}`,
+        `${formatter.formatLength(box.usedM)} used · ${formatter.formatLength(box.remainingM)} left`,
+        box.runs.map((run, runIndex) => createRunRow(run, remainingLengthsM[runIndex])),
+      );
+    }),
+    ...createGroup('Special lengths', 'Longer than a box', listUnboxedRows(order.specialRuns)),
+    ...createGroup('Not measured', 'Measure on site', listUnboxedRows(order.unmeasuredRuns)),
   ];
 }
 
@@ -128,6 +144,8 @@ export function createPullList({ document, settings, formatter }: ExportInput): 
       ...RUN_COLUMNS,
       { title: 'Plan', kind: 'text' },
       { title: 'Cut length', kind: 'number' },
+      { title: 'Left in box', kind: 'number' },
+      { title: 'Pulled', kind: 'checkbox' },
     ],
     rows: orders.flatMap((order) => listPullRows(order, planNames, formatter)),
   };

@@ -28,14 +28,20 @@ import { createHeading, SECTION_SPACE_PT } from '../html/elements';
 import type { ReportContext } from '../reportContext';
 import { describeZoomSetting } from './cameraTable';
 import { createLevelBadge } from './levelGuide';
-import { computeLevelDistanceM, formatResolution, joinParts } from './reportText';
+import {
+  computeLevelDistanceM,
+  formatMountHeight,
+  formatResolution,
+  joinParts,
+} from './reportText';
 
 const GAP_PT = 9;
-/** Two sheets fit on a Letter page. */
-const FIGURE_HEIGHT_PT = 183;
+/** With these heights, two sheets fit on a Letter page. */
+const POSITION_HEIGHT_PT = 159;
+const SIDE_VIEW_HEIGHT_PT = 87;
+const FACT_WIDTH_PT = 102;
 const PHOTO_HEIGHT_PT = 122;
-const FACT_COLUMN_COUNT = 4;
-const MIN_SURROUNDINGS_M = 2;
+const MIN_SURROUNDINGS_M = 1;
 
 function computeCameraExtent(
   camera: Camera,
@@ -48,21 +54,21 @@ function computeCameraExtent(
   return expandBounds(bounds, MIN_SURROUNDINGS_M * scene.pxPerMetre);
 }
 
-function createFigures(context: ReportContext, planDocument: PlanDocument, camera: Camera): Block {
-  const size = { widthPt: (context.flow.widthPt - GAP_PT) / 2, heightPt: FIGURE_HEIGHT_PT };
+function createPositionFigure(
+  context: ReportContext,
+  planDocument: PlanDocument,
+  camera: Camera,
+  widthPt: number,
+): Block {
   const extent = computeCameraExtent(camera, planDocument, context.document.project.targetHeightM);
-  const routes = planDocument.routes.filter(({ cameraId }) => cameraId === camera.id);
-  const position = createPlanFigure(
+  const runs = selectCabling(context.document, context.settings).runsByCameraId.get(camera.id);
+  const routes = runs?.map(({ route }) => route) ?? [];
+  return createPlanFigure(
     context,
     { ...planDocument, cameras: [camera], routes, areas: [] },
-    fitFrame(extent, size),
+    fitFrame(extent, { widthPt, heightPt: POSITION_HEIGHT_PT }),
     { selectedIds: new Set([camera.id]) },
   );
-  return createRow([
-    { block: position, widthPt: size.widthPt },
-    createGap(GAP_PT),
-    { block: createSideViewFigure(context, camera, size), widthPt: size.widthPt },
-  ]);
 }
 
 function createFact(title: string, value: string, widthPt: number): Column {
@@ -76,18 +82,37 @@ function createFact(title: string, value: string, widthPt: number): Column {
   };
 }
 
-function createFacts(
-  { document, settings, formatter, flow }: ReportContext,
-  camera: Camera,
-): Block {
-  const columnWidthPt = flow.widthPt / FACT_COLUMN_COUNT;
+/** The figures to mount, aim and connect the camera by, in two columns. */
+function createFacts({ document, settings, formatter }: ReportContext, camera: Camera): Block {
   const { horizontalDeg, verticalDeg } = computeFieldOfView(camera);
-  const cableTotal = selectCabling(document, settings).totalsByCameraId.get(camera.id);
-  const createFactRow = (facts: Record<string, string>) =>
-    createRow(
-      Object.entries(facts).map(([title, value]) => createFact(title, value, columnWidthPt)),
-    );
-  const distanceColumns = DORI_LEVELS_NEAR_TO_FAR.flatMap((level) => {
+  const { totalsByCameraId, runsByCameraId } = selectCabling(document, settings);
+  const destinations = (runsByCameraId.get(camera.id) ?? []).flatMap(
+    ({ destinationLabel }) => destinationLabel ?? [],
+  );
+  const facts = {
+    'Mounting height': formatMountHeight(camera, formatter),
+    'Tilt down': formatter.formatAngle(camera.tiltDeg),
+    'Bearing (0° is up)': formatter.formatAngle(camera.bearingDeg),
+    [camera.isCorridorMode ? 'View, corridor mode' : 'View']:
+      `${formatter.formatAngle(horizontalDeg)} × ${formatter.formatAngle(verticalDeg)}`,
+    Lens: [formatLens(camera, formatter), describeZoomSetting(camera, formatter)]
+      .filter(Boolean)
+      .join(' '),
+    Resolution: formatResolution(camera),
+    Cable: formatShortCableTotal(totalsByCameraId.get(camera.id), formatter),
+    'Connects to': [...new Set(destinations)].join(', ') || '–',
+    'PoE power': formatter.formatPower(camera.poeW),
+  };
+  const columns = Object.entries(facts).map(([title, value]) =>
+    createFact(title, value, FACT_WIDTH_PT),
+  );
+  const rows = wrapColumns(columns, 2 * FACT_WIDTH_PT, 0);
+  return stackBlocks(rows.flatMap((row) => [createSpace(4.5), row]));
+}
+
+function createDistances({ formatter, flow }: ReportContext, camera: Camera): Block {
+  const columnWidthPt = flow.widthPt / DORI_LEVELS_NEAR_TO_FAR.length;
+  const columns = DORI_LEVELS_NEAR_TO_FAR.flatMap((level) => {
     const badge = createLevelBadge(level);
     const distanceText = formatter.formatLength(computeLevelDistanceM(camera, level));
     return [
@@ -95,27 +120,7 @@ function createFacts(
       createFact(DORI_LEVELS[level].name, distanceText, columnWidthPt - badge.widthPt),
     ];
   });
-
-  return stackBlocks([
-    createFactRow({
-      'Mounting height': formatter.formatLength(camera.mountHeightM),
-      'Bearing (0° is up on the plan)': formatter.formatAngle(camera.bearingDeg),
-      'Tilt down': formatter.formatAngle(camera.tiltDeg),
-      [camera.isCorridorMode ? 'View, corridor mode' : 'View']:
-        `${formatter.formatAngle(horizontalDeg)} × ${formatter.formatAngle(verticalDeg)}`,
-    }),
-    createSpace(6),
-    createFactRow({
-      Lens: [formatLens(camera, formatter), describeZoomSetting(camera, formatter) ?? []]
-        .flat()
-        .join(' '),
-      Resolution: formatResolution(camera),
-      'PoE power': formatter.formatPower(camera.poeW),
-      Cable: formatShortCableTotal(cableTotal, formatter),
-    }),
-    createSpace(6),
-    createRow(distanceColumns, 'centred'),
-  ]);
+  return createRow(columns, 'centred');
 }
 
 function listPhotoRows(context: ReportContext, camera: Camera): Block[] {
@@ -135,11 +140,19 @@ export function addCameraSheet(
 ): void {
   const { flow } = context;
   const aside = joinParts(planDocument.plan.name, camera.model);
+  const positionWidthPt = flow.widthPt - 2 * GAP_PT - 2 * FACT_WIDTH_PT;
+  const position = createPositionFigure(context, planDocument, camera, positionWidthPt);
   const sheet = stackBlocks([
     createHeading('title', joinParts(camera.label, camera.purpose), aside, flow.widthPt),
-    createFigures(context, planDocument, camera),
+    createRow([
+      { block: position, widthPt: positionWidthPt },
+      createGap(2 * GAP_PT),
+      { block: createFacts(context, camera), widthPt: 2 * FACT_WIDTH_PT },
+    ]),
     createSpace(GAP_PT),
-    createFacts(context, camera),
+    createSideViewFigure(context, camera, { widthPt: flow.widthPt, heightPt: SIDE_VIEW_HEIGHT_PT }),
+    createSpace(6),
+    createDistances(context, camera),
   ]);
   const noteLines = createProseLines(camera.note ?? '', flow.widthPt);
   const attachments = [

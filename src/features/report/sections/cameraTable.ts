@@ -9,7 +9,13 @@ import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { computeFieldOfView } from '../../optics/fieldOfView';
 import type { Table, TableColumn, TableRow } from '../html/table';
 import type { ExportInput } from '../reportInput';
-import { computeLevelDistanceM, formatResolution, sortCameras } from './reportText';
+import {
+  computeLevelDistanceM,
+  formatMountHeight,
+  formatResolution,
+  joinParts,
+  sortCameras,
+} from './reportText';
 
 const COLUMNS: readonly TableColumn[] = [
   { title: 'Camera', kind: 'text' },
@@ -44,8 +50,8 @@ function createCameraRow(camera: Camera, { document, settings, formatter }: Expo
         detail: describeZoomSetting(camera, formatter),
       },
       {
-        text: formatter.formatLength(camera.mountHeightM),
-        detail: `${formatter.formatNumber(camera.tiltDeg, 0)}° tilt`,
+        text: formatMountHeight(camera, formatter),
+        detail: `${formatter.formatCompactNumber(camera.tiltDeg, 1)}° tilt`,
       },
       ...DORI_LEVELS_NEAR_TO_FAR.map((level) =>
         formatter.formatLength(computeLevelDistanceM(camera, level)),
@@ -62,7 +68,7 @@ export function createPlanCameraTable(planDocument: PlanDocument, input: ExportI
   return {
     title: 'Cameras',
     headingLevel: 'heading',
-    aside: DISTANCE_REMARK,
+    aside: joinParts(input.document.plans.length > 1 && planDocument.plan.name, DISTANCE_REMARK),
     columns: COLUMNS,
     rows: sortCameras(planDocument).map((camera) => createCameraRow(camera, input)),
   };

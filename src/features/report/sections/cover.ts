@@ -26,9 +26,14 @@ import {
 } from './summary';
 
 const MAX_LOGO_SIZE = { widthPt: 132, heightPt: 39 };
+const MAX_ASIDE_WIDTH_PT = 150;
 const MAX_WARNINGS_HEIGHT_PT = 105;
+const MAX_MASTHEAD_WARNINGS_HEIGHT_PT = 66;
 const MIN_FIGURE_HEIGHT_PT = 150;
 const FIGURE_SPACE_PT = 24;
+const TITLE_SPACE_PT = 54;
+/** Around the warnings: the space above them and the line that points to the rest. */
+const WARNINGS_FRAME_PT = 30;
 
 function describeParties({ document: { project } }: ReportContext): string {
   return joinParts(project.client && `Prepared for ${project.client}`, project.site);
@@ -48,17 +53,19 @@ function createLetterhead(context: ReportContext): Block {
 
   const asideLines = [dateText, describeReference(context) ?? []].flat();
   const asideWidthPt = Math.min(
-    150,
+    MAX_ASIDE_WIDTH_PT,
     Math.max(...asideLines.map((line) => measureStyledText(line, 'note'))),
   );
   const companyWidthPt = flow.widthPt - asideWidthPt - 18 - (logo ? logo.widthPt + 10.5 : 0);
   const contactLines = [
     settings.companyAddress,
     joinParts(settings.companyPhone, settings.companyEmail, settings.companyWebsite),
-  ].flatMap((line) => (line ? [createText(line, 'note', companyWidthPt)] : []));
+  ].flatMap((line) =>
+    line ? [createFittedText(line, ['note', 'detail'], companyWidthPt, 3)] : [],
+  );
   const companyName = createFittedText(
     settings.companyName,
-    ['heading', 'bodyStrong'],
+    ['heading', 'bodyStrong', 'cellStrong'],
     companyWidthPt,
     2,
   );
@@ -90,11 +97,11 @@ function createTitle(context: ReportContext): Block {
 }
 
 /** The leading warnings that fit the cover, followed by a pointer to the rest. */
-function layOutWarnings(warnings: readonly string[], widthPt: number) {
+function layOutWarnings(warnings: readonly string[], widthPt: number, maxHeightPt: number) {
   const blocks: Block[] = [];
   for (const warning of warnings) {
     const block = stackBlocks([createSpace(4.5), createWarning(warning, widthPt)]);
-    if (sumHeights([...blocks, block]) > MAX_WARNINGS_HEIGHT_PT) break;
+    if (sumHeights([...blocks, block]) > maxHeightPt) break;
     blocks.push(block);
   }
   const remainingWarnings = warnings.slice(blocks.length);
@@ -118,11 +125,19 @@ export function addCover(context: ReportContext, warnings: readonly string[]): r
     createPowerStatistic(context),
     ...listStorageStatistics(context),
   ];
-  const warningLayout = layOutWarnings(warnings, flow.widthPt);
-  const summary = stackBlocks([createStatistics(statistics, flow.widthPt), warningLayout.block]);
+  const totals = createStatistics(statistics, flow.widthPt);
 
   flow.addBlock(createLetterhead(context));
-  flow.addBlock(createTitle(context), { spaceBeforePt: 54 });
+  flow.addBlock(createTitle(context), { spaceBeforePt: TITLE_SPACE_PT });
+
+  const spareHeightPt =
+    flow.remainingHeightPt - FIGURE_SPACE_PT - totals.heightPt - WARNINGS_FRAME_PT;
+  const warningLayout = layOutWarnings(
+    warnings,
+    flow.widthPt,
+    Math.min(MAX_WARNINGS_HEIGHT_PT, spareHeightPt),
+  );
+  const summary = stackBlocks([totals, warningLayout.block]);
 
   const coverPlan = findCoverPlan(document);
   const figureHeightPt = flow.remainingHeightPt - summary.heightPt - 2 * FIGURE_SPACE_PT - 9;
@@ -139,8 +154,11 @@ export function addCover(context: ReportContext, warnings: readonly string[]): r
   return warningLayout.remainingWarnings;
 }
 
-/** Names the project on the first page of a report without a cover. */
-export function addMasthead(context: ReportContext): void {
+/** Heads the first page of a report without a cover. Returns the warnings that did not fit. */
+export function addMasthead(
+  context: ReportContext,
+  warnings: readonly string[],
+): readonly string[] {
   const { flow, document, settings, dateText } = context;
   const details = joinParts(
     describeParties(context),
@@ -148,11 +166,14 @@ export function addMasthead(context: ReportContext): void {
     describeReference(context),
     dateText,
   );
+  const warningLayout = layOutWarnings(warnings, flow.widthPt, MAX_MASTHEAD_WARNINGS_HEIGHT_PT);
   flow.addMasthead(
     stackBlocks([
       createText(document.project.name, 'eyebrow', flow.widthPt),
       createText(details, 'note', flow.widthPt),
+      warningLayout.block,
       createSpace(21),
     ]),
   );
+  return warningLayout.remainingWarnings;
 }

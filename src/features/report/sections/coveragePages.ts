@@ -19,15 +19,13 @@ import { computeDrawnExtent, computeSheetExtent } from '../../drawing/planExtent
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { fitSnugFrame } from '../figures/figureFrame';
 import { createPlanFigure } from '../figures/planFigure';
-import { isCrowded } from '../figures/planSheets';
+import { fitLargeCaptionFrame, isCrowded } from '../figures/planSheets';
 import { createRow, createSpace, createText, stackBlocks, type Block } from '../html/blocks';
-import { createHeading, createLegend } from '../html/elements';
-import { addTable, measureTableHeight, type Table } from '../html/table';
+import { createHeading, createLegend, FIGURE_TABLE_SPACE_PT } from '../html/elements';
+import { addTable, computeFigureSizeAbove, type Table } from '../html/table';
 import type { ReportContext } from '../reportContext';
 import { describeTargetHeight, ignoresObstacles, NO_WALLS_NOTICE } from './reportText';
 
-const TABLE_SPACE_PT = 16.5;
-const MIN_FIGURE_HEIGHT_PT = 380;
 const BAR_HEIGHT_PT = 7.5;
 const BASIS_NAMES = {
   areas: 'the marked areas',
@@ -116,15 +114,14 @@ export function addCoveragePage(context: ReportContext, planDocument: PlanDocume
 
   flow.startPage();
   const fullHeightPt = flow.remainingHeightPt - heading.heightPt - shares.heightPt;
-  const sharedHeightPt = fullHeightPt - TABLE_SPACE_PT - measureTableHeight(table, widthPt);
+  const maxSize = computeFigureSizeAbove(table, { widthPt, heightPt: fullHeightPt });
   const extent =
     coverageMap.basis === 'plan'
       ? computeSheetExtent(planDocument)
       : computeDrawnExtent(planDocument, targetHeightM);
-  const frame = fitSnugFrame(extent, {
-    widthPt,
-    heightPt: sharedHeightPt >= MIN_FIGURE_HEIGHT_PT ? sharedHeightPt : fullHeightPt,
-  });
+  const frame =
+    fitLargeCaptionFrame(planDocument, extent, maxSize, targetHeightM) ??
+    fitSnugFrame(extent, maxSize);
   const figure = createPlanFigure(context, planDocument, frame, {
     coverageMap,
     detail: isCrowded(planDocument, extent, frame.scale) ? 'overview' : 'full',
@@ -137,5 +134,5 @@ export function addCoveragePage(context: ReportContext, planDocument: PlanDocume
     ),
   });
   flow.addBlock(stackBlocks([heading, figure, shares]));
-  addTable(flow, table, TABLE_SPACE_PT);
+  addTable(flow, table, FIGURE_TABLE_SPACE_PT);
 }

@@ -12,7 +12,7 @@ import {
 } from '../html/blocks';
 import { createHeading, SECTION_SPACE_PT } from '../html/elements';
 import type { ReportContext } from '../reportContext';
-import { formatDensity } from './reportText';
+import { formatLevelDensity } from './reportText';
 
 const COLUMN_GAP_PT = 15;
 const BADGE_SIDE_PT = 18;
@@ -47,7 +47,7 @@ function createLevelColumn(level: DoriLevel, widthPt: number, context: ReportCon
       'centred',
     ),
     createSpace(4.5),
-    createText(formatDensity(level, context.formatter), 'note', widthPt),
+    createText(formatLevelDensity(level, context.formatter), 'note', widthPt),
     createText(meaning, 'cell', widthPt),
   ]);
   return { block, widthPt };
