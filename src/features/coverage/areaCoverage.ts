@@ -1,10 +1,11 @@
 import { computeBounds } from '../../core/geometry/bounds';
+import type { Point } from '../../core/geometry/point';
 import { computeSignedArea } from '../../core/geometry/polygon';
 import type { CoverageArea } from '../../core/model/coverageArea';
 import { findAreaError } from './areaValidation';
 import { filterCamerasReaching, getCone } from './coverageCache';
 import type { CoverageCamera } from './coverageCamera';
-import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
+import { createCellGrid, createCells, fillRing, type CellGrid } from './grid/cellGrid';
 import type { CoverageScene } from './scene';
 
 export const DEFAULT_MIN_COVERAGE_FRACTION = 0.95;
@@ -23,31 +24,56 @@ export interface AreaCoverage {
   readonly coveredFraction: number;
 }
 
+/** The cells inside an outline. */
+interface AreaRaster {
+  readonly pxPerMetre: number;
+  readonly grid: CellGrid;
+  readonly mask: Uint8Array;
+  readonly cellCount: number;
+  readonly areaPx2: number;
+}
+
+const rastersByOutline = new WeakMap<readonly Point[], AreaRaster>();
+
 /** An outline that crosses itself is measured by the even-odd rule. */
+function getAreaRaster(points: readonly Point[], pxPerMetre: number): AreaRaster {
+  const cached = rastersByOutline.get(points);
+  if (cached?.pxPerMetre === pxPerMetre) return cached;
+
+  const exactAreaPx2 = findAreaError(points) ? undefined : Math.abs(computeSignedArea(points));
+  const cellSizePx = Math.sqrt((exactAreaPx2 ?? 0) / AREA_CELL_COUNT);
+  const minCellSizePx = Math.max(cellSizePx, MIN_CELL_SIZE_M * pxPerMetre);
+  const grid = createCellGrid(computeBounds(points), minCellSizePx, MAX_GRID_CELL_COUNT);
+  const mask = createCells(grid);
+  fillRing(grid, mask, points, 1);
+  const cellCount = countMaskedCells(mask);
+  const areaPx2 = exactAreaPx2 ?? cellCount * grid.cellSizePx ** 2;
+  const raster = { pxPerMetre, grid, mask, cellCount, areaPx2 };
+  rastersByOutline.set(points, raster);
+  return raster;
+}
+
+export function computeAreaPx2(points: readonly Point[], pxPerMetre: number): number {
+  return points.length < 3 ? 0 : getAreaRaster(points, pxPerMetre).areaPx2;
+}
+
 export function computeAreaCoverage(
   { points, requiredLevel }: AreaRequirement,
   cameras: readonly CoverageCamera[],
   scene: CoverageScene,
 ): AreaCoverage {
   const { pxPerMetre } = scene;
-  const bounds = computeBounds(points);
-  const areaPx2 = Math.abs(computeSignedArea(points));
-  const cellSizePx = Math.sqrt(areaPx2 / AREA_CELL_COUNT);
-  const minCellSizePx = Math.max(cellSizePx, MIN_CELL_SIZE_M * pxPerMetre);
-  const grid = createCellGrid(bounds, minCellSizePx, MAX_GRID_CELL_COUNT);
-  const uncoveredMask = createCells(grid);
-  fillRing(grid, uncoveredMask, points, 1);
-  const areaCellCount = countMaskedCells(uncoveredMask);
-
-  for (const camera of filterCamerasReaching(cameras, scene, bounds)) {
+  if (computeAreaPx2(points, pxPerMetre) === 0) return { areaM2: 0, coveredFraction: 0 };
+  const { grid, mask, cellCount, areaPx2 } = getAreaRaster(points, pxPerMetre);
+  const uncoveredMask = mask.slice();
+  for (const camera of filterCamerasReaching(cameras, scene, computeBounds(points))) {
     for (const ring of getCone(camera, scene, requiredLevel)) {
       fillRing(grid, uncoveredMask, ring, 0);
     }
   }
   return {
-    areaM2:
-      (findAreaError(points) ? areaCellCount * grid.cellSizePx ** 2 : areaPx2) / pxPerMetre ** 2,
-    coveredFraction: areaCellCount === 0 ? 0 : 1 - countMaskedCells(uncoveredMask) / areaCellCount,
+    areaM2: areaPx2 / pxPerMetre ** 2,
+    coveredFraction: cellCount === 0 ? 0 : 1 - countMaskedCells(uncoveredMask) / cellCount,
   };
 }
 

@@ -12,6 +12,7 @@ import {
   findMaxDepth,
   insertOccluder,
   type DepthBuffer,
+  type Occluder,
 } from './visibility/depthBuffer';
 import { appendVisibleEdges, type DirectionRange, type VisibleEdge } from './visibility/outline';
 import { listSegmentsNear } from './visibility/wallGrid';
@@ -33,8 +34,8 @@ export interface CameraView {
   readonly farEdges: readonly VisibleEdge[];
   /** Where each ray enters the footprint or, before that, meets a wall. Empty with no blind zone. */
   readonly nearEdges: readonly VisibleEdge[];
-  /** The segments in `nearEdges` that are edges of the footprint and not walls. */
-  readonly entryEdges: ReadonlySet<Segment | undefined>;
+  /** The occluders in `nearEdges` that are edges of the footprint and not walls. */
+  readonly entryOccluders: ReadonlySet<Occluder>;
 }
 
 /** Returns a function from metres (x to the right, y forward) to plan pixels around `origin`. */
@@ -86,13 +87,19 @@ export function computeCameraView(
 
   const farEdges: VisibleEdge[] = [];
   for (const buffer of buffers) appendVisibleEdges(farEdges, buffer);
+  const { nearEdges, entryOccluders } = findNearEdges(
+    buffers,
+    farEdges,
+    entryEdges,
+    sector.radiusPx,
+  );
   return {
     origin,
     range: { start: buffers[0]?.start ?? 0, end: buffers[buffers.length - 1]?.end ?? 0 },
     isFullCircle: halfAngleRad >= Math.PI,
     farEdges,
-    nearEdges: findNearEdges(buffers, farEdges, entryEdges, sector.radiusPx),
-    entryEdges: new Set(entryEdges),
+    nearEdges,
+    entryOccluders,
   };
 }
 
@@ -102,12 +109,14 @@ function findNearEdges(
   farEdges: readonly VisibleEdge[],
   entryEdges: readonly Segment[],
   radiusPx: number,
-): VisibleEdge[] {
+): Pick<CameraView, 'nearEdges' | 'entryOccluders'> {
   const nearEdges: VisibleEdge[] = [];
-  if (entryEdges.length === 0) return nearEdges;
+  const entryOccluders = new Set<Occluder>();
+  if (entryEdges.length === 0) return { nearEdges, entryOccluders };
   for (const { origin, quadrant, start, end } of buffers) {
     const buffer = createDepthBuffer(origin, quadrant, start, end, radiusPx);
-    for (const edge of entryEdges) drawSegment(buffer, edge);
+    for (const edge of entryEdges) drawSegment(buffer, edge.start, edge.end);
+    for (const { occluder } of buffer.spans) entryOccluders.add(occluder);
     // Distance is at most √2 times depth, so an edge with both ends further out is behind them all.
     const maxDistancePx2 = 2 * findMaxDepth(buffer) ** 2;
     for (let index = 0; index < farEdges.length; index += 1) {
@@ -119,7 +128,7 @@ function findNearEdges(
     }
     appendVisibleEdges(nearEdges, buffer);
   }
-  return nearEdges;
+  return { nearEdges, entryOccluders };
 }
 
 /** True when every ray of `view` ends within `radiusPx`. */

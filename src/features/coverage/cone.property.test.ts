@@ -3,9 +3,10 @@ import { cameraArbitrary, sceneOptionsArbitrary } from '../../../test/coverage/a
 import { createReferenceCheck, isBehindWall } from '../../../test/coverage/referenceModel';
 import { computeBounds, expandBounds } from '../../core/geometry/bounds';
 import { isPointInRing } from '../../core/geometry/polygon';
+import { findDoriLevel } from '../optics/doriLevels';
 import { computeMaxDistanceM } from '../optics/pixelDensity';
 import { computeCone } from './cone';
-import { getConeAtDensity } from './coverageCache';
+import { getCone, getCoverageScene } from './coverageCache';
 import { createCoverageScene } from './scene';
 
 const densityArbitrary = fc.constantFrom(25, 62.5, 125, 250);
@@ -56,10 +57,30 @@ it('agrees with the point-by-point model to an intersection over union of 99.5%'
 
 it('agrees equally when a level is cut from the cached Detection view', () => {
   assertForRandomCones((camera, options, densityPxPerM) => {
-    const cone = getConeAtDensity(camera, createCoverageScene(options), densityPxPerM);
+    const cone = getCone(camera, createCoverageScene(options), findDoriLevel(densityPxPerM));
 
     const samples = sampleCone(cone, camera, options, densityPxPerM);
 
+    expect(computeIntersectionOverUnion(samples)).toBeGreaterThanOrEqual(0.995);
+  });
+});
+
+it.each(['added', 'removed'])('agrees equally after a wall is %s under a cached cone', (edit) => {
+  assertForRandomCones((camera, options, densityPxPerM) => {
+    const { walls, pxPerMetre, targetHeightM } = options;
+    const [wallsBefore, wallsAfter] =
+      edit === 'added' ? [walls.slice(1), walls] : [walls, walls.slice(1)];
+    const document = { plan: { pxPerMetre }, cameras: [camera], walls: wallsBefore };
+    const level = findDoriLevel(densityPxPerM);
+    getCone(camera, getCoverageScene(document, targetHeightM), level);
+
+    const cone = getCone(
+      camera,
+      getCoverageScene({ ...document, walls: wallsAfter }, targetHeightM),
+      level,
+    );
+
+    const samples = sampleCone(cone, camera, { ...options, walls: wallsAfter }, densityPxPerM);
     expect(computeIntersectionOverUnion(samples)).toBeGreaterThanOrEqual(0.995);
   });
 });

@@ -34,6 +34,12 @@ describe('without walls', () => {
     expect(isCovered(computeRecognitionCone({ tiltDeg: 90 }), 0, 0.5)).toBe(true);
   });
 
+  it('includes the target plane where the top edge of the view lies exactly in it', () => {
+    const camera = { mountHeightM: 1.6, tiltDeg: 45, fMm: 2.8, isCorridorMode: true };
+
+    expect(isCovered(computeRecognitionCone(camera), 0, -3)).toBe(true);
+  });
+
   it('is empty when the camera cannot see the target height', () => {
     expect(computeRecognitionCone({ mountHeightM: 0, tiltDeg: 30 })).toEqual([]);
   });

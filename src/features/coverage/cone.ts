@@ -30,15 +30,19 @@ export function traceCone(view: CameraView, footprint: Footprint, pxPerMetre: nu
   if (view.nearEdges.length === 0) {
     return [closeAtOrigin(view, traceOutline(view.farEdges, view.range, disc))];
   }
-  const traceRing = (ranges: readonly DirectionRange[]) => {
-    const traceEdges = (edges: readonly VisibleEdge[]) =>
-      ranges.reduce<Point[]>(
-        (points, range) => points.concat(traceOutline(edges, range, disc)),
-        [],
-      );
-    return traceEdges(view.farEdges).concat(traceEdges(view.nearEdges).reverse());
-  };
-  return groupRangesByPiece(view, listPieceRanges(view, disc)).map(traceRing);
+  return groupRangesByPiece(view, listPieceRanges(view, disc)).map((ranges) => {
+    const farOutline = traceRanges(view.farEdges, ranges, disc);
+    return farOutline.concat(traceRanges(view.nearEdges, ranges, disc).reverse());
+  });
+}
+
+function traceRanges(
+  edges: readonly VisibleEdge[],
+  [range, continuation]: readonly DirectionRange[],
+  disc: Disc,
+): Point[] {
+  const outline = traceOutline(edges, range!, disc);
+  return continuation ? outline.concat(traceOutline(edges, continuation, disc)) : outline;
 }
 
 /** Behind a 360° camera, the last range continues into the first. */
@@ -80,8 +84,7 @@ function closeAtOrigin({ origin, isFullCircle }: CameraView, outline: Point[]): 
 function listPieceRanges(view: CameraView, disc: Disc): DirectionRange[] {
   const ranges: DirectionRange[] = [];
   for (const nearEdge of view.nearEdges) {
-    const edge =
-      view.entryEdges.has(nearEdge.occluder.segment) && clipEdge(nearEdge, view.range, disc);
+    const edge = view.entryOccluders.has(nearEdge.occluder) && clipEdge(nearEdge, view.range, disc);
     if (!edge) continue;
     const previous = ranges.length > 0 ? ranges[ranges.length - 1] : undefined;
     if (previous && edge.start - previous.end < MIN_GAP_WIDTH) {

@@ -45,3 +45,16 @@ it('finds no coverage for a camera that faces into a wall', () => {
     false,
   );
 });
+
+it('keeps a cone when a wall is added outside its view', () => {
+  const camera = createCamera();
+  const before = createPlanDocument({ cameras: [camera] });
+  const cone = getCone(camera, getCoverageScene(before, 1.6), 'R');
+  const wallBehind = createWall({
+    points: createLine({ lengthPx: 400, start: { x: -200, y: 80 } }),
+  });
+
+  const sceneAfter = getCoverageScene({ ...before, walls: [wallBehind] }, 1.6);
+
+  expect(getCone(camera, sceneAfter, 'R')).toBe(cone);
+});

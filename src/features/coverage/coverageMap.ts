@@ -32,8 +32,8 @@ export interface CoverageMap {
   /** The share of the region whose best level is that level. */
   readonly levelFractions: Readonly<Record<DoriLevel, number>>;
   readonly blindFraction: number;
-  /** That level or better, as the rings of one path with the nonzero fill rule. */
-  readonly levelOutlines: Readonly<Record<DoriLevel, Point[][]>>;
+  /** Each camera's cone at a level. Their union is that level or better. */
+  readonly levelCones: Readonly<Record<DoriLevel, readonly Point[][][]>>;
   readonly blindOutlines: Point[][];
 }
 
@@ -57,7 +57,7 @@ export function computeCoverageMap(
     areaM2: regionCellCount * (raster.grid.cellSizePx / scene.pxPerMetre) ** 2,
     levelFractions: mapLevels((level) => computeFraction(LEVEL_RANKS[level])),
     blindFraction: computeFraction(BLIND_RANK),
-    levelOutlines: mapLevels((level) => cameras.flatMap((camera) => getCone(camera, scene, level))),
+    levelCones: mapLevels((level) => cameras.map((camera) => getCone(camera, scene, level))),
     blindOutlines: traceCellOutlines(grid, ranks, BLIND_RANK),
   };
 }

@@ -7,6 +7,8 @@ import type { FootprintCamera } from './coverageCamera';
 const MAX_VFOV_DEG = 179;
 /** Shorter lengths are floating-point noise and count as zero. */
 const LENGTH_TOLERANCE_M = 1e-6;
+/** An edge of the view that is level to within this never meets the target plane. */
+const GRADIENT_TOLERANCE = 1e-12;
 
 interface FootprintLimits {
   /** Limits on the centre line. `nearM` is negative behind the camera. */
@@ -59,8 +61,8 @@ function solveConstraints(constraints: readonly ForwardConstraint[], reachM: num
   let nearM = -reachM;
   let farM = reachM;
   for (const { gradient, offsetM } of constraints) {
-    if (gradient > 0) nearM = Math.max(nearM, -offsetM / gradient);
-    else if (gradient < 0) farM = Math.min(farM, -offsetM / gradient);
+    if (gradient > GRADIENT_TOLERANCE) nearM = Math.max(nearM, -offsetM / gradient);
+    else if (gradient < -GRADIENT_TOLERANCE) farM = Math.min(farM, -offsetM / gradient);
     else if (offsetM < 0) return undefined;
   }
   return farM - nearM > LENGTH_TOLERANCE_M ? { nearM: removeNoise(nearM), farM } : undefined;
@@ -118,6 +120,16 @@ function createTrapezoid(
   halfWidthPerMetre: number,
 ): TrapezoidFootprint {
   return { shape: 'trapezoid', nearM, farM, radiusM, halfWidthAtCameraM, halfWidthPerMetre };
+}
+
+/** The part of `footprint` within `reachM`: the same camera's footprint at a higher density. */
+export function limitFootprint(footprint: Footprint, reachM: number): Footprint | undefined {
+  const nearM = Math.max(footprint.nearM, -reachM);
+  const farM = Math.min(footprint.farM, reachM);
+  if (farM - nearM <= LENGTH_TOLERANCE_M) return undefined;
+  if (footprint.shape === 'ringSector') return { ...footprint, nearM, farM, radiusM: farM };
+  const { halfWidthAtCameraM, halfWidthPerMetre } = footprint;
+  return createTrapezoid({ nearM, farM }, reachM, halfWidthAtCameraM, halfWidthPerMetre);
 }
 
 export function computeHalfWidthM(footprint: TrapezoidFootprint, forwardM: number): number {

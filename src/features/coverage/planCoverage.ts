@@ -3,7 +3,7 @@ import { listBoundsCorners } from '../../core/geometry/rectangle';
 import type { CoverageArea } from '../../core/model/coverageArea';
 import type { PlanDocument } from '../../core/model/planDocument';
 import { computeAreaCoverage, type AreaCoverage } from './areaCoverage';
-import { filterCamerasReaching, getCoverageScene } from './coverageCache';
+import { filterCamerasReaching, getCone, getCoverageScene } from './coverageCache';
 import { computeCoverageMap, type CoverageMap } from './coverageMap';
 import { getEnclosedSpaces } from './rooms/roomOutline';
 
@@ -44,7 +44,8 @@ export function getAreaResults(document: CoverageSource, targetHeightM: number):
     if (!scene) return [];
     return areas.map((area) => {
       const nearbyCameras = filterCamerasReaching(cameras, scene, computeBounds(area.points));
-      return getCachedResult(resultsByArea, area, [scene, ...nearbyCameras], () => ({
+      const cones = nearbyCameras.map((camera) => getCone(camera, scene, area.requiredLevel));
+      return getCachedResult(resultsByArea, area, [scene.pxPerMetre, ...cones], () => ({
         area,
         ...computeAreaCoverage(area, nearbyCameras, scene),
       }));

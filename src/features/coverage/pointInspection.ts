@@ -1,4 +1,5 @@
 import { convertToRadians } from '../../core/geometry/angle';
+import { computeBounds } from '../../core/geometry/bounds';
 import { findIntersection } from '../../core/geometry/intersection';
 import { computeDistance, type Point } from '../../core/geometry/point';
 import type { DoriLevel } from '../../core/model/fields';
@@ -8,6 +9,7 @@ import { computeEyePoint } from './cameraView';
 import type { CoverageCamera } from './coverageCamera';
 import { computeFootprint, computeHalfAngleRad, isInFootprint } from './footprint';
 import type { CoverageScene } from './scene';
+import { listSegmentsNear } from './visibility/wallGrid';
 
 /** Keeps the density finite at the lens itself. */
 const MIN_LINE_OF_SIGHT_M = 0.1;
@@ -83,5 +85,6 @@ function findWallMiss(
   scene: CoverageScene,
 ): MissReason | undefined {
   const lineOfSight = { start: computeEyePoint(camera, scene), end: point };
-  return scene.segments.some((wall) => findIntersection(lineOfSight, wall)) ? 'wall' : undefined;
+  const walls = listSegmentsNear(scene.wallGrid, computeBounds([lineOfSight.start, point]));
+  return walls.some((wall) => findIntersection(lineOfSight, wall)) ? 'wall' : undefined;
 }

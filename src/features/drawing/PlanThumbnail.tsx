@@ -5,8 +5,9 @@ import type { PlanDocument } from '../../core/model/planDocument';
 import { useServices } from '../../core/services/useServices';
 import { useTheme } from '../../core/ui/theme';
 import { DrawingShapes } from './DrawingShapes';
-import { drawThumbnail } from './drawThumbnail';
+import { drawThumbnail, limitCones, removeCones } from './drawThumbnail';
 import { getDrawingPalette } from './palette';
+import { useAreConesReady } from './usePreparation';
 
 const GRID_SPACING = 11;
 
@@ -36,10 +37,12 @@ export const PlanThumbnail = memo(function PlanThumbnail({
   const { plan } = planDocument;
   const palette = getDrawingPalette(plan, useTheme().isDark);
 
-  const { viewport, drawing } = useMemo(
-    () => drawThumbnail(planDocument, { width, height }, targetHeightM, palette),
-    [planDocument, targetHeightM, width, height, palette],
-  );
+  const document = useMemo(() => limitCones(planDocument), [planDocument]);
+  const areConesReady = useAreConesReady(document, targetHeightM);
+  const { viewport, drawing } = useMemo(() => {
+    const shownDocument = areConesReady ? document : removeCones(document);
+    return drawThumbnail(shownDocument, { width, height }, targetHeightM, palette);
+  }, [document, areConesReady, targetHeightM, width, height, palette]);
 
   return (
     <View aria-hidden style={[styles.frame, { width, height, backgroundColor: palette.paper }]}>

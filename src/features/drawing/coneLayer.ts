@@ -15,8 +15,10 @@ import { getRingsPath } from './pathCache';
 import { formatCircle, formatRings } from './pathData';
 import { mergePaths, type PathShape } from './shapes';
 
-const CONE_OPACITY = 0.17;
-const FADE_STEP_OPACITY = 0.05;
+const CONE_OPACITY = 0.13;
+const FADE_STEP_OPACITY = 0.04;
+/** The outlines of more cones than this merge into a solid fill on a thumbnail. */
+const MAX_OUTLINED_THUMBNAIL_CONES = 20;
 const BAND_OPACITIES: Record<DoriLevel, number> = { I: 0.64, R: 0.52, O: 0.42, D: 0.4 };
 
 const reachBoundsByCamera = new WeakMap<Camera, { scene: CoverageScene; bounds: Bounds }>();
@@ -50,14 +52,15 @@ function drawQuietCones(
 ): PathShape[] {
   const listConePaths = (level: DoriLevel) =>
     cameras.map((camera) => getRingsPath(getCone(camera, scene, level), cullBounds));
-  const cones = mergePaths(key, listConePaths(plan.coneLevel), {
-    fill: palette.accent,
-    fillOpacity: CONE_OPACITY * emphasis,
-    stroke: palette.accent,
-    strokeOpacity: 0.5 * emphasis,
-    strokeWidth: (detail === 'thumbnail' ? 0.5 : 1) / scale,
-  });
-  if (detail === 'thumbnail') return cones;
+  if (detail === 'thumbnail') {
+    return mergePaths(key, listConePaths(plan.coneLevel), {
+      fill: palette.accent,
+      fillOpacity: 0.22,
+      stroke: cameras.length > MAX_OUTLINED_THUMBNAIL_CONES ? undefined : palette.accent,
+      strokeOpacity: 0.5,
+      strokeWidth: 0.5 / scale,
+    });
+  }
 
   const fadeLevels = DORI_LEVELS_FAR_TO_NEAR.slice(
     0,
@@ -77,7 +80,12 @@ function drawQuietCones(
         fillOpacity: FADE_STEP_OPACITY * emphasis,
       }),
     ),
-    ...cones,
+    ...mergePaths(key, listConePaths(plan.coneLevel), {
+      ...outline,
+      strokeOpacity: 0.3 * emphasis,
+      fill: palette.accent,
+      fillOpacity: CONE_OPACITY * emphasis,
+    }),
     ...mergePaths(`${key}-blind-zones`, blindZonePaths, {
       ...outline,
       dashLengths: [1 / scale, 3 / scale],

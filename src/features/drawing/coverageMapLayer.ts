@@ -10,9 +10,11 @@ import { mergePaths, type PathShape } from './shapes';
 
 const HATCH_SPACING = 9;
 
-/** Over an image the map is translucent, so that the drawing under it stays readable. */
-function getMapOpacity({ imageUri }: Pick<Plan, 'imageUri'>): number {
-  return imageUri === undefined ? 0.9 : 0.5;
+/** Over an image the fills are translucent, so that the drawing shows through all four of them. */
+const IMAGE_OPACITIES: Record<DoriLevel, number> = { D: 0.4, O: 0.28, R: 0.3, I: 0.4 };
+
+function getMapOpacity({ imageUri }: Pick<Plan, 'imageUri'>, level: DoriLevel): number {
+  return imageUri === undefined ? 0.9 : IMAGE_OPACITIES[level];
 }
 
 function parseHexColor(color: string): number[] {
@@ -24,11 +26,11 @@ export function computeMapColors(
   plan: Pick<Plan, 'imageUri'>,
   palette: DrawingPalette,
 ): Record<DoriLevel, string> {
-  const opacity = getMapOpacity(plan);
   const colors = { ...palette.level };
   let channels = parseHexColor(palette.paper);
   for (const level of DORI_LEVELS_FAR_TO_NEAR) {
     const below = channels;
+    const opacity = getMapOpacity(plan, level);
     channels = parseHexColor(palette.level[level]).map((channel, index) =>
       Math.round(channel * opacity + (below[index] ?? 0) * (1 - opacity)),
     );
@@ -52,16 +54,34 @@ function listHatchLines({ minX, minY, maxX, maxY }: Bounds, spacingPx: number): 
   return lines;
 }
 
+export function drawSightLines({ coverageMap, palette, scale }: DrawingContext): PathShape[] {
+  const paths =
+    coverageMap?.sightLines?.map(({ start, end }) => formatPolyline([start, end])) ?? [];
+  return [
+    ...mergePaths('sight-line-halos', paths, {
+      stroke: palette.paper,
+      strokeOpacity: 0.7,
+      strokeWidth: 4 / scale,
+    }),
+    ...mergePaths('sight-lines', paths, {
+      stroke: palette.ink,
+      strokeWidth: 1.5 / scale,
+      dashLengths: [4 / scale, 5 / scale],
+    }),
+  ];
+}
+
 export function drawCoverageMap(context: DrawingContext): PathShape[] {
   const { coverageMap, cullBounds, palette, plan, scale } = context;
   if (!coverageMap) return [];
 
   // Each outline contains the better levels, which are painted over it.
   const bands = DORI_LEVELS_FAR_TO_NEAR.flatMap((level) =>
-    mergePaths(`map-${level}`, [getRingsPath(coverageMap.levelOutlines[level], cullBounds)], {
-      fill: palette.level[level],
-      fillOpacity: getMapOpacity(plan),
-    }),
+    mergePaths(
+      `map-${level}`,
+      coverageMap.levelCones[level].map((cone) => getRingsPath(cone, cullBounds)),
+      { fill: palette.level[level], fillOpacity: getMapOpacity(plan, level) },
+    ),
   );
 
   const blindPath = getRingsPath(coverageMap.blindOutlines, cullBounds);

@@ -98,7 +98,7 @@ describe('cones', () => {
   it('replaces the cones with the coverage map and hatches its blind spots', () => {
     const { points } = createArea();
     const coverageMap = {
-      levelOutlines: { I: [], R: [], O: [], D: [points] },
+      levelCones: { I: [], R: [], O: [], D: [[points]] },
       blindOutlines: [points],
     };
 
@@ -224,4 +224,23 @@ describe('markers and captions', () => {
 
     expect(markup).toContain('&#60;b&#62;A&#38;B&#60;/b&#62;');
   });
+});
+
+it('draws lines of sight with the plan, under every caption', () => {
+  const sightLines = [{ start: { x: 0, y: 0 }, end: { x: 100, y: 100 } }];
+  const coverageMap = { levelCones: { I: [], R: [], O: [], D: [] }, blindOutlines: [], sightLines };
+
+  const { planShapes } = drawContent({}, { coverageMap });
+
+  expect(planShapes.at(-1).key).toBe('sight-lines');
+});
+
+it('draws captions over the dots of a crowded plan', () => {
+  const cameras = Array.from({ length: 30 }, (_, index) =>
+    createCamera({ x: 100 + index, y: 100 }),
+  );
+
+  const drawing = drawContent({ cameras, headEnds: [createHeadEnd({ x: 120, y: 130 })] });
+
+  expect(drawing.screenShapes.at(-1).kind).toBe('text');
 });

@@ -1,7 +1,7 @@
 import type { PlanDocument } from '../../core/model/planDocument';
 import { drawCaptions } from './captionLayer';
 import { drawCones } from './coneLayer';
-import { drawCoverageMap } from './coverageMapLayer';
+import { drawCoverageMap, drawSightLines } from './coverageMapLayer';
 import { createDrawingContext, type DrawingOptions } from './drawingContext';
 import { drawAreas, drawCables, drawWalls } from './lineLayers';
 import { drawMarkers, layOutMarkers } from './markerLayer';
@@ -15,6 +15,7 @@ export function drawPlan(document: PlanDocument, options: DrawingOptions): Drawi
   const context = createDrawingContext(document, options);
   const markers = layOutMarkers(context);
   const captions = drawCaptions(markers, context);
+  const markerShapes = drawMarkers(markers, context);
   return {
     planShapes: [
       ...drawCoverageMap(context),
@@ -22,8 +23,12 @@ export function drawPlan(document: PlanDocument, options: DrawingOptions): Drawi
       ...drawAreas(context),
       ...drawWalls(context),
       ...drawCables(context),
+      ...drawSightLines(context),
     ],
-    screenShapes: [...captions.shapes, ...drawMarkers(markers, context)],
+    // Captions keep clear of full-size markers, but not of the dots on a crowded plan.
+    screenShapes: markers.isCrowded
+      ? [...markerShapes, ...captions.shapes]
+      : [...captions.shapes, ...markerShapes],
     omittedCaptionCount: captions.omittedCount,
   };
 }

@@ -1,17 +1,17 @@
 import { createCamera, createPlanDocument } from '../../../test/factories';
-import { drawThumbnail } from './drawThumbnail';
+import { drawThumbnail, limitCones } from './drawThumbnail';
 import { LIGHT_PALETTE } from './palette';
 
 it.each([
-  [60, ['cones']],
-  [61, []],
+  [500, ['cones']],
+  [501, []],
 ])('draws %i cameras with the plan shapes %j', (cameraCount, expectedKeys) => {
   const cameras = Array.from({ length: cameraCount }, (_, index) =>
     createCamera({ x: 10 * index, y: 700 }),
   );
 
   const { drawing } = drawThumbnail(
-    createPlanDocument({ cameras }),
+    limitCones(createPlanDocument({ cameras })),
     { width: 80, height: 80 },
     1.6,
     LIGHT_PALETTE,

@@ -12,20 +12,24 @@ import { computePlanExtent } from './planExtent';
 import type { Drawing } from './shapes';
 
 const PADDING = 5;
-/** With more cameras a cone is a few pixels wide, and not worth its visibility pass. */
-const MAX_CONE_COUNT = 60;
+/** With more cameras a cone is about a pixel wide, and not worth its visibility pass. */
+const MAX_CONE_COUNT = 500;
+
+/** A plan without a scale has no cones. */
+export function removeCones(document: PlanDocument): PlanDocument {
+  return { ...document, plan: { ...document.plan, pxPerMetre: undefined } };
+}
+
+export function limitCones(document: PlanDocument): PlanDocument {
+  return document.cameras.length > MAX_CONE_COUNT ? removeCones(document) : document;
+}
 
 export function drawThumbnail(
-  planDocument: PlanDocument,
+  document: PlanDocument,
   size: Size,
   targetHeightM: number,
   palette: DrawingPalette,
 ): { viewport: Viewport; drawing: Drawing } {
-  // A plan without a scale has no cones.
-  const document =
-    planDocument.cameras.length > MAX_CONE_COUNT
-      ? { ...planDocument, plan: { ...planDocument.plan, pxPerMetre: undefined } }
-      : planDocument;
   const extent = computePlanExtent(document, targetHeightM);
   const scale = Math.min(
     (size.width - 2 * PADDING) / (extent.maxX - extent.minX),

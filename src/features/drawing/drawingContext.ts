@@ -1,13 +1,13 @@
 import { expandBounds, type Bounds } from '../../core/geometry/bounds';
 import type { Point } from '../../core/geometry/point';
+import type { Segment } from '../../core/geometry/polyline';
 import { filterShapesInBounds } from '../../core/geometry/shapeIndex';
-import type { DoriLevel } from '../../core/model/fields';
 import type { LayerName } from '../../core/model/plan';
 import type { PlanContent, PlanDocument } from '../../core/model/planDocument';
 import { getCoverageScene } from '../coverage/coverageCache';
+import type { CoverageMap } from '../coverage/coverageMap';
 import type { CoverageScene } from '../coverage/scene';
 import type { DrawingPalette } from './palette';
-import type { Rings } from './pathData';
 
 /** Keeps a marker or a stroke whose centre lies just outside the visible bounds. */
 const CULL_MARGIN = 20;
@@ -20,6 +20,11 @@ const OMITTED_LAYERS: Record<Detail, readonly LayerName[]> = {
   overview: ['cables', 'labels'],
   thumbnail: ['cables', 'labels', 'areas'],
 };
+
+export interface MapOverlay extends Pick<CoverageMap, 'levelCones' | 'blindOutlines'> {
+  /** From the cameras that see an inspected point to that point. */
+  readonly sightLines?: readonly Segment[];
+}
 
 export interface DrawingOptions {
   /** Screen units per plan pixel. */
@@ -38,10 +43,7 @@ export interface DrawingOptions {
   readonly hasBandCaptions?: boolean;
   readonly detail?: Detail;
   /** Replaces the cones of unselected cameras. */
-  readonly coverageMap?: {
-    readonly levelOutlines: Readonly<Record<DoriLevel, Rings>>;
-    readonly blindOutlines: Rings;
-  };
+  readonly coverageMap?: MapOverlay;
   /** Text that follows an area's name, by area id. */
   readonly areaCaptions?: ReadonlyMap<string, string>;
   /** Screen boxes that captions keep clear of, such as a scale bar. */

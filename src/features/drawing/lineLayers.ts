@@ -17,8 +17,8 @@ function listPaths(lines: readonly { points: readonly Point[] }[], context: Draw
 }
 
 /** Walls get thinner when zoomed out, so that small rooms stay open. */
-function computeWallWidth({ plan, scale, detail }: DrawingContext): number {
-  if (detail === 'thumbnail') return 1;
+function computeWallWidth({ plan, scale, detail, content }: DrawingContext): number {
+  if (detail === 'thumbnail') return clampNumber(4 / Math.sqrt(content.walls.length), 0.15, 1);
   if (plan.pxPerMetre === undefined) return MAX_WALL_WIDTH / 2;
   return clampNumber(WALL_THICKNESS_M * plan.pxPerMetre * scale, 1.25, MAX_WALL_WIDTH);
 }

@@ -1,4 +1,5 @@
 import { expandBounds, isPointInBounds } from '../../core/geometry/bounds';
+import { clampNumber } from '../../core/geometry/clamp';
 import type { Point } from '../../core/geometry/point';
 import type { Camera } from '../../core/model/camera';
 import type { HeadEnd } from '../../core/model/headEnd';
@@ -10,7 +11,7 @@ import { formatMove, formatRelativeCircle, formatRoundedBox } from './pathData';
 import { mergePaths, type PathShape } from './shapes';
 
 const DOT_RADIUS = 4;
-const REDUCED_DOT_RADII = { overview: 5, thumbnail: 2 };
+const OVERVIEW_DOT_RADIUS = 5;
 export const HALO_RADIUS = 21;
 /** Markers whose centres are closer than this hide each other's glyph. */
 const MIN_MARKER_SPACING = 19;
@@ -53,12 +54,18 @@ function listVisibleMarkers<Entity extends Point & { id: string }>(
     }));
 }
 
+/** A thumbnail's dots shrink as they multiply, so that together they cover the same area. */
+function computeReducedDotRadius({ detail, content }: DrawingContext): number {
+  if (detail === 'overview') return OVERVIEW_DOT_RADIUS;
+  return clampNumber(7 / Math.sqrt(content.cameras.length), 0.3, 2);
+}
+
 /** A camera that would hide another camera's marker shrinks to a dot. */
 function layOutCameras(context: DrawingContext): Pick<Markers, 'cameras' | 'isCrowded'> {
   const { content, detail } = context;
   if (detail !== 'full') {
     return {
-      cameras: listVisibleMarkers(content.cameras, REDUCED_DOT_RADII[detail], context),
+      cameras: listVisibleMarkers(content.cameras, computeReducedDotRadius(context), context),
       isCrowded: true,
     };
   }
@@ -115,11 +122,12 @@ function drawCameras(
 export function drawMarkers({ cameras, headEnds }: Markers, context: DrawingContext): PathShape[] {
   const { palette } = context;
   if (context.detail !== 'full') {
-    const dots = repeatAtCentres(cameras, formatRelativeCircle(REDUCED_DOT_RADII[context.detail]));
+    const radius = computeReducedDotRadius(context);
+    const dots = repeatAtCentres(cameras, formatRelativeCircle(radius));
     return mergePaths('cameras', dots, {
       fill: context.coverageMap ? palette.ink : palette.accent,
       stroke: palette.paper,
-      strokeWidth: REDUCED_DOT_RADII[context.detail] / 4,
+      strokeWidth: radius / 4,
     });
   }
 

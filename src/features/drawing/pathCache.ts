@@ -17,13 +17,13 @@ function createPathCache<Geometry extends object>(
   formatGeometry: (geometry: Geometry) => string,
 ) {
   const entries = new WeakMap<Geometry, CacheEntry>();
-  return (geometry: Geometry, visibleBounds: Bounds): string => {
+  return (geometry: Geometry, visibleBounds?: Bounds): string => {
     let entry = entries.get(geometry);
     if (!entry) {
       entry = { bounds: computeBounds(listPoints(geometry)) };
       entries.set(geometry, entry);
     }
-    if (!hasBoundsOverlap(entry.bounds, visibleBounds)) return '';
+    if (visibleBounds && !hasBoundsOverlap(entry.bounds, visibleBounds)) return '';
     entry.pathData ??= formatGeometry(geometry);
     return entry.pathData;
   };

@@ -11,15 +11,6 @@ function listEntityPoints(document: PlanDocument): Point[] {
   return [...cameras, ...headEnds, ...labels, ...vertices];
 }
 
-function listBoundsCorners(ring: readonly Point[]): Point[] {
-  if (ring.length === 0) return [];
-  const { minX, minY, maxX, maxY } = computeBounds(ring);
-  return [
-    { x: minX, y: minY },
-    { x: maxX, y: maxY },
-  ];
-}
-
 export function computeSheetExtent(document: PlanDocument): Bounds {
   const { widthPx, heightPx } = document.plan;
   return computeBounds([
@@ -47,7 +38,7 @@ export function computeDrawnExtent(document: PlanDocument, targetHeightM: number
   if (points.length < 2 || !scene) return computeSheetExtent(document);
 
   const cones = computeBounds(
-    cameras.flatMap((camera) => getCone(camera, scene, plan.coneLevel).flatMap(listBoundsCorners)),
+    cameras.flatMap((camera) => getCone(camera, scene, plan.coneLevel).flat()),
   );
   const entities = expandBounds(computeBounds(points), MARGIN_M * scene.pxPerMetre);
   return {

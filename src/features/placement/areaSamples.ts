@@ -1,15 +1,15 @@
 import { computeBounds, type Bounds } from '../../core/geometry/bounds';
 import { clampNumber } from '../../core/geometry/clamp';
 import type { Point } from '../../core/geometry/point';
-import { computeSignedArea, isPointInRing } from '../../core/geometry/polygon';
+import { isPointInRing } from '../../core/geometry/polygon';
 import type { DoriLevel } from '../../core/model/fields';
-import type { AreaRequirement } from '../coverage/areaCoverage';
+import { computeAreaPx2, type AreaRequirement } from '../coverage/areaCoverage';
 
 /** Sets of samples are stored as one bit mask per block. 30 bits stay small integers. */
 export const BLOCK_SIZE = 30;
-const MIN_SAMPLE_COUNT = 240;
+const MIN_SAMPLE_COUNT = 180;
 const MAX_SAMPLE_COUNT = 16_384;
-const SAMPLES_PER_SQUARED_REACH = 128;
+const SAMPLES_PER_SQUARED_REACH = 96;
 /** Bounds the work for an outline that fills little of its bounding box. */
 const MAX_TRIAL_COUNT = 100_000;
 const GOLDEN_FRACTION = (Math.sqrt(5) - 1) / 2;
@@ -22,14 +22,17 @@ export interface SampleBlock {
   readonly bounds: Bounds;
 }
 
-/** An area that is large against the camera's `reachPx` gets more samples. */
+/** An area that is large against the camera's `reachM` gets more samples. */
 export function createSampleBlocks(
   { points: outline, requiredLevel }: AreaRequirement,
   areaIndex: number,
-  reachPx: number,
+  reachM: number,
+  pxPerMetre: number,
 ): SampleBlock[] {
-  const areaPx2 = Math.abs(computeSignedArea(outline));
-  const idealCount = (SAMPLES_PER_SQUARED_REACH * areaPx2) / Math.max(1, reachPx ** 2);
+  const areaPx2 = computeAreaPx2(outline, pxPerMetre);
+  if (areaPx2 === 0) return [];
+  const idealCount =
+    reachM > 0 ? (SAMPLES_PER_SQUARED_REACH * areaPx2) / (reachM * pxPerMetre) ** 2 : 0;
   const sampleCount = clampNumber(idealCount, MIN_SAMPLE_COUNT, MAX_SAMPLE_COUNT);
   const samples = listSamplePoints(outline, areaPx2, sampleCount);
 
@@ -55,7 +58,7 @@ function listSamplePoints(outline: readonly Point[], areaPx2: number, sampleCoun
   const { minX, minY, maxX, maxY } = computeBounds(outline);
   const widthPx = maxX - minX;
   const heightPx = maxY - minY;
-  const boundsPerArea = (widthPx * heightPx) / Math.max(1, areaPx2);
+  const boundsPerArea = (widthPx * heightPx) / areaPx2;
   const trialCount = Math.min(MAX_TRIAL_COUNT, Math.round(sampleCount * boundsPerArea));
   const samples: Point[] = [];
   for (let index = 0; index < trialCount; index += 1) {

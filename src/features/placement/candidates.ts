@@ -102,9 +102,12 @@ function computeMasks(
   const stepRad = convertToRadians(stepDeg);
   const middle = (bearingCount + 1) / 2;
   const toggles = new Int32Array(bearingCount + 1);
-  const toggleFrom = (angleRad: number, bit: number) => {
-    const index = angleRad / stepRad + middle;
-    toggles[index < 0 ? 0 : index > bearingCount ? bearingCount : index | 0]! ^= bit;
+  const toggleRun = (centre: number, halfWidth: number, bit: number) => {
+    const start = centre - halfWidth;
+    const end = centre + halfWidth;
+    if (end < 0 || start > bearingCount) return;
+    toggles[start < 0 ? 0 : start | 0]! ^= bit;
+    toggles[end > bearingCount ? bearingCount : end | 0]! ^= bit;
   };
 
   visibleBlocks.forEach(({ samples, profile }, slot) => {
@@ -115,12 +118,10 @@ function computeMasks(
       const minAngleRad = minAnglesRad[distanceBin]!;
       const maxAngleRad = maxAnglesRad[distanceBin]!;
       if (maxAngleRad <= minAngleRad) continue;
-      toggleFrom(angleRad - maxAngleRad, bit);
-      toggleFrom(angleRad + maxAngleRad, bit);
-      if (minAngleRad === 0) continue;
+      const centre = angleRad / stepRad + middle;
+      toggleRun(centre, maxAngleRad / stepRad, bit);
       // Beyond the far edge, the bearings that point straight at the sample miss it.
-      toggleFrom(angleRad - minAngleRad, bit);
-      toggleFrom(angleRad + minAngleRad, bit);
+      if (minAngleRad > 0) toggleRun(centre, minAngleRad / stepRad, bit);
     }
     let mask = 0;
     let coverableMask = 0;

@@ -56,9 +56,16 @@ function* addBestCandidates(selection: Selection, positions: readonly Position[]
   for (const position of positions) queue.push(position, -Infinity);
 
   for (let position = queue.pop(); position; position = queue.pop()) {
+    const rivalGain = -(queue.peekValue() ?? 0);
+    const maxGain = selection.computeMaxGain(position);
+    if (maxGain === 0) continue;
+    if (maxGain < rivalGain) {
+      queue.push(position, -maxGain);
+      continue;
+    }
     const choice = selection.findBestChoice(position, 0);
     if (!choice) continue;
-    if (choice.gain >= -(queue.peekValue() ?? 0)) selection.add(choice.candidate);
+    if (choice.gain >= rivalGain) selection.add(choice.candidate);
     else queue.push(position, -choice.gain);
     yield 1 - selection.getTotalShortfall() / initialShortfall;
   }

@@ -1,10 +1,15 @@
 import { computeDistance, interpolatePoint, type Point } from '../../core/geometry/point';
-import { isPointInRing, listRingEdges } from '../../core/geometry/polygon';
+import { isPointInRing } from '../../core/geometry/polygon';
 import { createWallGraph, type WallNode } from '../coverage/rooms/wallGraph';
-import { createCornerMount, createWallMount, type WallMount } from './wallMount';
+import type { CoverageScene } from '../coverage/scene';
+import { createWallGrid } from '../coverage/visibility/wallGrid';
+import type { SearchTask } from './searchTask';
+import { createCornerMount, createWallMount, findWallMount, type WallMount } from './wallMount';
 
 /** Beyond this many, mounts along walls are spread further apart. */
 const MAX_WALL_MOUNT_COUNT = 3000;
+/** An outline this near a wall follows it. */
+const MAX_WALL_DISTANCE_M = 0.5;
 
 /** Every corner of the walls, then points along both sides of them, about `spacingPx` apart. */
 export function listWallMounts(
@@ -29,14 +34,21 @@ export function listWallMounts(
   return [...corners, ...flatMounts];
 }
 
-/** Positions just inside `outline`, for posts around an area that has no walls. */
-export function listOutlineMounts(
+/**
+ * Positions just inside `outline`, for posts around an open area such as a yard. An outline that
+ * mostly follows walls is a room, and gets none.
+ */
+export function* listOutlineMounts(
   outline: readonly Point[],
   spacingPx: number,
-  pxPerMetre: number,
-): WallMount[] {
-  const nodes = createWallGraph(listRingEdges(outline));
-  return listWallMounts(nodes, spacingPx, pxPerMetre).filter((mount) =>
+  scene: CoverageScene,
+): SearchTask<WallMount[]> {
+  const nodes = yield* createWallGraph(createWallGrid([{ points: [...outline, outline[0]!] }]));
+  const mounts = listWallMounts(nodes, spacingPx, scene.pxPerMetre).filter((mount) =>
     isPointInRing(mount, outline),
   );
+  const openMounts = mounts.filter(
+    (mount) => !findWallMount(mount, scene, MAX_WALL_DISTANCE_M * scene.pxPerMetre),
+  );
+  return openMounts.length > mounts.length / 2 ? openMounts : [];
 }

@@ -1,13 +1,11 @@
 import { computeBounds, expandBounds } from '../../core/geometry/bounds';
 import { clampNumber } from '../../core/geometry/clamp';
-import { computeDistance } from '../../core/geometry/point';
-import { isPointInRing, listRingEdges } from '../../core/geometry/polygon';
-import { findClosestPointOnSegment } from '../../core/geometry/polyline';
+import { isPointInRing } from '../../core/geometry/polygon';
 import { createSpatialSearch } from '../../core/geometry/spatialSearch';
 import type { AreaRequirement } from '../coverage/areaCoverage';
 import { getCone } from '../coverage/coverageCache';
 import type { CoverageCamera, FootprintCamera } from '../coverage/coverageCamera';
-import { getWallGraph } from '../coverage/rooms/wallGraph';
+import { loadWallGraph } from '../coverage/rooms/wallGraph';
 import type { CoverageScene } from '../coverage/scene';
 import { computeFieldOfView } from '../optics/fieldOfView';
 import { createSampleBlocks, type SampleBlock } from './areaSamples';
@@ -21,11 +19,9 @@ import type { WallMount } from './wallMount';
 
 const MIN_MOUNT_SPACING_M = 1;
 const MAX_MOUNT_SPACING_M = 4;
-const MOUNTS_PER_REACH = 4;
+const MOUNTS_PER_REACH = 3;
 /** A mount this near an existing camera is taken. */
 const MIN_CAMERA_DISTANCE_M = 0.3;
-/** A wall this near an area's outline is one of that area's walls. */
-const MAX_WALL_DISTANCE_M = 0.5;
 
 export interface PlacementRequest<Template extends FootprintCamera = FootprintCamera> {
   readonly scene: CoverageScene;
@@ -61,12 +57,11 @@ export function* createPlacementProblem(request: PlacementRequest): SearchTask<P
   const { scene, areas, cameras, template, minCoverageFraction } = request;
   const { pxPerMetre } = scene;
   const profiles = createProfiles(request);
-  const getReachPx = (area: AreaRequirement) =>
-    (profiles[area.requiredLevel]?.reachM ?? 0) * pxPerMetre;
 
   let blocks: SampleBlock[] = [];
   for (const [index, area] of areas.entries()) {
-    blocks = blocks.concat(createSampleBlocks(area, index, getReachPx(area)));
+    const reachM = profiles[area.requiredLevel]?.reachM ?? 0;
+    blocks = blocks.concat(createSampleBlocks(area, index, reachM, pxPerMetre));
     yield 0;
   }
   const openMasks = yield* computeOpenMasks(blocks, request);
@@ -97,16 +92,11 @@ export function* createPlacementProblem(request: PlacementRequest): SearchTask<P
   const listTallies = () => tallyAreas(areas, blocks, openMasks, coverableMasks, visibleMasks);
 
   const spacingPx = chooseMountSpacingM(profiles) * pxPerMetre;
-  const wallMounts = listWallMounts(getWallGraph(scene), spacingPx, pxPerMetre);
-  yield* addPositions(wallMounts);
-  const wallTallies = listTallies();
-  const openAreas = areas.filter((area, index) => {
-    const { coverableCount, sampleCount } = wallTallies[index]!;
-    return coverableCount < minCoverageFraction * sampleCount && !hasWalls(area, wallMounts, scene);
-  });
-  yield* addPositions(
-    openAreas.flatMap(({ points }) => listOutlineMounts(points, spacingPx, pxPerMetre)),
-  );
+  yield* addPositions(listWallMounts(yield* loadWallGraph(scene), spacingPx, pxPerMetre));
+  for (const [index, { coverableCount, sampleCount }] of listTallies().entries()) {
+    if (coverableCount >= minCoverageFraction * sampleCount) continue;
+    yield* addPositions(yield* listOutlineMounts(areas[index]!.points, spacingPx, scene));
+  }
   return { profiles, blocks, openMasks, positions, tallies: listTallies() };
 }
 
@@ -145,18 +135,6 @@ function* computeOpenMasks(
     }
   }
   return openMasks;
-}
-
-function hasWalls({ points }: AreaRequirement, mounts: readonly WallMount[], scene: CoverageScene) {
-  const maxDistancePx = MAX_WALL_DISTANCE_M * scene.pxPerMetre;
-  const edges = listRingEdges(points);
-  return mounts.some(
-    (mount) =>
-      isPointInRing(mount, points) ||
-      edges.some(
-        (edge) => computeDistance(mount, findClosestPointOnSegment(mount, edge)) <= maxDistancePx,
-      ),
-  );
 }
 
 function tallyAreas(

@@ -6,13 +6,15 @@ const SURPLUS_WEIGHT = 2 ** -20;
 /** And in favour of the position that sees more, so a room is not watched through its door. */
 const OVERVIEW_WEIGHT = SURPLUS_WEIGHT / 2;
 
-/** Adds neighbouring bits in pairs, then in fours, then sums the four bytes. */
+/** The number of set bits in every 10-bit value. */
+const BIT_COUNTS = new Uint8Array(1024);
+for (let value = 1; value < BIT_COUNTS.length; value += 1) {
+  BIT_COUNTS[value] = BIT_COUNTS[value >> 1]! + (value & 1);
+}
+
+/** `mask` has at most 30 bits. */
 export function countBits(mask: number): number {
-  const pairs = mask - ((mask >>> 1) & 0x55555555);
-  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-  const bytes = (fours + (fours >>> 4)) & 0x0f0f0f0f;
-  const halves = bytes + (bytes >>> 16);
-  return (halves + (halves >>> 8)) & 0xff;
+  return BIT_COUNTS[mask & 1023]! + BIT_COUNTS[(mask >> 10) & 1023]! + BIT_COUNTS[mask >> 20]!;
 }
 
 export interface Choice {
@@ -98,6 +100,12 @@ export class Selection {
     });
   }
 
+  /** An upper bound on the gain of any candidate of `position`, at the cost of evaluating one. */
+  computeMaxGain(position: Position): number {
+    const gain = this.computeGain(this.listUsefulSlots(position), position.coverableMasks);
+    return gain === 0 ? 0 : gain + position.visibleCount * OVERVIEW_WEIGHT;
+  }
+
   /** The candidate of `position` that reduces the total shortfall most, if by more than `minGain`. */
   findBestChoice(position: Position, minGain: number): Choice | undefined {
     const slots = this.listUsefulSlots(position);
@@ -133,6 +141,7 @@ export class Selection {
   /** The blocks of one area are consecutive in `slots`. */
   private computeGain(slots: readonly UsefulSlot[], masks: Int32Array): number {
     let gain = 0;
+    let coveredCount = 0;
     let currentAreaIndex = -1;
     let remainingShortfall = 0;
     for (let index = 0; index < slots.length; index += 1) {
@@ -146,9 +155,10 @@ export class Selection {
       const newCount = countBits(newMask);
       const blockGain = newCount < remainingShortfall ? newCount : remainingShortfall;
       remainingShortfall -= blockGain;
-      gain += blockGain + newCount * SURPLUS_WEIGHT;
+      gain += blockGain;
+      coveredCount += newCount;
     }
-    return gain;
+    return gain + coveredCount * SURPLUS_WEIGHT;
   }
 }
 

@@ -9,7 +9,7 @@ import { createReferenceCheck } from '../../../test/coverage/referenceModel';
 import { createCamera, createCameraSpecification } from '../../../test/factories';
 import { computeBounds } from '../../core/geometry/bounds';
 import { computeDistance } from '../../core/geometry/point';
-import { findClosestPointOnSegment } from '../../core/geometry/polyline';
+import { findClosestPointOnSegment, listSegments } from '../../core/geometry/polyline';
 import { createCoverageScene } from '../coverage/scene';
 import { suggestCameras } from './suggestCameras';
 
@@ -68,9 +68,9 @@ describe('a reachable target', () => {
 
     const offsetsPx = proposedCameras.map((camera) =>
       Math.min(
-        ...request.scene.segments.map((wall) =>
-          computeDistance(camera, findClosestPointOnSegment(camera, wall)),
-        ),
+        ...floor.walls
+          .flatMap(({ points }) => listSegments(points))
+          .map((wall) => computeDistance(camera, findClosestPointOnSegment(camera, wall))),
       ),
     );
     expect(offsetsPx).toEqual(proposedCameras.map(() => expect.closeTo(0.1 * PX_PER_METRE)));
@@ -105,6 +105,25 @@ describe('a reachable target', () => {
     );
 
     expect(coveredFraction).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it('is met from the outline of a yard that has one short wall', async () => {
+    const walls = [{ points: createRectangleM(0, 0, 2, 2).slice(0, 2) }];
+
+    const { coveredFraction } = await suggestCameras(
+      createRequest({ ...createRoom(20, 15), walls }),
+    );
+
+    expect(coveredFraction).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it('is met in both halves of an outline that crosses itself', async () => {
+    const [topLeft, topRight, bottomRight, bottomLeft] = createRectangleM(0, 0, 10, 10);
+    const rooms = [[topLeft, bottomRight, topRight, bottomLeft]];
+
+    const { areaOutcomes } = await suggestCameras(createRequest({ walls: [], rooms }));
+
+    expect(areaOutcomes[0].areaM2 * areaOutcomes[0].coveredFraction).toBeGreaterThan(0.95 * 50);
   });
 
   it('is met for a small area of a higher level inside a large one', async () => {
@@ -157,6 +176,12 @@ describe('an unreachable target', () => {
     expect(failureReason).toBe(expectedReason);
   });
 
+  it('covers a fraction of 0 of an area without points', async () => {
+    const { coveredFraction } = await suggestCameras(createRequest({ walls: [], rooms: [[]] }));
+
+    expect(coveredFraction).toBe(0);
+  });
+
   it('still covers what the walls can reach', async () => {
     const { coveredFraction } = await suggestCameras(createRequest(createRoom(40, 40)));
 
@@ -195,8 +220,17 @@ describe('as a task', () => {
 
     const result = suggestCameras(createRequest(largeFloor), {
       signal: controller.signal,
-      onProgress: () => controller.abort(),
+      onProgress: (fraction) => fraction > 0 && controller.abort(),
     });
+
+    await expect(result).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
+  it('rejects with an AbortError when a short search is cancelled right after its start', async () => {
+    const controller = new AbortController();
+
+    const result = suggestCameras(createRequest(createRoom(3, 3)), { signal: controller.signal });
+    controller.abort();
 
     await expect(result).rejects.toMatchObject({ name: 'AbortError' });
   });

@@ -1,5 +1,5 @@
 import type { Point } from '../../core/geometry/point';
-import { runInSlices, type TaskOptions } from '../../core/services/timeSlicing';
+import { runInSlices, yieldToEventLoop, type TaskOptions } from '../../core/services/timeSlicing';
 import { computeOverallFraction, isAreaMet, type AreaCoverage } from '../coverage/areaCoverage';
 import type { FootprintCamera } from '../coverage/coverageCamera';
 import { findGreedySelection } from './greedySelection';
@@ -46,6 +46,9 @@ export async function suggestCameras<Template extends FootprintCamera>(
   if (!(minCoverageFraction >= 0 && minCoverageFraction <= 1)) {
     throw new RangeError(`minCoverageFraction must be 0 to 1, received ${minCoverageFraction}`);
   }
+  // Even a search that fits in one slice can be aborted by a caller who has seen it start.
+  options?.onProgress?.(0);
+  await yieldToEventLoop();
   return runInSlices(searchPlacement(request), options);
 }
 

@@ -67,6 +67,7 @@ function findVisibleSamples(
   pxPerMetre: number,
 ): VisibleBlock {
   const { reachM } = profile;
+  const reachPx2 = (reachM * pxPerMetre) ** 2;
   const sinBearing = Math.sin(convertToRadians(bearingDeg));
   const cosBearing = Math.cos(convertToRadians(bearingDeg));
   const samples: VisibleSample[] = [];
@@ -74,11 +75,12 @@ function findVisibleSamples(
   for (let index = 0; index < points.length; index += 1) {
     const bit = 1 << index;
     const point = points[index]!;
-    if ((openMask & bit) === 0 || !lineOfSight.canSeePoint(point)) continue;
+    if ((openMask & bit) === 0) continue;
     const deltaX = point.x - mountX;
     const deltaY = point.y - mountY;
-    const distanceM = Math.sqrt(deltaX * deltaX + deltaY * deltaY) / pxPerMetre;
-    if (distanceM > reachM) continue;
+    const distancePx2 = deltaX * deltaX + deltaY * deltaY;
+    if (distancePx2 > reachPx2 || !lineOfSight.canSeeOffset(deltaX, deltaY)) continue;
+    const distanceM = Math.sqrt(distancePx2) / pxPerMetre;
     const angleRad = Math.atan2(
       deltaX * cosBearing + deltaY * sinBearing,
       deltaX * sinBearing - deltaY * cosBearing,

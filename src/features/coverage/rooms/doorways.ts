@@ -2,9 +2,9 @@ import { computeBounds, expandBounds } from '../../../core/geometry/bounds';
 import { findIntersection } from '../../../core/geometry/intersection';
 import { computeDistance, interpolatePoint, type Point } from '../../../core/geometry/point';
 import { findClosestPointOnSegment, type Segment } from '../../../core/geometry/polyline';
-import { createSegmentSearch, createSpatialSearch } from '../../../core/geometry/spatialSearch';
 import type { CoverageScene } from '../scene';
-import { getWallGraph, type WallNode } from './wallGraph';
+import { createWallGrid, listSegmentIndicesNear, listSegmentsNear } from '../visibility/wallGrid';
+import { loadWallGraph, type WallNode } from './wallGraph';
 
 /** Between two wall ends that face each other: a double door or a window. */
 const MAX_OPENING_M = 3;
@@ -15,31 +15,44 @@ const DRAWING_ERROR_M = 0.3;
 const MIN_FACING_COSINE = Math.cos(Math.PI / 6);
 
 /** The segments that would close the door gaps of `scene`, so that its rooms have outlines. */
-export function listDoorways(scene: CoverageScene): Segment[] {
-  const { pxPerMetre } = scene;
-  const wallEnds = getWallGraph(scene).filter(({ neighbours }) => neighbours.length === 1);
-  const searchWalls = createSegmentSearch(scene.segments);
-  const searchWallEnds = createSpatialSearch(wallEnds, (node) => computeBounds([node]));
+export function* listDoorways(scene: CoverageScene): Generator<number, Segment[]> {
+  const { pxPerMetre, wallGrid } = scene;
+  const wallEnds = (yield* loadWallGraph(scene)).filter(
+    ({ neighbours }) => neighbours.length === 1,
+  );
+  // One segment per wall end, so the two share their indices.
+  const endGrid = createWallGrid(wallEnds.map((end) => ({ points: [end.neighbours[0]!, end] })));
 
-  return wallEnds.flatMap((wallEnd) => {
-    const bounds = expandBounds(computeBounds([wallEnd]), MAX_OPENING_M * pxPerMetre);
-    const facingEnds = searchWallEnds(bounds).filter((other) =>
-      isOpening(wallEnd, other, pxPerMetre),
+  const targetsByWallEnd = new Map<Point, Point>();
+  for (const wallEnd of wallEnds) {
+    const position = computeBounds([wallEnd]);
+    const facingEnds = listSegmentIndicesNear(
+      endGrid,
+      expandBounds(position, MAX_OPENING_M * pxPerMetre),
+    )
+      .map((index) => wallEnds[index]!)
+      .filter((other) => isOpening(wallEnd, other, pxPerMetre));
+    const walls = listSegmentsNear(
+      wallGrid,
+      expandBounds(position, MAX_CORNER_DOOR_M * pxPerMetre),
     );
-    const targets = [...facingEnds, ...listWallTargets(wallEnd, searchWalls(bounds), pxPerMetre)];
-    const [nearest] = targets.sort(
+    const [nearest] = [...facingEnds, ...listWallTargets(wallEnd, walls, pxPerMetre)].sort(
       (first, second) => computeDistance(wallEnd, first) - computeDistance(wallEnd, second),
     );
-    return nearest ? [{ start: wallEnd, end: nearest }] : [];
-  });
+    if (nearest && targetsByWallEnd.get(nearest) !== wallEnd)
+      targetsByWallEnd.set(wallEnd, nearest);
+    yield 0;
+  }
+  return Array.from(targetsByWallEnd, ([start, end]) => ({ start, end }));
 }
 
 function isOpening(wallEnd: WallNode, other: WallNode, pxPerMetre: number): boolean {
-  const widthPx = computeDistance(wallEnd, other);
   const previous = wallEnd.neighbours[0]!;
   const dotProduct =
     (wallEnd.x - previous.x) * (other.x - wallEnd.x) +
     (wallEnd.y - previous.y) * (other.y - wallEnd.y);
+  if (dotProduct <= 0) return false;
+  const widthPx = computeDistance(wallEnd, other);
   const cosine = dotProduct / (widthPx * computeDistance(previous, wallEnd));
   return widthPx <= MAX_OPENING_M * pxPerMetre && cosine >= MIN_FACING_COSINE;
 }

@@ -2,6 +2,9 @@ import { computeDistance, type Point } from '../../../core/geometry/point';
 import { computeSignedArea, isPointInRing } from '../../../core/geometry/polygon';
 import { findClosestPointOnSegment } from '../../../core/geometry/polyline';
 import type { CoverageScene } from '../scene';
+import { SharedTask } from '../sharedTask';
+import { createWallGrid } from '../visibility/wallGrid';
+import { listAllSegments } from '../visibility/wallSegments';
 import { listDoorways } from './doorways';
 import { createWallGraph, type WallNode } from './wallGraph';
 
@@ -16,15 +19,19 @@ export interface EnclosedSpaces {
   readonly columns: readonly Point[][];
 }
 
-const spacesByScene = new WeakMap<CoverageScene, EnclosedSpaces>();
+const tasksByScene = new WeakMap<CoverageScene, SharedTask<EnclosedSpaces>>();
+
+export function getEnclosedSpacesTask(scene: CoverageScene): SharedTask<EnclosedSpaces> {
+  let task = tasksByScene.get(scene);
+  if (!task) {
+    task = new SharedTask(findEnclosedSpaces(scene));
+    tasksByScene.set(scene, task);
+  }
+  return task;
+}
 
 export function getEnclosedSpaces(scene: CoverageScene): EnclosedSpaces {
-  let spaces = spacesByScene.get(scene);
-  if (!spaces) {
-    spaces = findEnclosedSpaces(scene);
-    spacesByScene.set(scene, spaces);
-  }
-  return spaces;
+  return getEnclosedSpacesTask(scene).finish();
 }
 
 /** The outline of the room around `point`, or undefined where no walls enclose it. */
@@ -32,10 +39,12 @@ export function findRoomOutline(point: Point, scene: CoverageScene): Point[] | u
   return getEnclosedSpaces(scene).rooms.find((room) => isPointInRing(point, room));
 }
 
-function findEnclosedSpaces(scene: CoverageScene): EnclosedSpaces {
-  const nodes = createWallGraph([...scene.segments, ...listDoorways(scene)]);
+function* findEnclosedSpaces(scene: CoverageScene): Generator<number, EnclosedSpaces> {
+  const segments = [...listAllSegments(scene.wallGrid.segments), ...(yield* listDoorways(scene))];
+  const grid = createWallGrid(segments.map(({ start, end }) => ({ points: [start, end] })));
+  const nodes = yield* createWallGraph(grid);
   // The face around a group of walls runs anticlockwise, so its area is negative.
-  const faces = traceFaces(nodes)
+  const faces = (yield* traceFaces(nodes))
     .flatMap(splitIntoLoops)
     .map((ring) => ({ ring, areaM2: computeSignedArea(ring) / scene.pxPerMetre ** 2 }))
     .filter(({ areaM2 }) => areaM2 > 0)
@@ -48,10 +57,11 @@ function findEnclosedSpaces(scene: CoverageScene): EnclosedSpaces {
 }
 
 /** Walks each side of each wall once, always taking the sharpest right turn. */
-function traceFaces(nodes: readonly WallNode[]): WallNode[][] {
+function* traceFaces(nodes: readonly WallNode[]): Generator<number, WallNode[][]> {
   const walkedTargets = new Map(nodes.map((node) => [node, new Set<WallNode>()]));
   const faces: WallNode[][] = [];
   for (const start of nodes) {
+    yield 0;
     for (const second of start.neighbours) {
       const face: WallNode[] = [];
       let node = start;

@@ -1,9 +1,11 @@
 import { computeBounds, expandBounds } from '../../../core/geometry/bounds';
 import { findIntersection } from '../../../core/geometry/intersection';
-import { computeDistance, type Point } from '../../../core/geometry/point';
+import { computeDistance, isSamePoint, type Point } from '../../../core/geometry/point';
 import { findClosestPointOnSegment, type Segment } from '../../../core/geometry/polyline';
-import { createSegmentSearch } from '../../../core/geometry/spatialSearch';
 import type { CoverageScene } from '../scene';
+import { SharedTask } from '../sharedTask';
+import { listSegmentIndicesNear, type WallGrid } from '../visibility/wallGrid';
+import { listAllSegments } from '../visibility/wallSegments';
 
 /** Points that round to the same multiple of this are one node. */
 const NODE_TOLERANCE_PX = 0.001;
@@ -14,15 +16,16 @@ export interface WallNode extends Point {
   readonly neighbours: WallNode[];
 }
 
-const graphsByScene = new WeakMap<CoverageScene, WallNode[]>();
+const tasksByScene = new WeakMap<CoverageScene, SharedTask<WallNode[]>>();
 
-export function getWallGraph(scene: CoverageScene): readonly WallNode[] {
-  let graph = graphsByScene.get(scene);
-  if (!graph) {
-    graph = createWallGraph(scene.segments);
-    graphsByScene.set(scene, graph);
+/** The graph of the scene's own walls, which is built once. */
+export function loadWallGraph(scene: CoverageScene): Generator<number, readonly WallNode[]> {
+  let task = tasksByScene.get(scene);
+  if (!task) {
+    task = new SharedTask(createWallGraph(scene.wallGrid));
+    tasksByScene.set(scene, task);
   }
-  return graph;
+  return task.resume();
 }
 
 /** The bearing from `origin` to `target`, unrounded, from -π to π. */
@@ -30,8 +33,8 @@ export function computeHeadingRad(origin: Point, target: Point): number {
   return Math.atan2(target.x - origin.x, origin.y - target.y);
 }
 
-/** Splits `segments` wherever they cross, touch or overlap, and merges duplicates. */
-export function createWallGraph(segments: readonly Segment[]): WallNode[] {
+/** Splits the segments of `grid` wherever they cross, touch or overlap, and merges duplicates. */
+export function* createWallGraph(grid: WallGrid): Generator<number, WallNode[]> {
   const nodesByKey = new Map<string, WallNode>();
   const getNode = ({ x, y }: Point) => {
     const key = `${Math.round(x / NODE_TOLERANCE_PX)} ${Math.round(y / NODE_TOLERANCE_PX)}`;
@@ -43,7 +46,8 @@ export function createWallGraph(segments: readonly Segment[]): WallNode[] {
     return node;
   };
 
-  for (const points of splitSegments(segments)) {
+  for (const points of yield* splitSegments(grid)) {
+    yield 0;
     let previous: WallNode | undefined;
     for (const node of points.map(getNode)) {
       if (previous && previous !== node && !node.neighbours.includes(previous)) {
@@ -55,7 +59,7 @@ export function createWallGraph(segments: readonly Segment[]): WallNode[] {
   }
 
   const nodes = [...nodesByKey.values()];
-  nodes.forEach(sortNeighbours);
+  for (const node of nodes) if (node.neighbours.length > 1) sortNeighbours(node);
   return nodes;
 }
 
@@ -78,27 +82,33 @@ export function createWallNode(point: Point, segments: readonly Segment[]): Wall
 }
 
 /** Each segment as a polyline through every point at which another segment meets it. */
-function splitSegments(segments: readonly Segment[]): Point[][] {
-  const items = segments.map(({ start, end }, index) => ({
-    start,
-    end,
-    index,
-    points: [start, end],
-  }));
-  const searchItems = createSegmentSearch(items);
-  for (const item of items) {
-    const bounds = expandBounds(computeBounds([item.start, item.end]), NODE_TOLERANCE_PX);
-    for (const other of searchItems(bounds)) {
-      if (other.index <= item.index) continue;
-      for (const point of listContactPoints(item, other)) {
-        item.points.push(point);
-        other.points.push(point);
+function* splitSegments(grid: WallGrid): Generator<number, Point[][]> {
+  const segments = listAllSegments(grid.segments);
+  const polylines = segments.map(({ start, end }) => [start, end]);
+  for (let index = 0; index < segments.length; index += 1) {
+    const segment = segments[index]!;
+    const { start, end } = segment;
+    const bounds = expandBounds(computeBounds([start, end]), NODE_TOLERANCE_PX);
+    for (const otherIndex of listSegmentIndicesNear(grid, bounds)) {
+      if (otherIndex <= index) continue;
+      const other = segments[otherIndex]!;
+      for (const point of listContactPoints(segment, other)) {
+        if (!isEndPoint(point, segment)) polylines[index]!.push(point);
+        if (!isEndPoint(point, other)) polylines[otherIndex]!.push(point);
       }
     }
+    if (polylines[index]!.length > 2) {
+      polylines[index]!.sort(
+        (first, second) => computeDistance(start, first) - computeDistance(start, second),
+      );
+    }
+    yield 0;
   }
-  return items.map(({ start, points }) =>
-    points.sort((first, second) => computeDistance(start, first) - computeDistance(start, second)),
-  );
+  return polylines;
+}
+
+function isEndPoint(point: Point, { start, end }: Segment): boolean {
+  return isSamePoint(point, start) || isSamePoint(point, end);
 }
 
 export function listContactPoints(first: Segment, second: Segment): Point[] {
@@ -114,6 +124,7 @@ export function listContactPoints(first: Segment, second: Segment): Point[] {
 }
 
 function isOnSegment(point: Point, segment: Segment): boolean {
+  if (isEndPoint(point, segment)) return true;
   return (
     isNearBounds({ start: point, end: point }, segment) &&
     computeDistance(point, findClosestPointOnSegment(point, segment)) <= NODE_TOLERANCE_PX

@@ -1,8 +1,6 @@
-import { isPointInBounds } from '../../../core/geometry/bounds';
+import { isPointInBounds, type Bounds } from '../../../core/geometry/bounds';
 import type { Point } from '../../../core/geometry/point';
-import type { Segment } from '../../../core/geometry/polyline';
 import { getQuadrantAxis } from './quadrant';
-import type { WallSegment } from './wallSegments';
 
 /** The lead in inverse depth that an occluder needs to replace another. Duplicates have less. */
 const MIN_LEAD_PER_PX = 1e-14;
@@ -12,8 +10,6 @@ export interface Occluder {
   readonly quadrant: number;
   readonly intercept: number;
   readonly gradient: number;
-  /** Undefined for the range limit that closes an otherwise open view. */
-  readonly segment: Segment | undefined;
 }
 
 /** A range of directions in which one occluder is the nearest. */
@@ -41,27 +37,29 @@ export function createDepthBuffer(
   end: number,
   maxDepthPx: number,
 ): DepthBuffer {
-  const occluder = { quadrant, intercept: 1 / maxDepthPx, gradient: 0, segment: undefined };
+  const occluder = { quadrant, intercept: 1 / maxDepthPx, gradient: 0 };
   const spans = [{ start, end, occluder }];
   return { origin, quadrant, axis: getQuadrantAxis(quadrant), start, end, spans };
 }
 
-/** Projects `segment` into the buffer's quadrant, and records it wherever it is the nearest. */
+/** Projects a segment into the buffer's quadrant, and records it wherever it is the nearest. */
 export function drawSegment(
   buffer: DepthBuffer,
-  segment: Segment & Pick<WallSegment, 'columnBounds'>,
+  startPoint: Point,
+  endPoint: Point,
+  columnBounds?: Bounds,
 ): void {
   const { origin, quadrant } = buffer;
-  const startX = segment.start.x - origin.x;
-  const startY = segment.start.y - origin.y;
-  const endX = segment.end.x - origin.x;
-  const endY = segment.end.y - origin.y;
+  const startX = startPoint.x - origin.x;
+  const startY = startPoint.y - origin.y;
+  const endX = endPoint.x - origin.x;
+  const endY = endPoint.y - origin.y;
 
   // Positive when the segment runs clockwise around the origin, and 0 when it is seen edge-on.
   const cross = startX * endY - startY * endX;
   if (cross === 0) return;
   const isClockwise = cross > 0;
-  if (isClockwise && segment.columnBounds && !isPointInBounds(origin, segment.columnBounds)) return;
+  if (isClockwise && columnBounds && !isPointInBounds(origin, columnBounds)) return;
   const leftX = isClockwise ? startX : endX;
   const leftY = isClockwise ? startY : endY;
   const rightX = isClockwise ? endX : startX;
@@ -84,7 +82,7 @@ export function drawSegment(
   const doubleArea = isClockwise ? cross : -cross;
   const gradient = (leftDepth - rightDepth) / doubleArea;
   const intercept = (rightLateral - leftLateral) / doubleArea - 2 * quadrant * gradient;
-  insertOccluder(buffer.spans, start, end, { quadrant, intercept, gradient, segment });
+  insertOccluder(buffer.spans, start, end, { quadrant, intercept, gradient });
 }
 
 /** The index of the span that contains `direction`, or of the first or last span outside them. */

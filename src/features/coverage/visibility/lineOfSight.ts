@@ -6,7 +6,8 @@ import { scanWalls } from './wallScan';
 
 /** What is visible in all directions from one point. Valid within the scanned radius. */
 export interface LineOfSight {
-  canSeePoint(point: Point): boolean;
+  /** The point at this offset from the origin. */
+  canSeeOffset(deltaX: number, deltaY: number): boolean;
   /** False only when every point of `bounds` is hidden. */
   canSeeBounds(bounds: Bounds): boolean;
 }
@@ -18,9 +19,7 @@ export function createLineOfSight(grid: WallGrid, origin: Point, radiusPx: numbe
   const { x: originX, y: originY } = origin;
 
   return {
-    canSeePoint({ x, y }) {
-      const deltaX = x - originX;
-      const deltaY = y - originY;
+    canSeeOffset(deltaX, deltaY) {
       if (deltaX > deltaY) {
         return deltaX > -deltaY ? isVisible(right, deltaX, deltaY) : isVisible(up, -deltaY, deltaX);
       }

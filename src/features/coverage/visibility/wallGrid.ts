@@ -1,18 +1,11 @@
 import type { Bounds } from '../../../core/geometry/bounds';
 import { clampNumber } from '../../../core/geometry/clamp';
-import { computeSegmentBounds } from '../../../core/geometry/segmentBounds';
 import type { Point } from '../../../core/geometry/point';
 import type { Segment } from '../../../core/geometry/polyline';
 import { QUADRANT_AXES } from './quadrant';
-import type { WallSegment } from './wallSegments';
+import { collectWallSegments, getSegment, type Polyline, type WallSegments } from './wallSegments';
 
-const SEGMENTS_PER_CELL = 1.5;
-
-/** A linked list of the segments in one cell. */
-interface CellEntry {
-  readonly segment: WallSegment;
-  readonly next: CellEntry | undefined;
-}
+const SEGMENTS_PER_CELL = 2;
 
 /** The grid as one quadrant sees it: rows follow its depth axis and columns its lateral axis. */
 export interface GridFrame {
@@ -26,77 +19,140 @@ export interface GridFrame {
   readonly columnStride: number;
 }
 
-/** A uniform grid that lists the wall segments passing through each cell. */
-export interface WallGrid {
+interface GridLayout {
   readonly origin: Point;
   readonly cellSizePx: number;
   readonly columnCount: number;
   readonly rowCount: number;
-  readonly cells: readonly (CellEntry | undefined)[];
+}
+
+/** A uniform grid that lists the wall segments passing through each cell. */
+export interface WallGrid extends GridLayout {
+  readonly segments: WallSegments;
+  /**
+   * Each cell holds a linked list of entries. These are its first entry, and each entry's segment
+   * and successor. Entry 0 ends a list.
+   */
+  readonly firstEntries: Int32Array;
+  readonly entrySegments: readonly number[];
+  readonly nextEntries: readonly number[];
+  /** The latest visit to each segment, so that one that spans several cells is handled once. */
+  readonly visitIds: Int32Array;
+  visitCount: number;
   /** One per entry of `QUADRANT_AXES`. */
   readonly frames: readonly GridFrame[];
 }
 
-export function createWallGrid(segments: readonly WallSegment[]): WallGrid {
-  const { origin, cellSizePx, columnCount, rowCount } = chooseLayout(segments);
-  const cells = new Array<CellEntry | undefined>(columnCount * rowCount).fill(undefined);
-  const { x: originX, y: originY } = origin;
+export function createWallGrid(walls: readonly Polyline[]): WallGrid {
+  const segments = collectWallSegments(walls);
+  const { starts, ends } = segments;
+  const layout = chooseLayout(segments);
+  const { cellSizePx, columnCount, rowCount } = layout;
+  const { x: originX, y: originY } = layout.origin;
+  const firstEntries = new Int32Array(columnCount * rowCount);
+  const entrySegments = new Array<number>(2 * starts.length);
+  const nextEntries = new Array<number>(2 * starts.length);
+  let entry = 0;
 
-  for (let index = 0; index < segments.length; index += 1) {
-    const segment = segments[index]!;
-    const isDownward = segment.start.y <= segment.end.y;
-    const top = isDownward ? segment.start : segment.end;
-    const bottom = isDownward ? segment.end : segment.start;
+  for (let index = 0; index < starts.length; index += 1) {
+    const start = starts[index]!;
+    const end = ends[index]!;
     // The padding keeps cell coordinates positive, so `| 0` rounds them down.
-    const bottomRow = ((bottom.y - originY) / cellSizePx) | 0;
-    const bottomColumn = ((bottom.x - originX) / cellSizePx) | 0;
-    let entryColumn = ((top.x - originX) / cellSizePx) | 0;
-    for (let row = ((top.y - originY) / cellSizePx) | 0; row <= bottomRow; row += 1) {
-      let exitColumn = bottomColumn;
-      if (row < bottomRow && entryColumn !== bottomColumn) {
-        const fraction = (originY + (row + 1) * cellSizePx - top.y) / (bottom.y - top.y);
-        const exitX = top.x + (bottom.x - top.x) * clampNumber(fraction, 0, 1);
-        exitColumn = ((exitX - originX) / cellSizePx) | 0;
+    const startRow = ((start.y - originY) / cellSizePx) | 0;
+    const endRow = ((end.y - originY) / cellSizePx) | 0;
+    const startColumn = ((start.x - originX) / cellSizePx) | 0;
+    const endColumn = ((end.x - originX) / cellSizePx) | 0;
+    if (startRow !== endRow && startColumn !== endColumn) {
+      for (const cell of listCrossedCells({ start, end }, layout)) {
+        entrySegments[++entry] = index;
+        nextEntries[entry] = firstEntries[cell]!;
+        firstEntries[cell] = entry;
       }
-      const firstIndex = row * columnCount + (entryColumn < exitColumn ? entryColumn : exitColumn);
-      const lastIndex = row * columnCount + (entryColumn < exitColumn ? exitColumn : entryColumn);
-      for (let cellIndex = firstIndex; cellIndex <= lastIndex; cellIndex += 1) {
-        cells[cellIndex] = { segment, next: cells[cellIndex] };
-      }
-      entryColumn = exitColumn;
+      continue;
+    }
+    // Most walls stay within one row or one column.
+    const stride = startRow === endRow ? 1 : columnCount;
+    const startCell = startRow * columnCount + startColumn;
+    const endCell = endRow * columnCount + endColumn;
+    const lastCell = startCell < endCell ? endCell : startCell;
+    for (let cell = startCell < endCell ? startCell : endCell; cell <= lastCell; cell += stride) {
+      entrySegments[++entry] = index;
+      nextEntries[entry] = firstEntries[cell]!;
+      firstEntries[cell] = entry;
     }
   }
 
-  const frames = QUADRANT_AXES.map((axis) => createFrame(axis, columnCount, rowCount));
-  return { origin, cellSizePx, columnCount, rowCount, cells, frames };
+  return {
+    ...layout,
+    segments,
+    firstEntries,
+    entrySegments,
+    nextEntries,
+    visitIds: new Int32Array(starts.length),
+    visitCount: 0,
+    frames: QUADRANT_AXES.map((axis) => createFrame(axis, columnCount, rowCount)),
+  };
 }
 
-/** Every segment that enters `bounds`, and some that pass close by. */
-export function listSegmentsNear(grid: WallGrid, { minX, minY, maxX, maxY }: Bounds): Segment[] {
-  const { origin, cellSizePx, columnCount, rowCount, cells } = grid;
+/** Row by row, the cells from where `segment` enters the row to where it leaves. */
+function listCrossedCells(
+  { start, end }: Segment,
+  { origin, cellSizePx, columnCount }: GridLayout,
+): number[] {
+  const top = start.y < end.y ? start : end;
+  const bottom = start.y < end.y ? end : start;
+  const cellIndices: number[] = [];
+  const lastRow = ((bottom.y - origin.y) / cellSizePx) | 0;
+  let entryColumn = ((top.x - origin.x) / cellSizePx) | 0;
+  for (let row = ((top.y - origin.y) / cellSizePx) | 0; row <= lastRow; row += 1) {
+    const fraction = (origin.y + (row + 1) * cellSizePx - top.y) / (bottom.y - top.y);
+    const exitX = top.x + (bottom.x - top.x) * clampNumber(fraction, 0, 1);
+    const exitColumn = ((exitX - origin.x) / cellSizePx) | 0;
+    const lastColumn = Math.max(entryColumn, exitColumn);
+    for (let column = Math.min(entryColumn, exitColumn); column <= lastColumn; column += 1) {
+      cellIndices.push(row * columnCount + column);
+    }
+    entryColumn = exitColumn;
+  }
+  return cellIndices;
+}
+
+/** The index of every segment that enters `bounds`, and of some that pass close by. */
+export function listSegmentIndicesNear(grid: WallGrid, { minX, minY, maxX, maxY }: Bounds) {
+  const { origin, cellSizePx, columnCount, rowCount } = grid;
+  const { firstEntries, entrySegments, nextEntries, visitIds } = grid;
   const minColumn = Math.max(0, Math.floor((minX - origin.x) / cellSizePx));
   const maxColumn = Math.min(columnCount - 1, (maxX - origin.x) / cellSizePx);
   const minRow = Math.max(0, Math.floor((minY - origin.y) / cellSizePx));
   const maxRow = Math.min(rowCount - 1, (maxY - origin.y) / cellSizePx);
-  const segments = new Set<Segment>();
+  const visitId = (grid.visitCount += 1);
+  const indices: number[] = [];
   for (let row = minRow; row <= maxRow; row += 1) {
     for (let column = minColumn; column <= maxColumn; column += 1) {
-      for (let entry = cells[row * columnCount + column]; entry; entry = entry.next)
-        segments.add(entry.segment);
+      const cell = row * columnCount + column;
+      for (let entry = firstEntries[cell]!; entry !== 0; entry = nextEntries[entry]!) {
+        const index = entrySegments[entry]!;
+        if (visitIds[index] !== visitId) indices.push(index);
+        visitIds[index] = visitId;
+      }
     }
   }
-  return Array.from(segments);
+  return indices;
+}
+
+export function listSegmentsNear(grid: WallGrid, bounds: Bounds): Segment[] {
+  return listSegmentIndicesNear(grid, bounds).map((index) => getSegment(grid.segments, index));
 }
 
 /** The cell count is proportional to the segment count, and half a cell pads every side. */
-function chooseLayout(segments: readonly Segment[]) {
-  if (segments.length === 0) {
+function chooseLayout({ starts, bounds }: WallSegments): GridLayout {
+  if (starts.length === 0) {
     return { origin: { x: 0, y: 0 }, cellSizePx: 1, columnCount: 0, rowCount: 0 };
   }
-  const { minX, minY, maxX, maxY } = computeSegmentBounds(segments);
+  const { minX, minY, maxX, maxY } = bounds;
   const widthPx = maxX - minX;
   const heightPx = maxY - minY;
-  const cellCount = segments.length / SEGMENTS_PER_CELL;
+  const cellCount = starts.length / SEGMENTS_PER_CELL;
   const cellSizePx = Math.max(
     Math.sqrt((widthPx * heightPx) / cellCount),
     Math.max(widthPx, heightPx) / cellCount,

@@ -4,8 +4,6 @@ import { createDepthBuffer, drawSegment, type DepthBuffer } from './depthBuffer'
 import { convertToDirection, findQuadrant } from './quadrant';
 import type { WallGrid } from './wallGrid';
 
-let scanCount = 0;
-
 export interface ViewSector {
   readonly origin: Point;
   readonly startBearingRad: number;
@@ -29,7 +27,7 @@ export function scanWalls(
     const start = Math.max(sectorStart, 2 * quadrant - 1);
     const end = Math.min(sectorEnd, 2 * quadrant + 1);
     const buffer = createDepthBuffer(origin, quadrant, start, end, radiusPx);
-    for (const edge of limitEdges) drawSegment(buffer, edge);
+    for (const edge of limitEdges) drawSegment(buffer, edge.start, edge.end);
     drawVisibleWalls(buffer, grid, radiusPx);
     buffers.push(buffer);
   }
@@ -41,14 +39,15 @@ export function scanWalls(
  * reaches. The cost depends on what the camera sees, not on the size of the plan.
  */
 function drawVisibleWalls(buffer: DepthBuffer, grid: WallGrid, radiusPx: number): void {
-  const { cells, cellSizePx } = grid;
+  const { cellSizePx, firstEntries, entrySegments, nextEntries, visitIds } = grid;
+  const { starts, ends, columnBounds } = grid.segments;
   const frame = grid.frames[buffer.quadrant & 3]!;
   const gridX = (buffer.origin.x - grid.origin.x) / cellSizePx;
   const gridY = (buffer.origin.y - grid.origin.y) / cellSizePx;
   const originRow = gridX * buffer.axis.x + gridY * buffer.axis.y;
   const originColumn = gridY * buffer.axis.x - gridX * buffer.axis.y;
   const radius = radiusPx / cellSizePx;
-  const scanId = (scanCount += 1);
+  const visitId = (grid.visitCount += 1);
 
   for (let row = Math.max(frame.minRow, Math.floor(originRow)); row <= frame.maxRow; row += 1) {
     const nearDepth = Math.max(0, row - originRow);
@@ -65,11 +64,12 @@ function drawVisibleWalls(buffer: DepthBuffer, grid: WallGrid, radiusPx: number)
       const rightColumn = originColumn + maxSlope * (maxSlope > 0 ? farDepth : nearDepth);
       if (column + 1 <= leftColumn) column = Math.floor(leftColumn);
       for (; column <= rightColumn && column <= maxColumn; column += 1) {
-        for (let entry = cells[rowIndex + column * frame.columnStride]; entry; entry = entry.next) {
-          const { segment } = entry;
-          if (segment.scanId === scanId) continue;
-          segment.scanId = scanId;
-          drawSegment(buffer, segment);
+        const cell = rowIndex + column * frame.columnStride;
+        for (let entry = firstEntries[cell]!; entry !== 0; entry = nextEntries[entry]!) {
+          const index = entrySegments[entry]!;
+          if (visitIds[index] === visitId) continue;
+          visitIds[index] = visitId;
+          drawSegment(buffer, starts[index]!, ends[index]!, columnBounds[index]);
         }
       }
     }

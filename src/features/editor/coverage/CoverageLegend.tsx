@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Text } from '../../../core/ui/Text';
 import { createThemedStyles, useTheme } from '../../../core/ui/theme';
 import { spacing } from '../../../core/ui/tokens';
 import { computeMapPercentages, type CoverageMap } from '../../coverage/coverageMap';
@@ -6,7 +7,6 @@ import { computeMapColors } from '../../drawing/coverageMapLayer';
 import { getDrawingPalette } from '../../drawing/palette';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { useEditorState } from '../store/useEditor';
-import { PanelText } from './PanelText';
 
 /** A bar of the map's shares, with their key. It takes the colours that the canvas uses. */
 export function CoverageLegend({ map }: { map: CoverageMap }) {
@@ -42,7 +42,7 @@ export function CoverageLegend({ map }: { map: CoverageMap }) {
         {entries.map(({ label, pct, backgroundColor }) => (
           <View key={label} style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor }]} />
-            <PanelText variant="caption" color="textMuted">{`${label} ${pct}%`}</PanelText>
+            <Text variant="caption" color="textMuted">{`${label} ${pct}%`}</Text>
           </View>
         ))}
       </View>

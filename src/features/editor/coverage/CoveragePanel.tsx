@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../../core/ui/Button';
 import { WandSparklesIcon } from '../../../core/ui/icons';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
+import { Text } from '../../../core/ui/Text';
+import { useTheme } from '../../../core/ui/theme';
 import { spacing } from '../../../core/ui/tokens';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { computeFractionAtLevel, type CoverageMap } from '../../coverage/coverageMap';
@@ -15,9 +17,8 @@ import { useEditor, useEditorState } from '../store/useEditor';
 import { CoverageLegend } from './CoverageLegend';
 import { BASIS_NAMES, formatPct } from './coverageText';
 import { InspectionPanel } from './InspectionPanel';
-import { PanelText } from './PanelText';
 import { ProposalPanel } from './ProposalPanel';
-import { useTargetHeightM } from './useCoverage';
+import { useCoverageReadiness, useInspectedPoint, useTargetHeightM } from './useCoverage';
 
 function MapSummary({ map }: { map: CoverageMap }) {
   const editor = useEditor();
@@ -28,17 +29,14 @@ function MapSummary({ map }: { map: CoverageMap }) {
   return (
     <Stack gap="sm">
       <View style={styles.header}>
-        <PanelText variant="title" role="heading">
+        <Text variant="title" role="heading">
           {formatPct(computeFractionAtLevel(map, level))}
-        </PanelText>
+        </Text>
         <View style={styles.description}>
-          <PanelText variant="caption" weight="medium">
+          <Text variant="caption" weight="medium">
             {`${DORI_LEVELS[level].name}${level === 'I' ? '' : ' or better'}`}
-          </PanelText>
-          <PanelText
-            variant="micro"
-            color="textMuted"
-          >{`${BASIS_NAMES[map.basis]} · ${height}`}</PanelText>
+          </Text>
+          <Text variant="micro" color="textMuted">{`${BASIS_NAMES[map.basis]} · ${height}`}</Text>
         </View>
         <Button
           label="Fill gaps"
@@ -54,17 +52,24 @@ function MapSummary({ map }: { map: CoverageMap }) {
 
 /** The sheet of the Area tool: the map's summary, an inspected point, or a proposal. */
 export function CoveragePanel() {
+  const { colors } = useTheme();
   const document = useEditorState((state) => state.document);
   const proposal = useEditorState((state) =>
     findProposal(getToolState(state, areaTool), state.document),
   );
-  const inspectedPoint = useEditorState((state) => {
-    const toolState = getToolState(state, areaTool);
-    return toolState.phase === 'inspection' ? toolState.point : undefined;
-  });
+  const inspectedPoint = useInspectedPoint();
+  const { isMapShown } = useCoverageReadiness(document);
   const targetHeightM = useTargetHeightM();
 
   if (proposal) return <ProposalPanel proposal={proposal} />;
+  if (!isMapShown)
+    return (
+      <PanelHeader
+        title="Coverage map"
+        subtitle="Calculating…"
+        actions={<ActivityIndicator color={colors.accent} />}
+      />
+    );
   const map = getCoverageMap(document, targetHeightM);
   if (!map)
     return <PanelHeader title="Coverage map" subtitle="Calibrate the scale to see coverage" />;

@@ -7,6 +7,7 @@ import { EyeOffIcon, XIcon } from '../../../core/ui/icons';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
+import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
@@ -15,7 +16,6 @@ import { DORI_LEVELS } from '../../optics/doriLevels';
 import { setAreaPhase } from '../areas/areaCommands';
 import { useEditor } from '../store/useEditor';
 import { MISS_TEXTS } from './coverageText';
-import { PanelText } from './PanelText';
 import { usePointInspection } from './useCoverage';
 
 const MAX_MISS_COUNT = 3;
@@ -33,15 +33,15 @@ function CameraRow({ badge, label, distanceM, result }: CameraRowProps) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.badge}>{badge}</View>
-      <PanelText variant="label" numberOfLines={1} style={styles.label}>
+      <Text variant="label" numberOfLines={1} style={styles.label}>
         {label}
-      </PanelText>
-      <PanelText variant="caption" color="textMuted" style={styles.distance}>
+      </Text>
+      <Text variant="caption" color="textMuted" style={styles.distance}>
         {formatLength(distanceM)}
-      </PanelText>
-      <PanelText weight="medium" align="right" style={styles.result}>
+      </Text>
+      <Text weight="medium" align="right" style={styles.result}>
         {result}
-      </PanelText>
+      </Text>
     </View>
   );
 }

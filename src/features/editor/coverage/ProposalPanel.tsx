@@ -5,13 +5,13 @@ import { Icon } from '../../../core/ui/Icon';
 import { ArrowRightIcon } from '../../../core/ui/icons';
 import { PanelHeader } from '../../../core/ui/PanelHeader';
 import { Stack } from '../../../core/ui/Stack';
+import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { formatCount } from '../../../core/units/formatCount';
 import { acceptProposal, openFillGaps, setAreaPhase } from '../areas/areaCommands';
 import { useEditor } from '../store/useEditor';
 import { describeFailure, formatPct, summarizeFailures } from './coverageText';
-import { PanelText } from './PanelText';
 import type { Proposal } from './proposal';
 
 function CoverageChange({ fractionBefore, fractionAfter, failures }: Proposal) {
@@ -24,13 +24,13 @@ function CoverageChange({ fractionBefore, fractionAfter, failures }: Proposal) {
       aria-label={`Coverage ${before} before, ${after} after`}
       style={styles.change}
     >
-      <PanelText variant="heading" color="textMuted">
+      <Text variant="heading" color="textMuted">
         {before}
-      </PanelText>
+      </Text>
       <Icon icon={ArrowRightIcon} size={16} color="textMuted" />
-      <PanelText variant="title" color={failures.length === 0 ? 'success' : 'warning'}>
+      <Text variant="title" color={failures.length === 0 ? 'success' : 'warning'}>
         {after}
-      </PanelText>
+      </Text>
     </View>
   );
 }
