@@ -54,7 +54,7 @@ export function CustomLineSheet({
         form={form}
         name="description"
         label="Description"
-        placeholder="Labour, brackets, conduit…"
+        placeholder="Such as labour"
         autoFocus={!line}
       />
       <FieldRow>

@@ -25,6 +25,7 @@ export function PageZoomSheet({ pages, pageIndex, onPageChange, onClose }: PageZ
       title={title}
       subtitle="Pinch to zoom"
       isFullHeight
+      isMaximized
       isScrollable={false}
       onClose={onClose}
       actions={
