@@ -16,13 +16,13 @@ import { useProjects } from '../features/projects/useProjects';
 import type { PageProps } from './routes';
 
 export function ProjectsPage({ navigation }: PageProps<'Projects'>) {
+  const openProject = (projectId: string) => navigation.navigate('ProjectOverview', { projectId });
   const projects = useProjects();
   const [isCreating, setIsCreating] = useState(false);
-  const { pickAndImportBackup } = useBackupImport();
+  const { pickAndImportBackup } = useBackupImport(openProject);
   const exportBackup = useBackupExport();
   const hasProjects = projects.status === 'ready' && projects.data.length > 0;
 
-  const openProject = (projectId: string) => navigation.navigate('ProjectOverview', { projectId });
   const startCreating = () => setIsCreating(true);
 
   return (
