@@ -34,7 +34,10 @@ function findFullestBin(items: readonly SizedItem[], capacity: number): number[]
  * Fills one bin at a time as fully as a bounded depth-first search can (minimum bin slack).
  * `items` have integer sizes, in descending order, none above `capacity`.
  */
-export function packMinimumSlack<Item extends SizedItem>(items: readonly Item[], capacity: number): Item[][] {
+export function packMinimumSlack<Item extends SizedItem>(
+  items: readonly Item[],
+  capacity: number,
+): Item[][] {
   const remainingItems = [...items];
   const bins: Item[][] = [];
   while (remainingItems.length > 0) {

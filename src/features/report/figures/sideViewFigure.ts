@@ -16,7 +16,7 @@ import { renderShapes } from '../../drawing/svgMarkup';
 import { measureText } from '../../drawing/textLayout';
 import type { Block } from '../html/blocks';
 import type { ReportContext } from '../reportContext';
-import { formatMountHeight } from '../sections/reportText';
+import { formatMountHeight, joinParts } from '../sections/reportText';
 import { MIN_POINTS_PER_UNIT } from './figureFrame';
 
 const TEXT_MARGIN = 8;
@@ -77,6 +77,11 @@ export function createSideViewFigure(
   const tickY = groundY + BAND_THICKNESS_PX + 15;
 
   const isStretched = view.verticalPxPerM / view.horizontalPxPerM > MAX_UNLABELLED_STRETCH;
+  const planeText = joinParts(
+    describeTargetPlane(targetHeightM, formatter),
+    'ground distances',
+    isStretched && 'heights exaggerated',
+  );
 
   const shapes: Shape[] = [
     ...drawBeam(view),
@@ -106,12 +111,7 @@ export function createSideViewFigure(
       cameraPoint.x,
       cameraPoint.y - CAMERA_RADIUS - 5,
     ),
-    createLabel(describeTargetPlane(targetHeightM, formatter), widthPx, targetY - 5),
-    createLabel(
-      `Distances along the ground${isStretched ? ', heights exaggerated' : ''}`,
-      widthPx,
-      18,
-    ),
+    createLabel(planeText, widthPx, targetY - 5),
     ...view.ticks.map(({ x, distanceM }, index) =>
       createLabel(
         index === view.ticks.length - 1

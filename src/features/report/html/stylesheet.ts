@@ -52,7 +52,7 @@ footer .footerTitle{flex:1;overflow:hidden;text-overflow:ellipsis;margin-right:2
 .tableGroup{background:${colors.background}}
 .tableTotal{background:${colors.accentMuted}}
 .tableContinued{border-bottom-color:transparent}
-.checkbox p:empty::after{content:"";display:block;width:9pt;height:9pt;margin:1.5pt 0 0 auto;box-sizing:border-box;border:.75pt solid ${colors.textMuted};border-radius:2pt}
+.checkbox p:empty::after{content:"";display:block;width:9pt;height:9pt;position:relative;top:1.5pt;margin-left:auto;box-sizing:border-box;border:.75pt solid ${colors.textMuted};border-radius:2pt}
 .panel{border-radius:8pt;background:${colors.background}}
 .warningPanel{border-radius:6pt;background:${colors.warningMuted}}
 .statistic{border-left:1.5pt solid ${colors.accent};padding-left:9pt}
