@@ -68,7 +68,9 @@ export async function writeReadmeImages(): Promise<void> {
     const [openProject, openPlan] = OPEN_SHOP_PLAN;
     const overview = await captureScreen(app, [openProject]);
     const editor = await captureScreen(app, [openPlan, SELECT_CAMERA]);
-    const coverage = await captureScreen(app, [tap('Area')], { colorScheme: 'dark' });
+    const coverage = await captureScreen(app, [tap('Area'), tap('Fit to screen')], {
+      colorScheme: 'dark',
+    });
     const calculator = await captureScreen(app, [
       tap('Back'),
       tap('Camera calculator'),

@@ -6,7 +6,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Point } from '../geometry/point';
@@ -53,6 +53,8 @@ interface CanvasProps {
 export function Canvas(props: CanvasProps) {
   const { colors, isDark } = useTheme();
   const [size, setSize] = useState<Size>();
+  // On rotation the layout may change before the window does, and the insets follow the window.
+  const windowWidth = useWindowDimensions().width;
 
   const measureCanvas = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (layout.width > 0 && layout.height > 0) {
@@ -68,7 +70,7 @@ export function Canvas(props: CanvasProps) {
     >
       {size && (
         <CanvasSurface
-          key={`${size.width} ${props.contentSize.width} ${props.contentSize.height}`}
+          key={`${windowWidth} ${size.width} ${props.contentSize.width} ${props.contentSize.height}`}
           size={size}
           {...props}
         />
