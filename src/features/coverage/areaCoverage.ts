@@ -1,11 +1,18 @@
 import { computeBounds } from '../../core/geometry/bounds';
+import { clampNumber } from '../../core/geometry/clamp';
 import type { Point } from '../../core/geometry/point';
 import { computeSignedArea } from '../../core/geometry/polygon';
 import type { CoverageArea } from '../../core/model/coverageArea';
 import { findAreaError } from './areaValidation';
 import { filterCamerasReaching, getCone } from './coverageCache';
 import type { CoverageCamera } from './coverageCamera';
-import { createCellGrid, createCells, fillRing, type CellGrid } from './grid/cellGrid';
+import {
+  computeCellAreaPx2,
+  createCellGrid,
+  createCells,
+  fillRing,
+  type CellGrid,
+} from './grid/cellGrid';
 import type { CoverageScene } from './scene';
 
 export const DEFAULT_MIN_COVERAGE_FRACTION = 0.95;
@@ -15,6 +22,8 @@ const FRACTION_TOLERANCE = 1e-9;
 const AREA_CELL_COUNT = 12_000;
 const MAX_GRID_CELL_COUNT = 200_000;
 const MIN_CELL_SIZE_M = 0.005;
+/** Applies until the grid reaches `MAX_GRID_CELL_COUNT`. */
+const MAX_CELL_SIZE_M = 0.25;
 
 export type AreaRequirement = Pick<CoverageArea, 'points' | 'requiredLevel'>;
 
@@ -42,12 +51,16 @@ function getAreaRaster(points: readonly Point[], pxPerMetre: number): AreaRaster
 
   const exactAreaPx2 = findAreaError(points) ? undefined : Math.abs(computeSignedArea(points));
   const cellSizePx = Math.sqrt((exactAreaPx2 ?? 0) / AREA_CELL_COUNT);
-  const minCellSizePx = Math.max(cellSizePx, MIN_CELL_SIZE_M * pxPerMetre);
+  const minCellSizePx = clampNumber(
+    cellSizePx,
+    MIN_CELL_SIZE_M * pxPerMetre,
+    MAX_CELL_SIZE_M * pxPerMetre,
+  );
   const grid = createCellGrid(computeBounds(points), minCellSizePx, MAX_GRID_CELL_COUNT);
   const mask = createCells(grid);
   fillRing(grid, mask, points, 1);
   const cellCount = countMaskedCells(mask);
-  const areaPx2 = exactAreaPx2 ?? cellCount * grid.cellSizePx ** 2;
+  const areaPx2 = exactAreaPx2 ?? cellCount * computeCellAreaPx2(grid);
   const raster = { pxPerMetre, grid, mask, cellCount, areaPx2 };
   rastersByOutline.set(points, raster);
   return raster;
@@ -55,6 +68,11 @@ function getAreaRaster(points: readonly Point[], pxPerMetre: number): AreaRaster
 
 export function computeAreaPx2(points: readonly Point[], pxPerMetre: number): number {
   return points.length < 3 ? 0 : getAreaRaster(points, pxPerMetre).areaPx2;
+}
+
+/** The grid on which `computeAreaCoverage` measures an outline of at least three `points`. */
+export function getAreaGrid(points: readonly Point[], pxPerMetre: number): CellGrid {
+  return getAreaRaster(points, pxPerMetre).grid;
 }
 
 export function computeAreaCoverage(

@@ -5,7 +5,13 @@ import { DORI_LEVELS_NEAR_TO_FAR } from '../optics/doriLevels';
 import { convertToCoveredPct } from './areaCoverage';
 import { getCone } from './coverageCache';
 import type { CoverageCamera } from './coverageCamera';
-import { createCellGrid, createCells, fillRing } from './grid/cellGrid';
+import {
+  computeCellAreaPx2,
+  createCellGrid,
+  createCells,
+  fillRing,
+  type CellGrid,
+} from './grid/cellGrid';
 import { traceCellOutlines } from './grid/cellOutlines';
 import { BLIND_RANK, computeCoverageGrid, LEVEL_RANKS } from './grid/coverageGrid';
 import type { CoverageScene } from './scene';
@@ -24,6 +30,8 @@ export interface MapRegion {
   /** At least one. */
   readonly rings: readonly Ring[];
   readonly holes: readonly Ring[];
+  /** Replaces the map's own grid for the percentages. */
+  readonly grid?: CellGrid;
 }
 
 export interface CoverageMap {
@@ -48,13 +56,17 @@ export function computeCoverageMap(
   const cellCounts = countCellsByRank(raster.ranks);
   const regionCellCount = raster.ranks.length - cellCounts[OUTSIDE_RANK]!;
   const computeFraction = (rank: number) => cellCounts[rank]! / Math.max(1, regionCellCount);
-  const { grid, ranks } = rooms
-    ? rasterizeRegion(cameras, scene, { ...rooms, rings: [...region.rings, ...rooms.rings] })
-    : raster;
+  const { grid, ranks } =
+    rooms || region.grid
+      ? rasterizeRegion(cameras, scene, {
+          rings: [...region.rings, ...(rooms?.rings ?? [])],
+          holes: rooms?.holes ?? region.holes,
+        })
+      : raster;
 
   return {
     basis: region.basis,
-    areaM2: regionCellCount * (raster.grid.cellSizePx / scene.pxPerMetre) ** 2,
+    areaM2: (regionCellCount * computeCellAreaPx2(raster.grid)) / scene.pxPerMetre ** 2,
     levelFractions: mapLevels((level) => computeFraction(LEVEL_RANKS[level])),
     blindFraction: computeFraction(BLIND_RANK),
     levelCones: mapLevels((level) => cameras.map((camera) => getCone(camera, scene, level))),
@@ -65,10 +77,12 @@ export function computeCoverageMap(
 function rasterizeRegion(
   cameras: readonly CoverageCamera[],
   scene: CoverageScene,
-  { rings, holes }: Omit<MapRegion, 'basis'>,
+  region: Omit<MapRegion, 'basis'>,
 ) {
-  const bounds = computeBounds(rings.flat());
-  const grid = createCellGrid(bounds, MIN_CELL_SIZE_M * scene.pxPerMetre, MAX_CELL_COUNT);
+  const { rings, holes } = region;
+  const grid =
+    region.grid ??
+    createCellGrid(computeBounds(rings.flat()), MIN_CELL_SIZE_M * scene.pxPerMetre, MAX_CELL_COUNT);
   const mask = createCells(grid);
   for (const ring of rings) fillRing(grid, mask, ring, 1);
   for (const hole of holes) fillRing(grid, mask, hole, 0);

@@ -7,7 +7,7 @@ import {
 } from '../../../test/factories';
 import { isPointInRing } from '../../core/geometry/polygon';
 import { convertToCoveredPct } from './areaCoverage';
-import { computeMapPercentages } from './coverageMap';
+import { computeFractionAtLevel, computeMapPercentages } from './coverageMap';
 import { getAreaResults, getCoverageMap } from './planCoverage';
 
 /** At the centre of the default 10 m area, it sees a disc with radii of 3.82 m (I) and 7.64 m (R). */
@@ -131,4 +131,20 @@ it.each([
   [0.29, 29],
 ])('shows a share of %s as %s%%', (fraction, expectedPct) => {
   expect(convertToCoveredPct(fraction)).toBe(expectedPct);
+});
+
+it('gives a sole area the same share on the map as in its own result', () => {
+  const document = createPlanDocument({
+    cameras: [createCamera({ x: 130, y: 370, bearingDeg: 25 })],
+    areas: [
+      createArea({ requiredLevel: 'R', points: createRectangle({ widthPx: 500, heightPx: 400 }) }),
+    ],
+  });
+
+  const [{ coveredFraction }] = getAreaResults(document, 1.6);
+
+  expect(computeFractionAtLevel(getCoverageMap(document, 1.6), 'R')).toBeCloseTo(
+    coveredFraction,
+    9,
+  );
 });

@@ -2,7 +2,7 @@ import { computeBounds } from '../../core/geometry/bounds';
 import { listBoundsCorners } from '../../core/geometry/rectangle';
 import type { CoverageArea } from '../../core/model/coverageArea';
 import type { PlanDocument } from '../../core/model/planDocument';
-import { computeAreaCoverage, type AreaCoverage } from './areaCoverage';
+import { computeAreaCoverage, getAreaGrid, type AreaCoverage } from './areaCoverage';
 import { filterCamerasReaching, getCone, getCoverageScene } from './coverageCache';
 import { computeCoverageMap, type CoverageMap } from './coverageMap';
 import { getEnclosedSpaces } from './rooms/roomOutline';
@@ -73,7 +73,10 @@ export function getCoverageMap(
       const enclosed = rooms.length > 0 ? { rings: rooms, holes: columns } : undefined;
       if (areas.length > 0) {
         const rings = areas.map(({ points }) => points);
-        return computeCoverageMap(cameras, scene, { basis: 'areas', rings, holes: [] }, enclosed);
+        // On a grid of its own, the map could round a sole area's share to another percentage.
+        const grid = rings.length === 1 ? getAreaGrid(rings[0]!, scene.pxPerMetre) : undefined;
+        const region = { basis: 'areas', rings, holes: [], grid } as const;
+        return computeCoverageMap(cameras, scene, region, enclosed);
       }
       if (enclosed) return computeCoverageMap(cameras, scene, { basis: 'walls', ...enclosed });
       const rings = [

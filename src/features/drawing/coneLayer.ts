@@ -72,19 +72,20 @@ function drawQuietCones(
   const ptzRingPaths = cameras
     .filter(({ cameraType }) => cameraType === 'ptz')
     .map((camera) => formatCircle(camera, computeReachPx(camera, plan.coneLevel, scene)));
+  const fillFactor = emphasis * palette.coneOpacityFactor;
   const outline = { stroke: palette.accent, strokeOpacity: 0.5 * emphasis, strokeWidth: 1 / scale };
   return [
     ...fadeLevels.flatMap((level) =>
       mergePaths(`${key}-${level}`, listConePaths(level), {
         fill: palette.accent,
-        fillOpacity: FADE_STEP_OPACITY * emphasis,
+        fillOpacity: FADE_STEP_OPACITY * fillFactor,
       }),
     ),
     ...mergePaths(key, listConePaths(plan.coneLevel), {
       ...outline,
       strokeOpacity: 0.3 * emphasis,
       fill: palette.accent,
-      fillOpacity: CONE_OPACITY * emphasis,
+      fillOpacity: CONE_OPACITY * fillFactor,
     }),
     ...mergePaths(`${key}-blind-zones`, blindZonePaths, {
       ...outline,
@@ -102,7 +103,7 @@ function drawBands(camera: Camera, scene: CoverageScene, context: DrawingContext
   const fills = DORI_LEVELS_FAR_TO_NEAR.flatMap((level, index) =>
     mergePaths(`band-${level}`, conePaths.slice(index, index + 2), {
       fill: palette.level[level],
-      fillOpacity: BAND_OPACITIES[level],
+      fillOpacity: BAND_OPACITIES[level] * palette.coneOpacityFactor,
       fillRule: 'evenodd',
     }),
   );

@@ -1,8 +1,10 @@
 import type { Plan } from '../../core/model/plan';
 import { darkColors, lightColors, type Colors } from '../../core/ui/tokens';
 
-function createPalette(colors: Colors) {
+function createPalette(colors: Colors, coneOpacityFactor: number) {
   return {
+    /** A translucent fill needs more opacity to show on dark paper. */
+    coneOpacityFactor,
     paper: colors.surface,
     ink: colors.text,
     mutedInk: colors.textMuted,
@@ -20,8 +22,8 @@ function createPalette(colors: Colors) {
 
 export type DrawingPalette = Readonly<ReturnType<typeof createPalette>>;
 
-export const LIGHT_PALETTE: DrawingPalette = createPalette(lightColors);
-export const DARK_PALETTE: DrawingPalette = createPalette(darkColors);
+export const LIGHT_PALETTE: DrawingPalette = createPalette(lightColors, 1);
+export const DARK_PALETTE: DrawingPalette = createPalette(darkColors, 1.5);
 
 /** A plan image is usually white, so it takes the light palette in both themes. */
 export function getDrawingPalette(

@@ -4,15 +4,19 @@ import type { Point } from '../../../core/geometry/point';
 /** Bounds the cell count of a long, thin region, whose area alone would allow tiny cells. */
 const MAX_SIDE_CELL_COUNT = 4096;
 
-/** Square cells, stored row by row. A cell takes the value at its centre. */
+/** Nearly square cells, stored row by row. A cell takes the value at its centre. */
 export interface CellGrid {
   readonly origin: Point;
-  readonly cellSizePx: number;
+  readonly cellWidthPx: number;
+  readonly cellHeightPx: number;
   readonly columnCount: number;
   readonly rowCount: number;
 }
 
-/** The cells are `minCellSizePx` wide, or coarser where that would exceed `maxCellCount`. */
+/**
+ * The cells are about `minCellSizePx` wide, or coarser where that would exceed `maxCellCount`. They
+ * tile the bounds exactly, so that no side of a room counts for more than its size.
+ */
 export function createCellGrid(
   { minX, minY, maxX, maxY }: Bounds,
   minCellSizePx: number,
@@ -25,13 +29,22 @@ export function createCellGrid(
     Math.sqrt((widthPx * heightPx) / maxCellCount),
     Math.max(widthPx, heightPx) / MAX_SIDE_CELL_COUNT,
   );
+  const innerColumnCount = Math.ceil(widthPx / cellSizePx);
+  const innerRowCount = Math.ceil(heightPx / cellSizePx);
+  const cellWidthPx = innerColumnCount > 0 ? widthPx / innerColumnCount : cellSizePx;
+  const cellHeightPx = innerRowCount > 0 ? heightPx / innerRowCount : cellSizePx;
   // A border of one cell lets outline tracing read any neighbour without a bounds check.
   return {
-    origin: { x: minX - cellSizePx, y: minY - cellSizePx },
-    cellSizePx,
-    columnCount: Math.ceil(widthPx / cellSizePx) + 2,
-    rowCount: Math.ceil(heightPx / cellSizePx) + 2,
+    origin: { x: minX - cellWidthPx, y: minY - cellHeightPx },
+    cellWidthPx,
+    cellHeightPx,
+    columnCount: innerColumnCount + 2,
+    rowCount: innerRowCount + 2,
   };
+}
+
+export function computeCellAreaPx2({ cellWidthPx, cellHeightPx }: CellGrid): number {
+  return cellWidthPx * cellHeightPx;
 }
 
 export function createCells({ columnCount, rowCount }: CellGrid): Uint8Array {
@@ -40,8 +53,8 @@ export function createCells({ columnCount, rowCount }: CellGrid): Uint8Array {
 
 export function computeCellCentre(grid: CellGrid, cellIndex: number): Point {
   return {
-    x: grid.origin.x + ((cellIndex % grid.columnCount) + 0.5) * grid.cellSizePx,
-    y: grid.origin.y + (Math.floor(cellIndex / grid.columnCount) + 0.5) * grid.cellSizePx,
+    x: grid.origin.x + ((cellIndex % grid.columnCount) + 0.5) * grid.cellWidthPx,
+    y: grid.origin.y + (Math.floor(cellIndex / grid.columnCount) + 0.5) * grid.cellHeightPx,
   };
 }
 
@@ -55,26 +68,27 @@ export function fillRing(
   ring: readonly Point[],
   value: number,
 ): void {
-  const { cellSizePx, columnCount, rowCount } = grid;
+  const { cellWidthPx, cellHeightPx, columnCount, rowCount } = grid;
   const last = ring[ring.length - 1];
   if (!last) return;
-  const firstCentreX = grid.origin.x + cellSizePx / 2;
-  const firstCentreY = grid.origin.y + cellSizePx / 2;
+  const firstCentreX = grid.origin.x + cellWidthPx / 2;
+  const firstCentreY = grid.origin.y + cellHeightPx / 2;
 
   const crossings: number[] = [];
   let crossingCount = 0;
   let start = last;
-  let startRow = Math.ceil((last.y - firstCentreY) / cellSizePx);
+  let startRow = Math.ceil((last.y - firstCentreY) / cellHeightPx);
   for (let index = 0; index < ring.length; index += 1) {
     const end = ring[index]!;
-    const endRow = Math.ceil((end.y - firstCentreY) / cellSizePx);
+    const endRow = Math.ceil((end.y - firstCentreY) / cellHeightPx);
     if (endRow !== startRow) {
       const topRow = startRow < endRow ? startRow : endRow;
       const bottomRow = startRow < endRow ? endRow : startRow;
       const slope = (end.x - start.x) / (end.y - start.y);
-      const xAtRowZero = (start.x - firstCentreX + (firstCentreY - start.y) * slope) / cellSizePx;
+      const xAtRowZero = (start.x - firstCentreX + (firstCentreY - start.y) * slope) / cellWidthPx;
+      const columnsPerRow = (slope * cellHeightPx) / cellWidthPx;
       for (let row = topRow < 0 ? 0 : topRow; row < bottomRow && row < rowCount; row += 1) {
-        const x = xAtRowZero + row * slope;
+        const x = xAtRowZero + row * columnsPerRow;
         const column = x < 0 ? 0 : x >= columnCount ? columnCount : (x | 0) + 1;
         crossings[crossingCount++] = row * columnCount + column;
       }

@@ -33,7 +33,10 @@ function isStep(start: Corner, end: Corner): boolean {
 }
 
 /** Replaces each step with its midpoint, keeps the true corners, and converts to plan pixels. */
-function smoothRing(corners: readonly Corner[], { origin, cellSizePx }: CellGrid): Point[] {
+function smoothRing(
+  corners: readonly Corner[],
+  { origin, cellWidthPx, cellHeightPx }: CellGrid,
+): Point[] {
   const points: Point[] = [];
   let isAfterStep = isStep(corners[corners.length - 1]!, corners[0]!);
   for (let index = 0; index < corners.length; index += 1) {
@@ -43,7 +46,7 @@ function smoothRing(corners: readonly Corner[], { origin, cellSizePx }: CellGrid
     if (isBeforeStep || !isAfterStep) {
       const column = isBeforeStep ? (corner.column + next.column) / 2 : corner.column;
       const row = isBeforeStep ? (corner.row + next.row) / 2 : corner.row;
-      points.push({ x: origin.x + column * cellSizePx, y: origin.y + row * cellSizePx });
+      points.push({ x: origin.x + column * cellWidthPx, y: origin.y + row * cellHeightPx });
     }
     isAfterStep = isBeforeStep;
   }

@@ -13,6 +13,7 @@ import {
 import type { History } from '../document/history';
 import type { SnapTarget } from '../document/snapping';
 import type { Tool } from '../tools/tool';
+import { listAffectedCameras } from '../walls/affectedCameras';
 
 /** The result of a drag that has not ended. */
 export interface Draft {
@@ -79,9 +80,18 @@ export function hasDetails(document: PlanDocument, selection: IdSet): boolean {
 }
 
 export function createDraft(state: EditorState, document: PlanDocument, selection: IdSet): Draft {
+  const cameras = listAffectedCameras(
+    state.document,
+    document,
+    state.project.project.targetHeightM,
+  );
+  const changedIds = new Set([
+    ...collectChangedIds(state.document, document),
+    ...cameras.map(({ id }) => id),
+  ]);
   return {
     document,
-    changedIds: reuseIds(state.draft?.changedIds, collectChangedIds(state.document, document)),
+    changedIds: reuseIds(state.draft?.changedIds, changedIds),
     selection: reuseIds(state.draft?.selection ?? state.selection, selection),
   };
 }
