@@ -65,15 +65,3 @@ export function hasMarker(bytes: Uint8Array, marker: readonly number[]): boolean
   }
   return false;
 }
-
-/** Inspects a whole file without decoding it. Skia would decode a truncated one silently. */
-export function inspectImage(
-  bytes: Uint8Array,
-): (ImageHeader & { readonly isComplete: boolean }) | undefined {
-  const header = parseImageHeader(bytes);
-  if (!header) return undefined;
-  const { minOffset, marker } = getImageEnding(header, bytes);
-  const isComplete =
-    bytes.length >= minOffset && (!marker || hasMarker(bytes.subarray(minOffset), marker));
-  return { ...header, isComplete };
-}

@@ -21,7 +21,7 @@ export type ImageServices = Pick<Services, 'fileStore' | 'skia' | 'imageConverte
 export type OutputFormat = 'jpeg' | 'png';
 
 /** Skia decodes at full size, 4 bytes per pixel. Larger images are downsampled by the platform. */
-export const MAX_DECODED_PIXEL_COUNT = 25_000_000;
+const MAX_DECODED_PIXEL_COUNT = 25_000_000;
 /** Skia receives a file as one base64 string. */
 const MAX_DECODED_FILE_BYTES = 40_000_000;
 /** The second length reaches past the depth maps that some cameras store before the header. */
