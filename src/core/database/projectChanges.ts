@@ -7,7 +7,7 @@ import type { ProjectDocument } from '../model/projectDocument';
 import type { EntityChange, EntityRow } from './entityChange';
 import type { TableName } from './schema';
 
-export const TABLE_BY_COLLECTION = {
+const TABLE_BY_COLLECTION = {
   cameras: 'cameras',
   routes: 'cable_routes',
   headEnds: 'head_ends',

@@ -1,7 +1,7 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { PlanDocument } from '../model/planDocument';
-import { findPlanDocument, type ProjectDocument } from '../model/projectDocument';
-import type { ProjectSession, ProjectSessionState, SaveStatus } from './projectSession';
+import { getPlanDocument, type ProjectDocument } from '../model/projectDocument';
+import type { ProjectSession, ProjectSessionState } from './projectSession';
 import { ScreenFocusContext } from './screenFocusContext';
 
 export const ProjectSessionContext = createContext<ProjectSession | null>(null);
@@ -15,7 +15,7 @@ export function useProjectSession(): ProjectSession {
 const skipSubscription = () => () => {};
 
 /** `select` must return a stored reference or a primitive, never a new object. */
-export function useSessionState<Value>(select: (state: ProjectSessionState) => Value): Value {
+function useSessionState<Value>(select: (state: ProjectSessionState) => Value): Value {
   const { store } = useProjectSession();
   const isScreenFocused = useContext(ScreenFocusContext);
   return useSyncExternalStore(isScreenFocused ? store.subscribe : skipSubscription, () =>
@@ -30,16 +30,9 @@ export function useProjectDocument(select?: (document: ProjectDocument) => unkno
 }
 
 export function usePlanDocument(planId: string): PlanDocument {
-  const planDocument = useProjectDocument((document) => findPlanDocument(document, planId));
-  if (!planDocument) throw new Error(`planId ${planId} is not in the open project`);
-  return planDocument;
+  return useProjectDocument((document) => getPlanDocument(document, planId));
 }
 
-export function useSaveStatus(): SaveStatus {
-  return useSessionState(({ saveStatus }) => saveStatus);
-}
-
-/** Unlike `useSaveStatus`, this does not re-render for each successful save. */
 export function useHasSaveFailed(): boolean {
   return useSessionState(({ saveStatus }) => saveStatus === 'failed');
 }

@@ -38,15 +38,17 @@ export function transformImage(
   { computeLayout, format }: ImageTransform,
 ): EncodedImage {
   const resources: { dispose(): void }[] = [];
-  const track = <Resource extends { dispose(): void }>(resource: Resource) => {
+  const trackResource = <Resource extends { dispose(): void }>(resource: Resource) => {
     resources.push(resource);
     return resource;
   };
 
   try {
-    const source = skia.Image.MakeImageFromEncoded(track(skia.Data.fromBase64(sourceBase64)));
+    const source = skia.Image.MakeImageFromEncoded(
+      trackResource(skia.Data.fromBase64(sourceBase64)),
+    );
     if (!source) throw new DamagedImageError('MakeImageFromEncoded returned null');
-    track(source);
+    trackResource(source);
     const { widthPx, heightPx, corners } = computeLayout({
       widthPx: source.width(),
       heightPx: source.height(),
@@ -54,7 +56,7 @@ export function transformImage(
 
     const surface = skia.Surface.Make(widthPx, heightPx);
     if (!surface) throw new Error(`Surface.Make failed for ${widthPx} × ${heightPx} px`);
-    const canvas = track(surface).getCanvas();
+    const canvas = trackResource(surface).getCanvas();
     canvas.clear(skia.Color('#FFFFFF'));
     const homography = computeRectifyingHomography(corners, widthPx, heightPx);
     canvas.concat([...homography]);
@@ -62,7 +64,7 @@ export function transformImage(
     // Without mipmaps, thin lines vanish when downscaling.
     canvas.drawImageOptions(source, 0, 0, filter, NEAREST_MIPMAP);
 
-    const output = track(surface.makeImageSnapshot());
+    const output = trackResource(surface.makeImageSnapshot());
     return { base64: output.encodeToBase64(SKIA_FORMATS[format], JPEG_QUALITY), widthPx, heightPx };
   } finally {
     resources.reverse().forEach((resource) => resource.dispose());

@@ -33,14 +33,27 @@ export function findPlanDocument(
   return document.plans.find(({ plan }) => plan.id === planId);
 }
 
+/** Throws when `document` has no plan with `planId`. */
+export function getPlanDocument(
+  document: Pick<ProjectDocument, 'plans'>,
+  planId: string,
+): PlanDocument {
+  const planDocument = findPlanDocument(document, planId);
+  if (!planDocument) throw new Error(`planId ${planId} is not in the project`);
+  return planDocument;
+}
+
+export function countCameras({ plans }: Pick<ProjectDocument, 'plans'>): number {
+  return plans.reduce((count, { cameras }) => count + cameras.length, 0);
+}
+
 /** Returns `document` itself when `transform` changes nothing. */
 export function updatePlanDocument(
   document: ProjectDocument,
   planId: string,
   transform: (planDocument: PlanDocument) => PlanDocument,
 ): ProjectDocument {
-  const current = findPlanDocument(document, planId);
-  if (!current) throw new Error(`planId ${planId} is not in project ${document.project.id}`);
+  const current = getPlanDocument(document, planId);
   const next = transform(current);
   if (next === current) return document;
   return { ...document, plans: document.plans.map((entry) => (entry === current ? next : entry)) };

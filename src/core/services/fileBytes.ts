@@ -19,6 +19,11 @@ export function convertToBytes(binaryString: BinaryString): Uint8Array {
   return strToU8(binaryString, true);
 }
 
+/** Throws a `URIError` for invalid UTF-8. `decodeURIComponent` is the only strict decoder in Hermes. */
+export function decodeUtf8(binaryString: BinaryString): string {
+  return decodeURIComponent(escape(binaryString));
+}
+
 export async function readBinaryString(
   fileStore: FileStore,
   path: string,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PLAN_COLLECTION_NAMES } from '../../core/model/planDocument';
 import { SCHEMA_VERSION } from '../../core/model/project';
-import type { BinaryString } from '../../core/services/fileBytes';
+import { decodeUtf8, type BinaryString } from '../../core/services/fileBytes';
 import { BackupError, createInvalidBackupError } from './backupError';
 import { backupSchema, type Backup } from './backupFormat';
 import { assertWithinLimit } from './backupLimits';
@@ -14,11 +14,6 @@ const envelopeSchema = z.looseObject({ schemaVersion: z.number() });
 /** Other writers store an absent optional field as null. Returning undefined removes the key. */
 function omitNull(_key: string, value: unknown): unknown {
   return value ?? undefined;
-}
-
-/** Hermes has no `TextDecoder`. These two functions are native too, and refuse invalid UTF-8. */
-function decodeUtf8(content: BinaryString): string {
-  return decodeURIComponent(escape(content));
 }
 
 function parseJson(content: BinaryString): unknown {

@@ -5,8 +5,8 @@ import { radii } from '../../core/ui/tokens';
 import { computeFieldOfView, MAX_RECTILINEAR_ANGLE_DEG } from '../optics/fieldOfView';
 import type { Optics } from '../optics/lens';
 
-const SIZE = 40;
-const CENTRE = SIZE / 2;
+const SIZE_DP = 40;
+const CENTRE = SIZE_DP / 2;
 
 /** A camera's horizontal angle as a small cone, so that lenses can be compared at a glance. */
 export function CameraGlyph({ camera }: { camera: Optics }) {
@@ -21,8 +21,8 @@ export function CameraGlyph({ camera }: { camera: Optics }) {
   const arc = `A${radius} ${radius} 0 ${halfAngleDeg > 90 ? 1 : 0} 1 ${end.x} ${end.y}`;
 
   return (
-    <Svg width={SIZE} height={SIZE}>
-      <Rect width={SIZE} height={SIZE} rx={radii.chip} fill={colors.accentMuted} />
+    <Svg width={SIZE_DP} height={SIZE_DP}>
+      <Rect width={SIZE_DP} height={SIZE_DP} rx={radii.chip} fill={colors.accentMuted} />
       <Path
         d={`M${apex.x} ${apex.y}L${start.x} ${start.y}${arc}Z`}
         fill={colors.accent}

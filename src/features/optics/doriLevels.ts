@@ -20,6 +20,11 @@ export const DORI_LEVELS: Readonly<Record<DoriLevel, DensityLevel>> = {
 export const DORI_LEVELS_NEAR_TO_FAR: readonly DoriLevel[] = ['I', 'R', 'O', 'D'];
 export const DORI_LEVELS_FAR_TO_NEAR: readonly DoriLevel[] = ['D', 'O', 'R', 'I'];
 
+export const DORI_LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((value) => ({
+  value,
+  label: DORI_LEVELS[value].name,
+}));
+
 /** The highest level that `densityPxPerM` reaches; undefined below Detection. */
 export function findDoriLevel(densityPxPerM: number): DoriLevel | undefined {
   return DORI_LEVELS_NEAR_TO_FAR.find((level) => densityPxPerM >= DORI_LEVELS[level].densityPxPerM);

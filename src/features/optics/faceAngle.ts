@@ -1,7 +1,7 @@
 import { convertToDegrees } from '../../core/geometry/angle';
 
-export const MAX_GOOD_FACE_ANGLE_DEG = 15;
-export const MAX_USABLE_FACE_ANGLE_DEG = 30;
+const MAX_GOOD_FACE_ANGLE_DEG = 15;
+const MAX_USABLE_FACE_ANGLE_DEG = 30;
 
 export type FaceAngleRating = 'good' | 'fair' | 'steep';
 

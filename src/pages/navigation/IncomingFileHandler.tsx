@@ -2,8 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { discardFiles } from '../../core/database/fileCleanup';
-import { readBinaryString } from '../../core/services/fileBytes';
-import type { FileStore } from '../../core/services/fileStore';
+import { isPdfFile } from '../../core/services/pdfSignature';
 import type { PickedFile } from '../../core/services/services';
 import { useServices } from '../../core/services/useServices';
 import { useOverlayStore } from '../../core/ui/overlay/overlayStore';
@@ -11,15 +10,6 @@ import { useDialogs } from '../../core/ui/useDialogs';
 import { useToast } from '../../core/ui/useToast';
 import { useBackupImport } from '../../features/backup/useBackupImport';
 import { ProjectPickerSheet } from '../../features/projects/ProjectPickerSheet';
-
-const PDF_HEADER_RANGE_BYTES = 1024;
-
-async function isPdfFile(fileStore: FileStore, { path, sizeBytes }: PickedFile) {
-  if (sizeBytes === 0) return false;
-  const range = { offset: 0, length: Math.min(sizeBytes, PDF_HEADER_RANGE_BYTES) };
-  const head = await readBinaryString(fileStore, path, range);
-  return !head.startsWith('PK') && head.includes('%PDF-');
-}
 
 /** A PDF that another app opens becomes a plan; any other file is treated as a backup. */
 export function IncomingFileHandler() {
@@ -46,7 +36,7 @@ export function IncomingFileHandler() {
 
   const openFile = useEffectEvent(async (file: PickedFile) => {
     setPendingFile(undefined);
-    if (await isPdfFile(fileStore, file)) setPdfFile(file);
+    if (await isPdfFile(fileStore, file.path)) setPdfFile(file);
     else importBackupFile(file);
   });
 

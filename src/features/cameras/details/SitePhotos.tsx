@@ -12,7 +12,7 @@ import { Touchable } from '../../../core/ui/Touchable';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { useAddPhoto } from './useAddPhoto';
 
-const THUMBNAIL_SIZE = 92;
+const THUMBNAIL_SIZE_DP = 92;
 
 interface SitePhotosProps {
   photoUris: readonly string[];
@@ -104,8 +104,8 @@ export function SitePhotos({ photoUris, onChange }: SitePhotosProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: THUMBNAIL_SIZE_DP,
+    height: THUMBNAIL_SIZE_DP,
     borderRadius: radii.chip,
     backgroundColor: colors.surfaceMuted,
   },

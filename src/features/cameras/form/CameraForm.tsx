@@ -20,7 +20,7 @@ import type { CameraFormState } from './useCameraForm';
 /** Below this height a pinned side view would leave too little room above the keyboard. */
 const MIN_HEIGHT_FOR_PINNED_VIEW = 620;
 /** How far the table scrolls before its first distance is gone. */
-const TABLE_HIDDEN_OFFSET = 64;
+const TABLE_HIDDEN_OFFSET_DP = 64;
 const RESULT_ROWS = [...DORI_ROWS, ...ANGLE_ROWS];
 
 interface CameraFormProps {
@@ -109,7 +109,7 @@ export function CameraForm({
         <FormScrollView
           sideMargin={columnMargin}
           onScroll={({ nativeEvent }) =>
-            setIsTableHidden(nativeEvent.contentOffset.y > tableY + TABLE_HIDDEN_OFFSET)
+            setIsTableHidden(nativeEvent.contentOffset.y > tableY + TABLE_HIDDEN_OFFSET_DP)
           }
         >
           {!hasResultsColumn && results}

@@ -1,8 +1,7 @@
-import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
 import { LIMITS } from '../../../core/model/limits';
 import { UserFacingError } from '../../../core/model/userFacingError';
-import { readBytes } from '../../../core/services/fileBytes';
+import { decodeUtf8, readBinaryString, type BinaryString } from '../../../core/services/fileBytes';
 import type { FileStore } from '../../../core/services/fileStore';
 import type { PickedFile } from '../../../core/services/services';
 import { runInSlices, type TaskOptions } from '../../../core/services/timeSlicing';
@@ -110,10 +109,10 @@ export function* parseCsvTable(fileText: string): Generator<number, CsvTable> {
   return { headers: header.cells.map((cell) => cell.trim()), rows };
 }
 
-/** `decodeURIComponent` is the only strict UTF-8 decoder in Hermes. A lenient one swallows delimiters. */
-function decodeUtf8(bytes: Uint8Array): string {
+/** A lenient decoder would consume the delimiter after an invalid byte. */
+function decodeCsvText(content: BinaryString): string {
   try {
-    return decodeURIComponent(escape(strFromU8(bytes, true)));
+    return decodeUtf8(content);
   } catch {
     throw new UserFacingError(
       'The file is not valid UTF-8',
@@ -133,5 +132,6 @@ export async function readCsvTable(
       `This file is larger than ${MAX_FILE_MEGABYTES} MB. Remove the columns you do not need, or split it.`,
     );
   }
-  return runInSlices(parseCsvTable(decodeUtf8(await readBytes(fileStore, file.path))), options);
+  const text = decodeCsvText(await readBinaryString(fileStore, file.path));
+  return runInSlices(parseCsvTable(text), options);
 }

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../core/units/useFormatter';
 import { describePreset } from './presetText';
 import { useSensorPresets } from './useSensorPresets';
 
-const GLYPH_SIZE = 40;
+const GLYPH_SIZE_DP = 40;
 
 export function PresetList({ onSelect }: { onSelect: (preset: SensorPreset) => void }) {
   const styles = useStyles();
@@ -33,7 +33,7 @@ export function PresetList({ onSelect }: { onSelect: (preset: SensorPreset) => v
   }
 
   const glyphDpPerMm =
-    GLYPH_SIZE / Math.max(...presets.flatMap(({ widthMm, heightMm }) => [widthMm, heightMm]));
+    GLYPH_SIZE_DP / Math.max(...presets.flatMap(({ widthMm, heightMm }) => [widthMm, heightMm]));
   return (
     <>
       <Text variant="caption" color="textMuted">
@@ -68,7 +68,12 @@ export function PresetList({ onSelect }: { onSelect: (preset: SensorPreset) => v
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  glyph: { width: GLYPH_SIZE, height: GLYPH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  glyph: {
+    width: GLYPH_SIZE_DP,
+    height: GLYPH_SIZE_DP,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   sensor: {
     borderRadius: 2,
     borderWidth: 1.5,

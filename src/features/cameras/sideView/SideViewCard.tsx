@@ -28,12 +28,12 @@ import {
 } from './sideViewGeometry';
 import type { SideViewState } from './useSideViewState';
 
-const HEIGHT = 156;
-const MARKER_SIZE = 26;
-const BUBBLE_WIDTH = 168;
-const MIN_FIGURE_HEIGHT = 14;
-const PLANE_LABEL_WIDTH = 116;
-const EDGE_MARGIN = 12;
+const HEIGHT_DP = 156;
+const MARKER_SIZE_DP = 26;
+const BUBBLE_WIDTH_DP = 168;
+const MIN_FIGURE_HEIGHT_DP = 14;
+const PLANE_LABEL_WIDTH_DP = 116;
+const EDGE_MARGIN_DP = 12;
 /** A person released beyond this fraction of the near view opens the full view. */
 const FULL_VIEW_FRACTION = 0.9;
 
@@ -60,9 +60,9 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
   const [dragView, setDragView] = useState<SideView>();
 
   const view =
-    dragView ?? chooseView(camera, { targetHeightM, widthPx, heightPx: HEIGHT }, distanceM);
+    dragView ?? chooseView(camera, { targetHeightM, widthPx, heightPx: HEIGHT_DP }, distanceM);
   const { cameraPoint, horizontalPxPerM } = view;
-  const maxX = widthPx - EDGE_MARGIN;
+  const maxX = widthPx - EDGE_MARGIN_DP;
   const personX = Math.min(maxX, cameraPoint.x + distanceM * horizontalPxPerM);
 
   const moveToTouch = ({ x }: { x: number }) =>
@@ -82,9 +82,9 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
     ? `${formatter.formatLength(distanceM)} · ${formatPersonDensity(person, formatter)}`
     : NO_RESULT;
   const bubbleLeft = clampNumber(
-    personX - BUBBLE_WIDTH / 2,
-    cameraPoint.x + MARKER_SIZE / 2,
-    widthPx - BUBBLE_WIDTH,
+    personX - BUBBLE_WIDTH_DP / 2,
+    cameraPoint.x + MARKER_SIZE_DP / 2,
+    widthPx - BUBBLE_WIDTH_DP,
   );
 
   return (
@@ -100,19 +100,19 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
         >
           {widthPx > 0 && (
             <View style={[styles.content, !isValid && styles.outdated]}>
-              <Svg width={widthPx} height={HEIGHT}>
+              <Svg width={widthPx} height={HEIGHT_DP}>
                 <SideViewDrawing
                   view={view}
                   widthPx={widthPx}
                   mountHeightM={camera.mountHeightM}
                   tiltDeg={camera.tiltDeg}
                   targetHeightM={targetHeightM}
-                  planeLabelSide={personX > widthPx - PLANE_LABEL_WIDTH ? 'left' : 'right'}
+                  planeLabelSide={personX > widthPx - PLANE_LABEL_WIDTH_DP ? 'left' : 'right'}
                 />
                 <PersonFigure
                   x={personX}
                   groundY={view.groundY}
-                  heightPx={Math.max(MIN_FIGURE_HEIGHT, PERSON_HEIGHT_M * view.verticalPxPerM)}
+                  heightPx={Math.max(MIN_FIGURE_HEIGHT_DP, PERSON_HEIGHT_M * view.verticalPxPerM)}
                   color={person.isInView ? colors.text : colors.borderStrong}
                 />
               </Svg>
@@ -141,20 +141,20 @@ export function SideViewCard({ camera, isValid, state }: SideViewCardProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  canvas: { height: HEIGHT },
+  canvas: { height: HEIGHT_DP },
   content: { pointerEvents: 'none' },
   outdated: { opacity: 0.3 },
   marker: {
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    margin: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
+    width: MARKER_SIZE_DP,
+    height: MARKER_SIZE_DP,
+    margin: -MARKER_SIZE_DP / 2,
+    borderRadius: MARKER_SIZE_DP / 2,
     backgroundColor: colors.text,
   },
-  bubbleSlot: { position: 'absolute', top: 10, width: BUBBLE_WIDTH, alignItems: 'center' },
+  bubbleSlot: { position: 'absolute', top: 10, width: BUBBLE_WIDTH_DP, alignItems: 'center' },
   bubble: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,12 +16,12 @@ import { useFormatter } from '../../../core/units/useFormatter';
 import { BAND_THICKNESS_PX, type SideView, type Span } from './sideViewGeometry';
 import { describeTargetPlane } from './targetPlane';
 
-const LABEL_SIZE = 11;
+const LABEL_SIZE_DP = 11;
 /** A shorter pole leaves no room for its label under the camera marker. */
 const LOW_MOUNT_PX = 28;
 /** The distance that a tick's label keeps from the centre of the blind zone's label. */
 const BLIND_LABEL_CLEARANCE = 32;
-const HALF_TICK_WIDTH = 18;
+const HALF_TICK_WIDTH_DP = 18;
 
 interface SideViewDrawingProps {
   view: SideView;
@@ -123,7 +123,12 @@ export const SideViewDrawing = memo(function SideViewDrawing({
         </Label>
       )}
       {shownTicks.map(({ x, distanceM }, index) => (
-        <Label key={index} x={Math.min(x, rightX - HALF_TICK_WIDTH)} y={tickY} textAnchor="middle">
+        <Label
+          key={index}
+          x={Math.min(x, rightX - HALF_TICK_WIDTH_DP)}
+          y={tickY}
+          textAnchor="middle"
+        >
           {index === shownTicks.length - 1
             ? formatter.formatLength(distanceM)
             : formatter.formatLengthValue(distanceM)}
@@ -181,7 +186,7 @@ function Label(props: TextProps) {
   return (
     <Text
       fontFamily={fontFamilies.medium}
-      fontSize={LABEL_SIZE}
+      fontSize={LABEL_SIZE_DP}
       fill={colors.textMuted}
       {...props}
     />

@@ -11,7 +11,7 @@ import { Sheet } from '../../../core/ui/Sheet';
 import { METRES_PER_FOOT } from '../../../core/units/length';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatMegapixels } from '../../optics/cameraSummary';
-import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
+import { DORI_LEVEL_OPTIONS, DORI_LEVELS } from '../../optics/doriLevels';
 import { computeFaceAngleDeg, rateFaceAngle } from '../../optics/faceAngle';
 import { computeLensSizing } from '../../optics/lensSizing';
 import type { CameraEdit } from '../cameraEdit';
@@ -29,10 +29,6 @@ const sizingSchema = z.object({
 });
 
 const INITIAL_DISTANCES_M = { metric: 10, imperial: 30 * METRES_PER_FOOT };
-const LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((value) => ({
-  value,
-  label: DORI_LEVELS[value].name,
-}));
 
 interface LensSizingSheetProps {
   camera: CameraSpecification;
@@ -89,7 +85,7 @@ export function LensSizingSheet({ camera, targetHeightM, onApply, onClose }: Len
         label="Level"
         isGrid
         hint={values && DORI_LEVELS[values.level].meaning}
-        options={LEVEL_OPTIONS}
+        options={DORI_LEVEL_OPTIONS}
       />
       {result && !lensEdit && (
         <Banner message="No lens is long enough at this resolution. Move closer or choose more megapixels." />

@@ -1,10 +1,8 @@
 import { UnsupportedImageError } from '../../../core/images/imageErrors';
-import { hasMarker } from '../../../core/images/imageHeader';
 import type { ImageServices } from '../../../core/images/imageSource';
 import { LIMITS } from '../../../core/model/limits';
 import { UserFacingError } from '../../../core/model/userFacingError';
-import { readBytes } from '../../../core/services/fileBytes';
-import type { FileStore } from '../../../core/services/fileStore';
+import { isPdfFile } from '../../../core/services/pdfSignature';
 import type { PickedFile, Services } from '../../../core/services/services';
 import { createImageDraft } from './imageDraft';
 import type { ImportScope } from './ImportScope';
@@ -21,22 +19,12 @@ export type OpenedPlanFile =
 
 /** Such as IMG_0042.jpg, which would head a page of the report. */
 const GENERATED_FILE_NAME = /^(IMG|PXL|DSC|Screenshot|WhatsApp Image)[ _-]?\d/i;
-const PDF_SIGNATURE = Array.from('%PDF-', (character) => character.charCodeAt(0));
-/** PDF readers accept the signature anywhere in this range. */
-const PDF_SIGNATURE_RANGE_BYTES = 1024;
 
 const PDF_PROBLEM_MESSAGES = {
   locked: 'This PDF needs a password. Ask for an unlocked copy, or take a screenshot of the plan.',
   corrupt:
     'This PDF is damaged or didn’t finish downloading. Get a new copy, or choose another file.',
 };
-
-async function isPdf(fileStore: FileStore, path: string): Promise<boolean> {
-  const length = Math.min((await fileStore.getSizeBytes(path)) ?? 0, PDF_SIGNATURE_RANGE_BYTES);
-  return (
-    length > 0 && hasMarker(await readBytes(fileStore, path, { offset: 0, length }), PDF_SIGNATURE)
-  );
-}
 
 async function openPdf(services: PlanFileServices, scope: ImportScope, file: PickedFile) {
   if (file.sizeBytes > LIMITS.pdfBytes) {
@@ -69,7 +57,7 @@ export async function openPlanFile(
   const hasOwnName = origin === 'files' && !GENERATED_FILE_NAME.test(file.name);
   const name = hasOwnName ? file.name.replace(/\.[a-z]{3,4}$/i, '').trim() : undefined;
 
-  if (await isPdf(services.fileStore, file.path)) {
+  if (await isPdfFile(services.fileStore, file.path)) {
     const pdf = { document: await openPdf(services, scope, file), name, scope };
     if (pdf.document.pageCount > 1) return { pdf };
     return { draft: await createPdfPageDraft(services, pdf, 0) };

@@ -17,11 +17,11 @@ const GUIDE_FRACTIONS = [0.25, 0.5, 0.75];
 /** Lines in the frame's perspective. They run parallel to the walls when the corners are right. */
 function createGuidePath(corners: Quad): string {
   const homography = computeUnitSquareHomography(corners);
-  const project = (x: number, y: number) => applyHomography(homography, { x, y });
+  const projectPoint = (x: number, y: number) => applyHomography(homography, { x, y });
   return GUIDE_FRACTIONS.map(
     (fraction) =>
-      formatPolyline([project(fraction, 0), project(fraction, 1)]) +
-      formatPolyline([project(0, fraction), project(1, fraction)]),
+      formatPolyline([projectPoint(fraction, 0), projectPoint(fraction, 1)]) +
+      formatPolyline([projectPoint(0, fraction), projectPoint(1, fraction)]),
   ).join('');
 }
 

@@ -52,11 +52,11 @@ export function AlignmentStep({
     end: { x: plan.widthPx * 0.8, y: plan.heightPx * 0.8 },
   });
   // A new revision of the same sheet lines up without moving these.
-  const guessScale = Math.min(image.widthPx / plan.widthPx, image.heightPx / plan.heightPx);
-  const guessPoint = ({ x, y }: Point) => ({ x: x * guessScale, y: y * guessScale });
+  const initialScale = Math.min(image.widthPx / plan.widthPx, image.heightPx / plan.heightPx);
+  const scalePoint = ({ x, y }: Point) => ({ x: x * initialScale, y: y * initialScale });
   const newPoints = usePointPair({
-    start: guessPoint(oldPoints.start),
-    end: guessPoint(oldPoints.end),
+    start: scalePoint(oldPoints.start),
+    end: scalePoint(oldPoints.end),
   });
 
   const alignment = { oldPoints, newPoints };

@@ -17,11 +17,11 @@ interface ContentOutlineProps {
 /** Walls, cables and devices, light enough to follow a dragged handle. For a `CanvasLayer`. */
 export function ContentOutline({ content, mapPoint = (point) => point }: ContentOutlineProps) {
   const { viewport } = useCanvasView();
-  const project = (point: Point) => convertToScreen(mapPoint(point), viewport);
+  const projectPoint = (point: Point) => convertToScreen(mapPoint(point), viewport);
   const formatLines = (lines: readonly { readonly points: readonly Point[] }[]) =>
-    lines.map(({ points }) => formatPolyline(points.map(project))).join('');
+    lines.map(({ points }) => formatPolyline(points.map(projectPoint))).join('');
   const formatMarkers = (markers: readonly Point[]) =>
-    markers.map((marker) => formatCircle(project(marker), MARKER_RADIUS_DP)).join('');
+    markers.map((marker) => formatCircle(projectPoint(marker), MARKER_RADIUS_DP)).join('');
   const markerOutline = { stroke: lightColors.surface, strokeWidth: 1.5 };
 
   return (

@@ -10,7 +10,7 @@ export interface LensOption {
   readonly focalLengthMm?: ValueRange;
 }
 
-export type AngleProblem = 'diagonalOnly' | 'verticalOnly' | 'otherChannel' | 'unreadableAngle';
+type AngleProblem = 'diagonalOnly' | 'verticalOnly' | 'otherChannel' | 'unreadableAngle';
 
 export interface AngleReading {
   readonly lensOptions: readonly LensOption[];
