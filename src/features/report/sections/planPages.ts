@@ -3,6 +3,7 @@ import { lightColors as colors } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
 import { HEAD_END_KIND_NAMES } from '../../cabling/headEnds';
 import { DORI_LEVELS } from '../../optics/doriLevels';
+import { createPlanExcerpter } from '../figures/planExcerpt';
 import { createPlanFigure } from '../figures/planFigure';
 import { layOutPlanSheets } from '../figures/planSheets';
 import { createSpace, createText, stackBlocks, type Block } from '../html/blocks';
@@ -102,10 +103,11 @@ export function* addPlanPages(context: ReportContext, planDocument: PlanDocument
   } else {
     const { enlargements } = sheets;
     addKeyPlan(context, planDocument, heading, enlargements);
+    const excerptPlan = createPlanExcerpter(planDocument, document.project.targetHeightM);
     for (const [index, frame] of enlargements.entries()) {
       yield;
       const aside = `Sheet ${index + 1} of ${enlargements.length}`;
-      const figure = createPlanFigure(context, planDocument, frame);
+      const figure = createPlanFigure(context, excerptPlan(frame), frame);
       const sheet = stackBlocks([createHeading('heading', name, aside, widthPt), figure, caption]);
       flow.addBlock(sheet, { spaceBeforePt: FIGURE_TABLE_SPACE_PT });
     }
