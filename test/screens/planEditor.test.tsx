@@ -99,6 +99,15 @@ it('draws an edit made in the details once they are closed', async () => {
   expect(screen.getByTestId('canvas').findAllByProps({ content: 'Gate' })).not.toHaveLength(0);
 });
 
+it('offers Connect all for a switch without an uplink', async () => {
+  const networkSwitch = createHeadEnd({ kind: 'switch', label: 'SW1', x: 600, y: 600 });
+  await openEditor({ headEnds: [recorder, networkSwitch] });
+
+  await pressButton('Cable');
+
+  expect(screen.getByRole('button', { name: 'Connect all' })).toBeOnTheScreen();
+});
+
 it('zooms in on a double tap on empty canvas', async () => {
   const { canvas } = await openEditor();
   const { scale } = canvas.getViewport();

@@ -9,9 +9,7 @@ import {
 } from '../../../core/ui/icons';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { showCoverageMap } from '../areas/areaCommands';
-import { isEditable } from '../document/entities';
-import { listUncabledCameras } from '../document/routeEnds';
-import { connectAllCameras } from '../store/commands';
+import { canConnectAll, connectAllCameras } from '../store/commands';
 import { useEditor } from '../store/useEditor';
 import { MORE_ENTRIES } from '../toolRegistry';
 
@@ -29,9 +27,7 @@ export function useMoreMenu(actions: MoreMenuActions): () => void {
   const dialogs = useDialogs();
 
   return () => {
-    const { document } = editor.getState();
-    const canConnect =
-      isEditable(document.plan, 'routes') && listUncabledCameras(document).length > 0;
+    const { project, document } = editor.getState();
     dialogs.showMenu({
       title: 'More',
       tiles: MORE_ENTRIES.map(({ tool, label, icon }) => ({
@@ -43,7 +39,7 @@ export function useMoreMenu(actions: MoreMenuActions): () => void {
         {
           label: 'Connect all',
           icon: WaypointsIcon,
-          disabled: !canConnect,
+          disabled: !canConnectAll({ project, document }),
           onPress: () => connectAllCameras(editor),
         },
         { label: 'Coverage map', icon: ScanEyeIcon, onPress: () => showCoverageMap(editor) },

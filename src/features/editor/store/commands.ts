@@ -2,15 +2,20 @@ import type { CableRoute } from '../../../core/model/cableRoute';
 import type { Camera } from '../../../core/model/camera';
 import type { HeadEnd } from '../../../core/model/headEnd';
 import { formatCount } from '../../../core/units/formatCount';
-import { connectAll, describeConnectResult } from '../../cabling/connectAll/connectAll';
+import {
+  connectAll,
+  describeConnectResult,
+  listLinkableSwitches,
+} from '../../cabling/connectAll/connectAll';
 import { getRouteDefaults } from '../../cabling/createRoute';
+import { selectNetwork } from '../../cabling/network';
 import { applyCameraEdit, type CameraEdit } from '../../cameras/cameraEdit';
 import { applySpecification, extractSpecification } from '../../cameras/specification';
 import { duplicateEntities } from '../document/duplication';
 import { addEntities, replaceEntities, updateEntity } from '../document/edits';
 import { collectIds, isEditable, NO_IDS, type IdSet } from '../document/entities';
 import { suggestFirstHeadEndKind } from '../document/headEndDefaults';
-import { patchRoute } from '../document/routeEnds';
+import { listUncabledCameras, patchRoute } from '../document/routeEnds';
 import { headEndTool } from '../tools/headEndTool';
 import { selectTool } from '../tools/selectTool';
 import type { Editor } from './editor';
@@ -106,6 +111,18 @@ export function startHeadEndPlacement(editor: Editor): void {
   if (document.headEnds.length > 0) return;
   const kind = suggestFirstHeadEndKind(project, document.plan.id);
   editor.updateTool(headEndTool, () => ({ state: { kind } }));
+}
+
+/** True while a camera has no cable, or a switch has no uplink and could get one. */
+export function canConnectAll({
+  project,
+  document,
+}: Pick<EditorState, 'project' | 'document'>): boolean {
+  return (
+    isEditable(document.plan, 'routes') &&
+    (listUncabledCameras(document).length > 0 ||
+      listLinkableSwitches(document, selectNetwork(project)).length > 0)
+  );
 }
 
 /** Routes every uncabled camera as one history entry. With no head-end, asks for one first. */
