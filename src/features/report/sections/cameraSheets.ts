@@ -1,8 +1,9 @@
 import { computeBounds, expandBounds, type Bounds } from '../../../core/geometry/bounds';
 import type { Camera } from '../../../core/model/camera';
 import type { PlanDocument } from '../../../core/model/planDocument';
+import { formatCount } from '../../../core/units/formatCount';
 import { formatShortCableTotal } from '../../cabling/cableText';
-import { selectCabling } from '../../cabling/cableTotals';
+import { selectCabling, type CableRun } from '../../cabling/cableTotals';
 import { getCone, getCoverageScene } from '../../coverage/coverageCache';
 import { computePlanExtent } from '../../drawing/planExtent';
 import { formatLens } from '../../optics/cameraSummary';
@@ -13,6 +14,7 @@ import { createPicture } from '../figures/picture';
 import { createPlanFigure } from '../figures/planFigure';
 import { createSideViewFigure } from '../figures/sideViewFigure';
 import {
+  createFittedText,
   createGap,
   createProseLines,
   createRow,
@@ -76,19 +78,22 @@ function createFact(title: string, value: string, widthPt: number): Column {
   return {
     block: stackBlocks([
       createText(title, 'detail', textWidthPt),
-      createText(value, 'bodyStrong', textWidthPt),
+      createFittedText(value, ['bodyStrong', 'detail'], textWidthPt, 2),
     ]),
     widthPt,
   };
+}
+
+/** Names one head-end and counts several, so that the sheet's height is bounded. */
+function describeDestinations(runs: readonly CableRun[]): string {
+  const labels = [...new Set(runs.flatMap(({ destinationLabel }) => destinationLabel ?? []))];
+  return labels.length > 1 ? formatCount(labels.length, 'head-end') : (labels[0] ?? '–');
 }
 
 /** The figures to mount, aim and connect the camera by, in two columns. */
 function createFacts({ document, settings, formatter }: ReportContext, camera: Camera): Block {
   const { horizontalDeg, verticalDeg } = computeFieldOfView(camera);
   const { totalsByCameraId, runsByCameraId } = selectCabling(document, settings);
-  const destinations = (runsByCameraId.get(camera.id) ?? []).flatMap(
-    ({ destinationLabel }) => destinationLabel ?? [],
-  );
   const facts = {
     'Mounting height': formatMountHeight(camera, formatter),
     'Tilt down': formatter.formatAngle(camera.tiltDeg),
@@ -100,13 +105,14 @@ function createFacts({ document, settings, formatter }: ReportContext, camera: C
       .join(' '),
     Resolution: formatResolution(camera),
     Cable: formatShortCableTotal(totalsByCameraId.get(camera.id), formatter),
-    'Connects to': [...new Set(destinations)].join(', ') || '–',
     'PoE power': formatter.formatPower(camera.poeW),
   };
   const columns = Object.entries(facts).map(([title, value]) =>
     createFact(title, value, FACT_WIDTH_PT),
   );
-  const rows = wrapColumns(columns, 2 * FACT_WIDTH_PT, 0);
+  const destinationText = describeDestinations(runsByCameraId.get(camera.id) ?? []);
+  const destination = createFact('Connects to', destinationText, 2 * FACT_WIDTH_PT);
+  const rows = wrapColumns([...columns, destination], 2 * FACT_WIDTH_PT, 0);
   return stackBlocks(rows.flatMap((row) => [createSpace(4.5), row]));
 }
 
