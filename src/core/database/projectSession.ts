@@ -9,7 +9,7 @@ import { computeProjectChanges } from './projectChanges';
 
 const RETRY_DELAY_MS = 3000;
 
-export type SaveStatus = 'saved' | 'saving' | 'failed';
+type SaveStatus = 'saved' | 'saving' | 'failed';
 export type ProjectTransform = (document: ProjectDocument) => ProjectDocument;
 
 export interface ProjectSessionState {

@@ -85,7 +85,7 @@ export interface ViewCapturer {
   captureView(view: RefObject<View | null>, outputPath: string): Promise<void>;
 }
 
-export interface Haptics {
+interface Haptics {
   playSnap(): void;
 }
 

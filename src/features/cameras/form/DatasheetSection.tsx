@@ -7,6 +7,7 @@ import { NumberField } from '../../../core/ui/NumberField';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import { Text } from '../../../core/ui/Text';
 import type { Formatter } from '../../../core/units/formatter';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { STATED_ANGLE_KEYS } from '../cameraEdit';
 import { memoizeSection } from './formSection';
@@ -29,7 +30,7 @@ function summarizeDatasheet(camera: Partial<CameraSpecification>, formatter: For
     !isFisheye && isCorridorMode && 'Corridor mode',
     nightRangeM && `${formatter.formatCompactLength(nightRangeM)} at night`,
   ];
-  return parts.filter(Boolean).join(' · ') || 'Angles, PTZ, fisheye, corridor, night range';
+  return joinParts(...parts) || 'Angles, PTZ, fisheye, corridor, night range';
 }
 
 const FIELD_KEYS = [

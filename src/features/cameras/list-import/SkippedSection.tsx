@@ -4,6 +4,7 @@ import { ListCard } from '../../../core/ui/Card';
 import { ListRow } from '../../../core/ui/ListRow';
 import { ListSheet } from '../../../core/ui/ListSheet';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import type { ColumnMapping } from './columns';
 import type { SkippedRow } from './importPlan';
@@ -26,7 +27,7 @@ interface SkippedSectionProps {
 
 function quoteCells({ cells }: SkippedRow, mapping: ColumnMapping): string {
   const texts = QUOTED_FIELD_NAMES.map((name) => cells[mapping[name] ?? -1]?.trim());
-  return shortenText(texts.filter(Boolean).join(' · '));
+  return shortenText(joinParts(...texts));
 }
 
 /** One row per reason, which opens the list of the rows skipped for it. */

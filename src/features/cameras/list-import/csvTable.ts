@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { LIMITS } from '../../../core/model/limits';
+import { LIMITS, MEGABYTE } from '../../../core/model/limits';
 import { UserFacingError } from '../../../core/model/userFacingError';
 import { decodeUtf8, readBinaryString, type BinaryString } from '../../../core/services/fileBytes';
 import type { FileStore } from '../../../core/services/fileStore';
@@ -126,7 +126,7 @@ export async function readCsvTable(
   file: PickedFile,
   options?: TaskOptions,
 ): Promise<CsvTable> {
-  if (file.sizeBytes > MAX_FILE_MEGABYTES * 1_000_000) {
+  if (file.sizeBytes > MAX_FILE_MEGABYTES * MEGABYTE) {
     throw new UserFacingError(
       `sizeBytes ${file.sizeBytes} exceeds ${MAX_FILE_MEGABYTES} MB`,
       `This file is larger than ${MAX_FILE_MEGABYTES} MB. Remove the columns you do not need, or split it.`,

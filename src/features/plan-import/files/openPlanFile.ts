@@ -1,6 +1,6 @@
 import { UnsupportedImageError } from '../../../core/images/imageErrors';
 import type { ImageServices } from '../../../core/images/imageSource';
-import { LIMITS } from '../../../core/model/limits';
+import { LIMITS, MEGABYTE } from '../../../core/model/limits';
 import { UserFacingError } from '../../../core/model/userFacingError';
 import { isPdfFile } from '../../../core/services/pdfSignature';
 import type { PickedFile, Services } from '../../../core/services/services';
@@ -30,8 +30,8 @@ async function openPdf(services: PlanFileServices, scope: ImportScope, file: Pic
   if (file.sizeBytes > LIMITS.pdfBytes) {
     throw new UserFacingError(
       `sizeBytes ${file.sizeBytes} exceeds the PDF limit of ${LIMITS.pdfBytes}`,
-      `This PDF is ${Math.ceil(file.sizeBytes / 1e6)} MB, and the limit is ` +
-        `${LIMITS.pdfBytes / 1e6} MB. Export only the pages you need and try again.`,
+      `This PDF is ${Math.ceil(file.sizeBytes / MEGABYTE)} MB, and the limit is ` +
+        `${LIMITS.pdfBytes / MEGABYTE} MB. Export only the pages you need and try again.`,
     );
   }
   const result = await services.pdfRasterizer.openPdf(file.path);

@@ -7,6 +7,7 @@ import { Screen } from '../../../core/ui/Screen';
 import { spacing } from '../../../core/ui/tokens';
 import { usePageMargin } from '../../../core/ui/useContentStyle';
 import { formatCount } from '../../../core/units/formatCount';
+import { joinParts } from '../../../core/units/joinParts';
 import type { PlanPdf } from '../files/pdfDraft';
 import { PdfPageTile, TILE_MARGIN_DP } from './PdfPageTile';
 import { createThumbnailLoader } from './thumbnailLoader';
@@ -55,7 +56,7 @@ export function PdfPagesStep({
   return (
     <Screen
       title={isSingleChoice ? 'Choose a page' : 'Choose pages'}
-      subtitle={[formatCount(pageCount, 'page'), pdf.name].filter(Boolean).join(' · ')}
+      subtitle={joinParts(formatCount(pageCount, 'page'), pdf.name)}
       onBack={onBack}
       isScrollable={false}
       actions={
