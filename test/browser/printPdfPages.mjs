@@ -5,13 +5,18 @@ import { getDocument, OPS, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mj
 async function describePage(page) {
   const { width, height } = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
-  const { fnArray } = await page.getOperatorList();
+  const { fnArray, argsArray } = await page.getOperatorList();
   const text = items.map((item) => (item.hasEOL ? `${item.str} ` : item.str)).join('');
   return {
     widthPt: width,
     heightPt: height,
     text: text.replace(/\s+/g, ' '),
-    imageCount: fnArray.filter((operator) => operator === OPS.paintImageXObject).length,
+    largestImageWidthPx: Math.max(
+      0,
+      ...argsArray
+        .filter((_, index) => fnArray[index] === OPS.paintImageXObject)
+        .map(([, widthPx]) => widthPx),
+    ),
     pathCount: fnArray.filter((operator) => operator === OPS.constructPath).length,
   };
 }

@@ -5,7 +5,8 @@ export interface PdfPage {
   readonly heightPt: number;
   /** Whitespace is collapsed to single spaces. */
   readonly text: string;
-  readonly imageCount: number;
+  /** 0 on a page with no image. The pictures of the level guide are far smaller than a plan. */
+  readonly largestImageWidthPx: number;
   readonly pathCount: number;
 }
 
