@@ -11,12 +11,15 @@ import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
 import { useIsLargeText } from '../../../core/ui/useIsLargeText';
+import { useIsShortWindow } from '../../../core/ui/useIsShortWindow';
+import { useIsWideLayout } from '../../../core/ui/useIsWideLayout';
 import { formatCount } from '../../../core/units/formatCount';
 import { PlanIllustration } from '../PlanIllustration';
 import { ThumbnailFrame, type ThumbnailComponent } from '../ThumbnailFrame';
 import { usePlanMenu, type PlanMenuHandlers } from './usePlanMenu';
 
 const THUMBNAIL_SIZE = 64;
+const TABLET_THUMBNAIL_SIZE = 128;
 /** Each row decodes an image and draws a plan, so a long list is shown in pages. */
 const PAGE_SIZE = 12;
 
@@ -55,6 +58,8 @@ export function PlanList({
 }: PlanListProps) {
   const { project, plans } = useProjectDocument();
   const openMenu = usePlanMenu(menuHandlers);
+  const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const hiddenCount = plans.length - shownCount;
 
@@ -75,7 +80,7 @@ export function PlanList({
                   Thumbnail={Thumbnail}
                   planDocument={planDocument}
                   targetHeightM={project.targetHeightM}
-                  size={THUMBNAIL_SIZE}
+                  size={isWide && !isShort ? TABLET_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
                 />
               }
               trailing={
