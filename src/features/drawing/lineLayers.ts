@@ -8,6 +8,8 @@ import { formatRings } from './pathData';
 import { mergePaths, type PathShape } from './shapes';
 
 const WALL_THICKNESS_M = 0.15;
+/** On a whole site, even a thin line would fill the rooms if it stood for more than this. */
+const MAX_DRAWN_THICKNESS_M = 0.5;
 const MAX_WALL_WIDTH = 4;
 const MAX_CABLE_WIDTH = 1.75;
 const SELECTION_HALO_WIDTH = 12;
@@ -20,7 +22,9 @@ function listPaths(lines: readonly { points: readonly Point[] }[], context: Draw
 function computeWallWidth({ plan, scale, detail, content }: DrawingContext): number {
   if (detail === 'thumbnail') return clampNumber(4 / Math.sqrt(content.walls.length), 0.15, 1);
   if (plan.pxPerMetre === undefined) return MAX_WALL_WIDTH / 2;
-  return clampNumber(WALL_THICKNESS_M * plan.pxPerMetre * scale, 1.25, MAX_WALL_WIDTH);
+  const unitsPerMetre = plan.pxPerMetre * scale;
+  const minWidth = clampNumber(MAX_DRAWN_THICKNESS_M * unitsPerMetre, 0.4, 1.25);
+  return clampNumber(WALL_THICKNESS_M * unitsPerMetre, minWidth, MAX_WALL_WIDTH);
 }
 
 export function drawWalls(context: DrawingContext): PathShape[] {

@@ -54,6 +54,11 @@ function listVisibleMarkers<Entity extends Point & { id: string }>(
     }));
 }
 
+/** Up to about 200 dots keep their size. More shrink, so that the plan shows between them. */
+function computeDotRadius(markerCount: number): number {
+  return clampNumber(56 / Math.sqrt(markerCount), 1, DOT_RADIUS);
+}
+
 /** A thumbnail's dots shrink as they multiply, so that together they cover the same area. */
 function computeReducedDotRadius({ detail, content }: DrawingContext): number {
   if (detail === 'overview') return OVERVIEW_DOT_RADIUS;
@@ -78,9 +83,10 @@ function layOutCameras(context: DrawingContext): Pick<Markers, 'cameras' | 'isCr
   const isCrowded =
     overlapping.size >= MIN_CROWD_SIZE &&
     overlapping.size > markers.length * MAX_OVERLAPPING_FRACTION;
+  const dotRadius = computeDotRadius(markers.length);
   const cameras = markers.map((marker) =>
     overlapping.has(marker) || (isCrowded && !marker.isSelected)
-      ? { ...marker, radius: DOT_RADIUS }
+      ? { ...marker, radius: dotRadius }
       : marker,
   );
   return { cameras, isCrowded };
@@ -101,7 +107,8 @@ function drawCameras(
   colors: { fill: string; glyph: string; rim: string },
 ): PathShape[] {
   const discs = markers.filter(({ radius }) => radius === CAMERA_RADIUS);
-  const dots = markers.filter(({ radius }) => radius === DOT_RADIUS);
+  const dots = markers.filter(({ radius }) => radius < CAMERA_RADIUS);
+  const dotRadius = dots[0]?.radius ?? DOT_RADIUS;
   const style = { fill: colors.fill, stroke: colors.rim };
   return [
     ...mergePaths(key, repeatAtCentres(discs, formatRelativeCircle(CAMERA_RADIUS)), {
@@ -112,9 +119,9 @@ function drawCameras(
       stroke: colors.glyph,
       strokeWidth: 1.4,
     }),
-    ...mergePaths(`${key}-dots`, repeatAtCentres(dots, formatRelativeCircle(DOT_RADIUS)), {
+    ...mergePaths(`${key}-dots`, repeatAtCentres(dots, formatRelativeCircle(dotRadius)), {
       ...style,
-      strokeWidth: 1.5,
+      strokeWidth: 0.375 * dotRadius,
     }),
   ];
 }
