@@ -1,7 +1,7 @@
 import { writeBytes } from '../src/core/services/fileBytes';
 import { createTemporaryPath, type FileStore } from '../src/core/services/fileStore';
 import type { OpenPdfResult, PageSize, PdfRasterizer } from '../src/core/services/services';
-import { createBlankImage } from './skia';
+import { createImage } from './testImages';
 
 /** Opens any path as a document with `pageSizes`, and renders its pages as blank JPEGs. */
 export class FakePdfRasterizer implements PdfRasterizer {
@@ -32,7 +32,7 @@ export class FakePdfRasterizer implements PdfRasterizer {
     const scale = longestSidePx / Math.max(widthPt, heightPt);
     const size = { widthPx: Math.round(widthPt * scale), heightPx: Math.round(heightPt * scale) };
     const path = createTemporaryPath('page.jpg');
-    await writeBytes(this.fileStore, path, await createBlankImage({ ...size, format: 'jpeg' }));
+    await writeBytes(this.fileStore, path, await createImage({ ...size, format: 'jpeg' }));
     return { path, ...size };
   }
 }

@@ -7,8 +7,8 @@ import type { Locale, Services, SkiaApi } from '../src/core/services/services';
 import { FakeFileStore } from './FakeFileStore';
 import { FakePdfPrinter } from './FakePdfPrinter';
 import { FakePdfRasterizer } from './FakePdfRasterizer';
-import { createBlankImage } from './skia';
 import { SqliteDatabaseSource } from './SqliteDatabaseSource';
+import { createImage } from './testImages';
 
 // prettier-ignore
 export const LOCALES = {
@@ -54,7 +54,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     haptics,
     viewCapturer: {
       captureView: async (_view: unknown, outputPath: string) =>
-        writeBytes(fileStore, outputPath, await createBlankImage()),
+        writeBytes(fileStore, outputPath, await createImage()),
     },
     flagStore: {
       getFlag: async (key: string) => flags.get(key) ?? null,

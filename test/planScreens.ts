@@ -3,7 +3,13 @@ import type { Point } from '../src/core/geometry/point';
 import type { PlanDocument } from '../src/core/model/planDocument';
 import { findCanvas } from './canvasDriver';
 import { createPlanDocument, createProjectDocument } from './factories';
-import { fillField, pressButton, renderApp, type RenderAppOptions } from './renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  type RenderAppOptions,
+} from './renderApp';
 import { loadSkia } from './skia';
 
 type TestApp = Awaited<ReturnType<typeof renderApp>>;
@@ -31,10 +37,6 @@ export async function choosePlanFile(app: TestApp, file: { name: string; bytes: 
   await pressButton(/^PDF or image file/);
 }
 
-export async function pressRadio(name: string) {
-  await fireEventAsync.press(await screen.findByRole('radio', { name }));
-}
-
 /** Swipes up or down on a slider, as a screen reader does. */
 export async function adjustSlider(name: string, actionName: 'increment' | 'decrement') {
   const slider = await screen.findByRole('slider', { name });
@@ -57,7 +59,7 @@ export async function loadPlans(app: TestApp) {
 
 export async function choosePlanAction(planName: string, label: string) {
   await pressButton(`Actions for ${planName}`);
-  await fireEventAsync.press(await screen.findByRole('menuitem', { name: label }));
+  await pressControl('menuitem', label);
 }
 
 /** Taps both ends of a length on the calibration canvas, and types its real length. */

@@ -57,7 +57,7 @@ function repeatToLength(text: string, length: number): string {
 }
 
 /** The shop, with `sampleText` repeated to the length limit in every name, and in long notes. */
-export function createLongTextCase(sampleText: string) {
+function createLongTextCase(sampleText: string) {
   const name = repeatToLength(sampleText, LIMITS.nameLength);
   const notes = repeatToLength(`${repeatToLength(sampleText, 700)}\n\n`, 5000);
   const shop = selectSections(createSampleProject(SHOP));

@@ -2,6 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Point } from '../src/core/geometry/point';
 import { loadSkia } from './skia';
 
+/** The values of Skia's `ImageFormat`. */
 const IMAGE_FORMATS = { jpeg: 3, png: 4, webp: 6 };
 const RGBA_8888 = 4;
 const UNPREMULTIPLIED = 3;

@@ -6,18 +6,13 @@ import { INVALID_FIELD_MESSAGE } from '../core/ui/InvalidFieldGuard';
 import { ListRow } from '../core/ui/ListRow';
 import { Screen } from '../core/ui/Screen';
 import { useDiscardGuard } from '../core/ui/useDiscardGuard';
-import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../features/optics/doriLevels';
+import { DORI_LEVEL_OPTIONS } from '../features/optics/doriLevels';
 import { ESTIMATE_NOTICE } from '../features/optics/estimateNotice';
 import { AboutSection } from '../features/settings/AboutSection';
 import { CompanySection } from '../features/settings/CompanySection';
 import { PlanningSection } from '../features/settings/PlanningSection';
 import { useSettingsForm } from '../features/settings/useSettingsForm';
 import type { PageProps } from './routes';
-
-const LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((value) => ({
-  value,
-  label: DORI_LEVELS[value].name,
-}));
 
 export function SettingsPage({ navigation }: PageProps<'Settings'>) {
   const { form, failureMessage, hasUnsavedChanges, retrySave } = useSettingsForm();
@@ -53,7 +48,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>) {
       </ListCard>
       <Columns
         first={<CompanySection form={form} />}
-        second={<PlanningSection form={form} levelOptions={LEVEL_OPTIONS} />}
+        second={<PlanningSection form={form} levelOptions={DORI_LEVEL_OPTIONS} />}
       />
       <AboutSection estimateNotice={ESTIMATE_NOTICE} />
     </Screen>

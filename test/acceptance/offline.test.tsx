@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { choosePlanFile, enterKnownLength, openAddPlan } from '../planScreens';
 import { fillField, pressButton } from '../renderApp';
 import { findCanvas } from '../canvasDriver';
-import { createBlankImage } from '../skia';
+import { createImage } from '../testImages';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 
@@ -21,7 +21,7 @@ it('acceptance check 12: a survey goes from plan to PDF and backup with no netwo
   const app = await openAddPlan();
   const { sharedFiles } = app.services.sharer;
 
-  await choosePlanFile(app, { name: 'Ground floor.png', bytes: await createBlankImage() });
+  await choosePlanFile(app, { name: 'Ground floor.png', bytes: await createImage() });
   await pressButton('Continue');
   await screen.findByRole('heading', { name: 'Calibrate scale' });
   await enterKnownLength({ x: 100, y: 100 }, { x: 500, y: 100 }, '10');

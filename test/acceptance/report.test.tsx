@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
 import { pressButton, renderApp } from '../renderApp';
 import { listPageTexts } from '../reportFixtures';
-import { createBlankImage, loadSkia } from '../skia';
+import { loadSkia } from '../skia';
+import { createImage } from '../testImages';
 
 it('acceptance check 10: the report has a branded cover, a plan with cones, both tables, the box count and the notes', async () => {
   const camera = createCamera({ x: 600, y: 700 });
@@ -13,7 +14,7 @@ it('acceptance check 10: the report has a branded cover, a plan with cones, both
     ],
     reportOptions: { notes: 'Install before opening.' },
   });
-  const logoBytes = await createBlankImage({ widthPx: 60, heightPx: 20, format: 'png' });
+  const logoBytes = await createImage({ widthPx: 60, heightPx: 20, format: 'png' });
   const app = await renderApp({
     projects: [project],
     settings: { companyName: 'Example Security', logoUri: 'images/logo.png' },

@@ -1,5 +1,5 @@
 import type { CDPSession, Locator, Page } from 'playwright-core';
-import type { Point } from '../../src/core/geometry/point';
+import { interpolatePoint, type Point } from '../../src/core/geometry/point';
 
 const STEP_COUNT = 10;
 const LONG_PRESS_MS = 700;
@@ -8,10 +8,6 @@ const FLING_TIMEOUT_MS = 120;
 
 /** A position in the window, in dp, or an element, which is touched at its centre. */
 export type TouchTarget = Point | Locator;
-
-function interpolate(start: Point, end: Point, fraction: number): Point {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
-}
 
 async function resolvePoint(target: TouchTarget): Promise<Point> {
   if ('x' in target) return target;
@@ -82,7 +78,7 @@ export class TouchScreen {
   async moveFingers(starts: Point[], ends: Point[]): Promise<void> {
     for (let step = 1; step <= STEP_COUNT; step += 1) {
       const points = starts.map((start, index) =>
-        interpolate(start, ends[index], step / STEP_COUNT),
+        interpolatePoint(start, ends[index], step / STEP_COUNT),
       );
       await this.dispatch('touchMove', points);
     }

@@ -18,9 +18,3 @@ export function readPdfPages(pdf: Uint8Array): PdfPage[] {
   });
   return JSON.parse(output.toString());
 }
-
-export function readPdfText(pdf: Uint8Array): string {
-  return readPdfPages(pdf)
-    .map((page) => page.text)
-    .join('\n');
-}

@@ -11,10 +11,9 @@ import {
   loadPlans,
   openAddPlan,
   PDF_FILE,
-  pressRadio,
   waitForCalibration,
 } from '../planScreens';
-import { fillField, pressButton } from '../renderApp';
+import { fillField, pressButton, pressControl } from '../renderApp';
 import { addExif, createImage, createPngHeader, decodeImage, DOT_COLORS } from '../testImages';
 
 const createImageFile = async () => ({
@@ -64,7 +63,7 @@ describe('an image', () => {
   it('cannot be confirmed with crossed corners', async () => {
     const app = await openAddPlan();
     await choosePlanFile(app, await createImageFile());
-    await pressRadio('Straighten');
+    await pressControl('radio', 'Straighten');
 
     await (await findCanvas()).drag({ x: 0, y: 0 }, { x: 700, y: 500 });
 

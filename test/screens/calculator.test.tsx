@@ -1,5 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp, type RenderAppOptions } from '../renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  type RenderAppOptions,
+} from '../renderApp';
 import { loadSkia } from '../skia';
 
 async function openCalculator(options?: RenderAppOptions) {
@@ -8,8 +14,6 @@ async function openCalculator(options?: RenderAppOptions) {
   await screen.findByRole('button', { name: 'Sensor preset, 1/2.8"' });
   return app;
 }
-
-const pressRadio = (name: string) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
 describe('invalid input', () => {
   it('blanks the results while the focal length is out of range', async () => {
@@ -31,7 +35,7 @@ describe('invalid input', () => {
 
   it('refuses a focal length outside the zoom range', async () => {
     await openCalculator();
-    await pressRadio('Varifocal');
+    await pressControl('radio', 'Varifocal');
 
     await fillField('Focal length', '16');
 
@@ -40,7 +44,7 @@ describe('invalid input', () => {
 
   it('accepts a whole new zoom range that is entered field by field', async () => {
     await openCalculator();
-    await pressRadio('Varifocal');
+    await pressControl('radio', 'Varifocal');
 
     await fillField('Wide end', '20');
     await fillField('Tele end', '80');
@@ -55,7 +59,7 @@ describe('invalid input', () => {
 describe('datasheet angles', () => {
   it('refuses a tele angle that is wider than the wide one', async () => {
     await openCalculator();
-    await pressRadio('Varifocal');
+    await pressControl('radio', 'Varifocal');
     await pressButton('Datasheet and camera type');
     await fillField('Horizontal, wide', '30');
 
@@ -115,7 +119,7 @@ describe('sensor', () => {
   it("says when a preset's height was fitted to the resolution", async () => {
     await openCalculator();
 
-    await pressRadio('5 MP');
+    await pressControl('radio', '5 MP');
 
     expect(screen.getByLabelText('Sensor height')).toHaveDisplayValue('4.18');
     expect(screen.getByText(/Height fitted to 2592 × 1944 px/)).toBeOnTheScreen();
@@ -123,9 +127,9 @@ describe('sensor', () => {
 
   it('drops that note when the preset fits the resolution again', async () => {
     await openCalculator();
-    await pressRadio('5 MP');
+    await pressControl('radio', '5 MP');
 
-    await pressRadio('2 MP');
+    await pressControl('radio', '2 MP');
 
     expect(screen.queryByText(/Height fitted/)).toBeNull();
   });
@@ -181,7 +185,7 @@ it('shows a sharper picture of the same person at a higher resolution', async ()
   await openCalculator({ skia: await loadSkia() });
   await pressButton('Show picture');
 
-  await pressRadio('4K');
+  await pressControl('radio', '4K');
 
   expect(screen.getByRole('img', { name: 'Face, 286 px/m' })).toBeOnTheScreen();
 });
@@ -189,7 +193,7 @@ it('shows a sharper picture of the same person at a higher resolution', async ()
 it('says when the floor is in view and the face is not', async () => {
   await openCalculator({ skia: await loadSkia() });
   await fillField('Tilt', '45');
-  await pressRadio('Floor');
+  await pressControl('radio', 'Floor');
   await pressButton('Show picture');
 
   await fillField("Person's distance", '5');

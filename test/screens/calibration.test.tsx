@@ -11,10 +11,9 @@ import {
   openAddPlan,
   openProject,
   PDF_FILE,
-  pressRadio,
   submitScale,
 } from '../planScreens';
-import { fillField, pressButton } from '../renderApp';
+import { fillField, pressButton, pressControl } from '../renderApp';
 
 const PLAN = { name: 'Yard', source: 'image', imageUri: 'images/yard.png', pxPerMetre: 40 };
 const START = { x: 100, y: 100 };
@@ -121,7 +120,7 @@ describe('the drawing scale', () => {
   it('shows the resulting size', async () => {
     await openCalibration({ plan: PDF_PLAN });
 
-    await pressRadio('1:50');
+    await pressControl('radio', '1:50');
 
     expect(screen.getByText(/30\.0 × 20\.0 m/)).toBeOnTheScreen();
   });
@@ -129,7 +128,7 @@ describe('the drawing scale', () => {
   it('takes a custom ratio', async () => {
     const app = await openCalibration({ plan: PDF_PLAN });
 
-    await pressRadio('Custom');
+    await pressControl('radio', 'Custom');
     await fillField('Scale, 1 to', '80');
     const { plan } = await submitScale(app);
 
@@ -141,7 +140,7 @@ describe('the drawing scale', () => {
     ['20', /50% off/],
   ])('is checked against a length of %s m', async (lengthText, message) => {
     await openCalibration({ plan: PDF_PLAN });
-    await pressRadio('1:50');
+    await pressControl('radio', '1:50');
 
     await pressButton('Check a length');
     await enterKnownLength(START, END, lengthText);
@@ -166,7 +165,7 @@ describe('the drawing scale', () => {
   it('is derived from a known length for the other pages on request', async () => {
     const app = await openWithOtherPage();
 
-    await pressRadio('Known length');
+    await pressControl('radio', 'Known length');
     await enterKnownLength(START, END, '20');
     await fireEventAsync.press(screen.getByRole('switch', { name: /1 other PDF plan/ }));
     await submitScale(app);
@@ -178,7 +177,7 @@ describe('the drawing scale', () => {
   it('is applied to the other uncalibrated pages on request', async () => {
     const app = await openWithOtherPage();
 
-    await pressRadio('1:100');
+    await pressControl('radio', '1:100');
     await fireEventAsync.press(screen.getByRole('switch', { name: /1 other PDF plan/ }));
     await submitScale(app);
 
@@ -192,7 +191,7 @@ describe('the drawing scale', () => {
     await (await findCanvas()).drag({ x: 4096, y: 512 }, { x: 2048, y: 512 });
     await pressButton('Continue');
 
-    await pressRadio('1:100');
+    await pressControl('radio', '1:100');
     const { plan } = await submitScale(app);
 
     expect(plan.widthPx).toBe(4096);

@@ -3,7 +3,8 @@ import type { Camera } from '../../src/core/model/camera';
 import type { Plan } from '../../src/core/model/plan';
 import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
 import { fillField, pressButton, renderApp, type RenderAppOptions } from '../renderApp';
-import { createBlankImage, loadSkia } from '../skia';
+import { loadSkia } from '../skia';
+import { createImage } from '../testImages';
 
 async function openCameraList(
   firstCamera: Partial<Camera> = {},
@@ -220,7 +221,7 @@ describe('site photos', () => {
     return app;
   }
 
-  const createPhoto = () => createBlankImage({ widthPx: 64, heightPx: 48, format: 'jpeg' });
+  const createPhoto = () => createImage({ widthPx: 64, heightPx: 48, format: 'jpeg' });
 
   it('stores a photo and its path', async () => {
     const app = await addPhoto(await createPhoto());

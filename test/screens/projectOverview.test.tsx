@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
+import { choosePlanAction } from '../planScreens';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 
 const GROUND_FLOOR = createPlanDocument({
@@ -24,11 +25,6 @@ async function openOverview(project = {}) {
   await pressButton(/^Shop/);
   await screen.findByRole('button', { name: 'Report' });
   return app;
-}
-
-async function choosePlanAction(planName, action) {
-  await pressButton(`Actions for ${planName}`);
-  await pressControl('menuitem', action);
 }
 
 const findButton = (name) => screen.findByRole('button', { name });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
-import { createBlankImage, loadSkia } from '../skia';
+import { loadSkia } from '../skia';
+import { createImage } from '../testImages';
 
 async function openSettings(options) {
   const app = await renderApp(options);
@@ -66,7 +67,7 @@ it('stores a failed edit on Retry', async () => {
 describe('the logo', () => {
   async function addLogo() {
     const app = await openSettings({ skia: await loadSkia() });
-    const bytes = await createBlankImage({ widthPx: 120, heightPx: 60, format: 'png' });
+    const bytes = await createImage({ widthPx: 120, heightPx: 60, format: 'png' });
     app.services.photoSource.enqueue({ name: 'logo.png', bytes });
     await pressButton('Add logo');
     await screen.findByRole('img', { name: 'Company logo' });

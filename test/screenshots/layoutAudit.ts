@@ -1,5 +1,5 @@
 // Runs in the page. audit.ts bundles and injects it.
-import { MIN_TOUCH_SIZE } from '../../src/core/ui/tokens';
+import { MIN_TOUCH_SIZE_DP } from '../../src/core/ui/tokens';
 
 export interface Violation {
   readonly rule: string;
@@ -35,7 +35,7 @@ function* auditControl(control: Element): Generator<Violation> {
   }
   const { width, height } = control.getBoundingClientRect();
   const isInsideControl = !!control.parentElement?.closest('[role="switch"], [tabindex="-1"]');
-  if (!isInsideControl && Math.min(width, height) < MIN_TOUCH_SIZE - TOLERANCE_PX) {
+  if (!isInsideControl && Math.min(width, height) < MIN_TOUCH_SIZE_DP - TOLERANCE_PX) {
     yield { rule: 'small-target', description: `${name} is ${width | 0} × ${height | 0}` };
   }
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '../geometry/clamp';
 import type { Point } from '../geometry/point';
-import { MIN_TOUCH_SIZE } from '../ui/tokens';
+import { MIN_TOUCH_SIZE_DP } from '../ui/tokens';
 import type { Size } from './viewport';
 
 const STEP_FRACTION = 0.005;
@@ -57,5 +57,5 @@ export function HandleAdjusters({ handles, names, contentSize, onMove }: HandleA
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', top: 0, left: 0, flexDirection: 'row', pointerEvents: 'none' },
-  slider: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  slider: { width: MIN_TOUCH_SIZE_DP, height: MIN_TOUCH_SIZE_DP },
 });

@@ -10,7 +10,7 @@ import {
 } from './icons';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { MIN_TOUCH_SIZE, radii } from './tokens';
+import { MIN_TOUCH_SIZE_DP, radii } from './tokens';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsLargeText } from './useIsLargeText';
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE_DP,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.button,

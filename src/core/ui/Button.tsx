@@ -3,7 +3,7 @@ import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { MIN_TOUCH_SIZE, radii, spacing, type ColorName } from './tokens';
+import { MIN_TOUCH_SIZE_DP, radii, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
@@ -81,7 +81,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   regular: { minHeight: 50, paddingHorizontal: 20, borderRadius: radii.button },
-  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md, borderRadius: radii.field },
+  compact: {
+    minHeight: MIN_TOUCH_SIZE_DP,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+  },
   grow: { flexGrow: 1 },
   label: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+import { MIN_TOUCH_SIZE_DP, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
@@ -119,7 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: 'row', columnGap: 6 },
   wrapped: { flexWrap: 'wrap' },
   target: {
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE_DP,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: 3,
@@ -131,7 +131,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 38,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE_DP,
     paddingHorizontal: spacing.md,
     borderRadius: radii.chip,
     backgroundColor: colors.surfaceMuted,

@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { createThemedStyles } from './theme';
-import { floatingShadow, MIN_TOUCH_SIZE, radii, type ColorName } from './tokens';
+import { floatingShadow, MIN_TOUCH_SIZE_DP, radii, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -47,8 +47,8 @@ export function IconButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    width: MIN_TOUCH_SIZE_DP,
+    height: MIN_TOUCH_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.field,

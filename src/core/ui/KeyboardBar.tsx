@@ -7,10 +7,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { createThemedStyles } from './theme';
-import { MIN_TOUCH_SIZE, spacing } from './tokens';
+import { MIN_TOUCH_SIZE_DP, spacing } from './tokens';
 import { useIsShortWindow } from './useIsShortWindow';
 
-export const KEYBOARD_BAR_HEIGHT = MIN_TOUCH_SIZE;
+export const KEYBOARD_BAR_HEIGHT = MIN_TOUCH_SIZE_DP;
 
 export function useIsKeyboardVisible(): boolean {
   return useKeyboardState((state) => state.isVisible);

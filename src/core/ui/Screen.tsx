@@ -11,7 +11,7 @@ import { useContentStyle, usePageMargin } from './useContentStyle';
 import { useIsWideLayout } from './useIsWideLayout';
 
 /** The scroll offset at which a large title has left the screen. */
-const SCROLLED_OFFSET = 32;
+const SCROLLED_OFFSET_DP = 32;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The content starts with the title in large type, so the header shows it only after a scroll. */
@@ -58,7 +58,7 @@ export function Screen({
         <FormScrollView
           sideMargin={pageMargin}
           onScroll={({ nativeEvent }) =>
-            setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+            setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET_DP)
           }
           contentContainerStyle={[contentStyle, styles.content]}
         >

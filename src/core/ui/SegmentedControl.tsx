@@ -2,7 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Option } from './Chip';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+import { MIN_TOUCH_SIZE_DP, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 export interface SegmentedControlProps<Value> {
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE_DP, paddingVertical: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -13,9 +13,9 @@ import {
   type SliderRange,
 } from './sliderScale';
 import { createThemedStyles } from './theme';
-import { lightColors, MIN_TOUCH_SIZE } from './tokens';
+import { lightColors, MIN_TOUCH_SIZE_DP } from './tokens';
 
-const THUMB_SIZE = 28;
+const THUMB_SIZE_DP = 28;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderProps extends SliderRange {
@@ -40,9 +40,9 @@ export function Slider({
 }: SliderProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const travel = Math.max(1, width - THUMB_SIZE);
+  const travel = Math.max(1, width - THUMB_SIZE_DP);
   const thumbOffset = getSliderFraction(value, range) * travel;
-  const getValueAt = (x: number) => getSliderValue((x - THUMB_SIZE / 2) / travel, range);
+  const getValueAt = (x: number) => getSliderValue((x - THUMB_SIZE_DP / 2) / travel, range);
 
   function commitValue(nextValue: number) {
     onChange(nextValue);
@@ -84,7 +84,7 @@ export function Slider({
         style={[styles.slider, style]}
       >
         <View style={styles.track}>
-          <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
+          <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE_DP / 2 }]} />
         </View>
         <View style={[styles.thumb, { left: thumbOffset }]} />
       </View>
@@ -93,14 +93,14 @@ export function Slider({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  slider: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  slider: { height: MIN_TOUCH_SIZE_DP, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.border },
   fill: { height: '100%', borderRadius: 2, backgroundColor: colors.accent },
   thumb: {
     position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: THUMB_SIZE / 2,
+    width: THUMB_SIZE_DP,
+    height: THUMB_SIZE_DP,
+    borderRadius: THUMB_SIZE_DP / 2,
     backgroundColor: lightColors.surface,
     boxShadow: '0px 0px 0px 1px rgba(15, 23, 40, 0.12), 0px 2px 5px rgba(15, 23, 40, 0.24)',
   },

@@ -10,7 +10,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
-const INPUT_WIDTH = 96;
+const INPUT_WIDTH_DP = 96;
 
 interface SliderFieldProps
   extends
@@ -69,7 +69,7 @@ export function SliderField(props: SliderFieldProps) {
           label={label}
           isInvalid={!!error}
           accessibilityHint={error ?? rules.unit}
-          style={[styles.input, !isLargeText && { width: INPUT_WIDTH * Math.max(fontScale, 1) }]}
+          style={[styles.input, !isLargeText && { width: INPUT_WIDTH_DP * Math.max(fontScale, 1) }]}
           {...inputProps}
         />
       </Stack>

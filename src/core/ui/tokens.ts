@@ -70,9 +70,9 @@ export const darkColors: Colors = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { badge: 6, chip: 10, field: 12, button: 14, card: 16, sheet: 24 } as const;
 
-export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 772;
-export const MAX_SHEET_WIDTH = 560;
+export const MIN_TOUCH_SIZE_DP = 44;
+export const MAX_CONTENT_WIDTH_DP = 772;
+export const MAX_SHEET_WIDTH_DP = 560;
 export const MAX_FONT_SCALE = 2;
 /** For text that does not scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.3;

@@ -2,7 +2,7 @@ import { useContext, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetIdContext } from './overlay/sheetIdContext';
-import { MAX_CONTENT_WIDTH, spacing } from './tokens';
+import { MAX_CONTENT_WIDTH_DP, spacing } from './tokens';
 
 /** A sheet is narrower than the window, and clears the safe area itself. */
 function useIsInSheet(): boolean {
@@ -15,7 +15,7 @@ export function usePageMargin(): number {
   const { width } = useWindowDimensions();
   const isInSheet = useIsInSheet();
   if (isInSheet) return spacing.lg;
-  return Math.max(spacing.lg + Math.max(left, right), (width - MAX_CONTENT_WIDTH) / 2);
+  return Math.max(spacing.lg + Math.max(left, right), (width - MAX_CONTENT_WIDTH_DP) / 2);
 }
 
 /** The `contentContainerStyle` of a list or scroll view that fills a screen or a sheet. */

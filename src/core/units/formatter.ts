@@ -2,7 +2,7 @@ import type { UnitSystem } from '../model/settings';
 import type { Locale } from '../services/services';
 import { convertToDisplayLength, getLengthUnit } from './length';
 
-const GIGABYTES_PER_TERABYTE = 1000;
+export const GIGABYTES_PER_TERABYTE = 1000;
 const MIN_TERABYTE_DISPLAY_GB = 10_000;
 
 export interface Formatter {

@@ -4,8 +4,9 @@ import { readFileSync } from 'node:fs';
 import { createBackupJson } from '../../../test/backupJson';
 import { createHeadEnd } from '../../../test/factories';
 import { createPngBytes } from '../../../test/pngBytes';
-import { createBlankImage, loadSkia } from '../../../test/skia';
+import { loadSkia } from '../../../test/skia';
 import { createBackupZip, createStorage } from '../../../test/storage';
+import { createImage } from '../../../test/testImages';
 
 const ZEROS = Buffer.alloc(16);
 const IMAGES = { 'images/plan-1.png': createPngBytes() };
@@ -64,7 +65,7 @@ describe('backups from other tools', () => {
 
   it('strips the metadata of an image', async () => {
     const storage = await createStorage({ skia: await loadSkia() });
-    const image = Buffer.concat([await createBlankImage(), Buffer.from('Exif\0\0GPS position')]);
+    const image = Buffer.concat([await createImage(), Buffer.from('Exif\0\0GPS position')]);
 
     const { plans } = await storage.importDocument(
       createBackupZip(createBackupJson(), { 'images/plan-1.png': image }),

@@ -1,5 +1,6 @@
 import { CableIcon } from '../../core/ui/icons';
 import { StatTile } from '../../core/ui/StatTile';
+import { joinParts } from '../../core/units/joinParts';
 import { useFormatter } from '../../core/units/useFormatter';
 import { formatShortCableTotal, formatUnmeasuredCount } from './cableText';
 import type { CableTotal } from './cableTotals';
@@ -26,7 +27,7 @@ export function CableTotalTile({ label, total, caption, onPress }: CableTotalTil
           : formatShortCableTotal(total, formatter)
       }
       unit={hasLength ? formatter.lengthUnit : undefined}
-      caption={[caption, !isComplete && formatUnmeasuredCount(total)].filter(Boolean).join(' · ')}
+      caption={joinParts(caption, !isComplete && formatUnmeasuredCount(total))}
       onPress={onPress}
     />
   );

@@ -8,7 +8,7 @@ export function convertToMicrometres(lengthM: number): number {
   return Math.round(lengthM * MICROMETRES_PER_METRE);
 }
 
-export function convertFromMicrometres(lengthUm: number): number {
+function convertFromMicrometres(lengthUm: number): number {
   return lengthUm / MICROMETRES_PER_METRE;
 }
 

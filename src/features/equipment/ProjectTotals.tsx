@@ -1,4 +1,4 @@
-import type { ProjectDocument } from '../../core/model/projectDocument';
+import { countCameras, type ProjectDocument } from '../../core/model/projectDocument';
 import { FieldRow } from '../../core/ui/FieldRow';
 import { CctvIcon } from '../../core/ui/icons';
 import { StatTile } from '../../core/ui/StatTile';
@@ -20,7 +20,7 @@ interface TileProps {
 }
 
 function CamerasTile({ document: { plans }, onPress }: TileProps) {
-  const cameraCount = plans.reduce((sum, { cameras }) => sum + cameras.length, 0);
+  const cameraCount = countCameras({ plans });
   return (
     <StatTile
       icon={CctvIcon}

@@ -1,5 +1,6 @@
 import { HardDriveIcon } from '../../core/ui/icons';
 import { StatTile } from '../../core/ui/StatTile';
+import { joinParts } from '../../core/units/joinParts';
 import { useFormatter } from '../../core/units/useFormatter';
 import { formatRetention, formatStorageTotal, type StorageEstimate } from './storage';
 
@@ -22,7 +23,7 @@ export function StorageTile({ storage, onPress }: StorageTileProps) {
       label="Storage"
       value={value}
       unit={unit}
-      caption={captions.filter(Boolean).join(' · ')}
+      caption={joinParts(...captions)}
       onPress={onPress}
     />
   );

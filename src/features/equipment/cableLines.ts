@@ -1,6 +1,7 @@
 import { groupBy } from '../../core/collections/groupBy';
 import { formatCount } from '../../core/units/formatCount';
 import type { Formatter } from '../../core/units/formatter';
+import { joinParts } from '../../core/units/joinParts';
 import type { CableOrder } from '../cabling/cableOrder';
 import { formatMinBoxCount, formatUnmeasuredCount } from '../cabling/cableText';
 import { getCableTypeKey } from '../cabling/cableTypes';
@@ -24,7 +25,7 @@ function describeBoxes(order: CableOrder, formatter: Formatter): string {
   }
   details.push(formatMinBoxCount(order));
   if (total.unmeasuredCount > 0) details.push(formatUnmeasuredCount(total));
-  return details.filter(Boolean).join(' · ');
+  return joinParts(...details);
 }
 
 function listBoxLines(order: CableOrder, boxLengthM: number, formatter: Formatter): MaterialLine[] {

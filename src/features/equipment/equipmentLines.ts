@@ -1,6 +1,6 @@
 import { groupBy } from '../../core/collections/groupBy';
 import { formatCount } from '../../core/units/formatCount';
-import type { Formatter } from '../../core/units/formatter';
+import { GIGABYTES_PER_TERABYTE, type Formatter } from '../../core/units/formatter';
 import type { HeadEndLoad } from './headEndLoads';
 import type { MaterialLine } from './materialLine';
 import { formatRetention, type StorageEstimate } from './storage';
@@ -8,7 +8,6 @@ import { formatRetention, type StorageEstimate } from './storage';
 const RECORDER_CHANNEL_COUNTS = [4, 8, 16, 32, 64, 128, 256];
 const SWITCH_PORT_COUNTS = [4, 8, 16, 24, 48];
 const DISK_SIZES_TB = [1, 2, 4, 6, 8, 10, 12, 14, 16, 18, 20];
-const GIGABYTES_PER_TERABYTE = 1000;
 
 /** Splits `demand` evenly over the fewest units, in the smallest of `sizes` that then suffices. */
 function chooseUnits(demand: number, sizes: readonly number[]): { size: number; count: number } {

@@ -13,11 +13,7 @@ export function formatPorts({ headEnd, usedPortCount }: HeadEndLoad): string {
 }
 
 /** "65 W", or "65 of 60 W" with a budget. */
-export function formatPowerUse(
-  powerW: number,
-  budgetW: number | undefined,
-  formatter: Formatter,
-): string {
+function formatPowerUse(powerW: number, budgetW: number | undefined, formatter: Formatter): string {
   if (budgetW === undefined) return formatter.formatPower(powerW);
   return `${formatter.formatCompactNumber(powerW, 2)} of ${formatter.formatPower(budgetW)}`;
 }

@@ -7,7 +7,7 @@ import { MapIcon } from '../../core/ui/icons';
 import { createThemedStyles } from '../../core/ui/theme';
 import { radii } from '../../core/ui/tokens';
 
-const BORDER_WIDTH = 1;
+const BORDER_WIDTH_DP = 1;
 
 interface ThumbnailProps {
   planDocument: PlanDocument;
@@ -35,7 +35,7 @@ export function ThumbnailFrame({
   isLoading,
 }: ThumbnailFrameProps) {
   const styles = useStyles();
-  const innerSize = size - 2 * BORDER_WIDTH;
+  const innerSize = size - 2 * BORDER_WIDTH_DP;
   const fallbackIcon = <Icon icon={MapIcon} size={26} color="borderStrong" />;
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.field,
-    borderWidth: BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH_DP,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },

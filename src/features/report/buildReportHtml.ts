@@ -1,4 +1,5 @@
 import { runInSlices, type TaskOptions } from '../../core/services/timeSlicing';
+import { joinParts } from '../../core/units/joinParts';
 import { escapeMarkup } from '../drawing/escapeMarkup';
 import { ESTIMATE_NOTICE } from '../optics/estimateNotice';
 import { createText } from './html/blocks';
@@ -18,7 +19,7 @@ import { addCoveragePage } from './sections/coveragePages';
 import { addLevelGuide } from './sections/levelGuide';
 import { addMaterials } from './sections/materials';
 import { addPlanPages } from './sections/planPages';
-import { joinParts, sortCameras } from './sections/reportText';
+import { sortCameras } from './sections/reportText';
 import { listWarnings } from './sections/warnings';
 
 /** Android's print view runs scripts, and both platforms' would load remote resources. */

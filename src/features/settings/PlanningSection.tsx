@@ -9,15 +9,12 @@ import {
   FormSegmentedControl,
 } from '../../core/ui/form/FormFields';
 import { SectionHeader } from '../../core/ui/SectionHeader';
+import { PAPER_SIZE_OPTIONS } from './paperSizes';
 import type { SettingsForm } from './useSettingsForm';
 
 const UNIT_OPTIONS = [
   { value: 'metric', label: 'Metric' },
   { value: 'imperial', label: 'Imperial' },
-];
-const PAPER_OPTIONS = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'Letter' },
 ];
 
 interface PlanningSectionProps {
@@ -38,7 +35,7 @@ export function PlanningSection({ form, levelOptions }: PlanningSectionProps) {
             form={form}
             name="paperSize"
             label="Report paper"
-            options={PAPER_OPTIONS}
+            options={PAPER_SIZE_OPTIONS}
           />
         </FieldFrame>
       </Card>

@@ -1,7 +1,7 @@
 import ImageEditor from '@react-native-community/image-editor';
 import { Image } from 'react-native';
 import { disk } from '../../../../test/device/nativeFileSystem';
-import { createBlankImage } from '../../../../test/skia';
+import { createImage } from '../../../../test/testImages';
 import { writeBytes } from '../fileBytes';
 import { DeviceFileStore } from './DeviceFileStore';
 import { createImageConverter } from './imageConverter';
@@ -13,7 +13,7 @@ const fileStore = new DeviceFileStore();
 
 /** Converts an image that is stored as 80 × 60 px and shown as 60 × 80 px to a side of 40 px. */
 async function convertPortraitImage(format: 'png' | 'jpeg' = 'jpeg') {
-  const bytes = await createBlankImage({ widthPx: 80, heightPx: 60, format });
+  const bytes = await createImage({ widthPx: 80, heightPx: 60, format });
   await writeBytes(fileStore, 'temporary/picked', bytes);
   return createImageConverter(fileStore).convertImage('temporary/picked', 40);
 }

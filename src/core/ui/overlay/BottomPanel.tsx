@@ -11,7 +11,7 @@ import { XIcon } from '../icons';
 import { KEYBOARD_BAR_HEIGHT } from '../KeyboardBar';
 import { PanelHeader } from '../PanelHeader';
 import { createThemedStyles } from '../theme';
-import { MAX_SHEET_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../tokens';
+import { MAX_SHEET_WIDTH_DP, MOTION_DURATION_MS, radii, spacing } from '../tokens';
 import { playExit, type ExitAnimation } from './exitAnimation';
 import { Scrim } from './Scrim';
 import { useEntranceProgress } from './useEntranceProgress';
@@ -145,7 +145,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
+    maxWidth: MAX_SHEET_WIDTH_DP,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

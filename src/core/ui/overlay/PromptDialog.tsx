@@ -36,7 +36,7 @@ export function PromptDialog({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const result = schema.safeParse(text, { error: describeTextIssue });
 
-  function submit() {
+  function submitText() {
     if (result.success) onClose(result.data);
     else setIsSubmitted(true);
   }
@@ -47,7 +47,7 @@ export function PromptDialog({
       onDismiss={onDismiss}
       actions={
         <>
-          <Button label={confirmLabel} onPress={submit} />
+          <Button label={confirmLabel} onPress={submitText} />
           <Button label="Cancel" variant="plain" onPress={() => onClose(undefined)} />
         </>
       }
@@ -63,7 +63,7 @@ export function PromptDialog({
           setText(nextText);
           onEditedChange(nextText !== initialValue);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
       />
     </Dialog>
   );

@@ -3,15 +3,15 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
+import { floatingShadow, MIN_TOUCH_SIZE_DP, radii, spacing } from '../tokens';
 import { Touchable } from '../Touchable';
 import { usePageMargin } from '../useContentStyle';
 import { useOverlayStore, type ToastOptions } from './overlayStore';
 
 /** Clears a screen's header. */
-const TOP_OFFSET = 64;
+const TOP_OFFSET_DP = 64;
 /** Clears a screen's bottom bar, and the keyboard's. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET_DP = 88;
 
 /** With an action it sits within reach of the thumb. Without one it stays clear of the controls. */
 export function Toast({ toast }: { toast: ToastOptions }) {
@@ -29,8 +29,8 @@ export function Toast({ toast }: { toast: ToastOptions }) {
         styles.layer,
         { paddingHorizontal: pageMargin },
         action
-          ? [styles.touchable, { bottom: bottom + BOTTOM_OFFSET }]
-          : [styles.untouchable, { top: top + TOP_OFFSET }],
+          ? [styles.touchable, { bottom: bottom + BOTTOM_OFFSET_DP }]
+          : [styles.untouchable, { top: top + TOP_OFFSET_DP }],
       ]}
     >
       <View style={styles.toast}>
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE_DP,
     marginRight: -spacing.md,
     paddingHorizontal: spacing.md,
   },

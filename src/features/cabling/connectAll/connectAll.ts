@@ -3,7 +3,7 @@ import type { CableAllowances, CableRoute } from '../../../core/model/cableRoute
 import type { HeadEnd } from '../../../core/model/headEnd';
 import type { PlanContent } from '../../../core/model/planDocument';
 import type { Plan } from '../../../core/model/plan';
-import { findPlanDocument, type ProjectDocument } from '../../../core/model/projectDocument';
+import { getPlanDocument, type ProjectDocument } from '../../../core/model/projectDocument';
 import { formatCount } from '../../../core/units/formatCount';
 import { FIBRE_CABLE_TYPE_NAME, inferMedium } from '../cableTypes';
 import { createRoute } from '../createRoute';
@@ -71,8 +71,7 @@ export function connectAll(
   planId: string,
   allowances: CableAllowances,
 ): ConnectResult {
-  const planDocument = findPlanDocument(document, planId);
-  if (!planDocument) throw new Error(`planId ${planId} is not in the project`);
+  const planDocument = getPlanDocument(document, planId);
   const { plan, cameras, headEnds, routes: existingRoutes, walls } = planDocument;
 
   const cabledCameraIds = new Set(existingRoutes.map(({ cameraId }) => cameraId));

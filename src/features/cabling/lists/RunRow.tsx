@@ -1,6 +1,7 @@
 import { Icon } from '../../../core/ui/Icon';
 import { TriangleAlertIcon } from '../../../core/ui/icons';
 import { ListRow } from '../../../core/ui/ListRow';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { formatLengthLimit } from '../cableText';
 import type { CableRun } from '../cableTotals';
@@ -26,7 +27,7 @@ export function RunRow({ subtitle, runs, ...rowProps }: RunRowProps) {
   return (
     <ListRow
       {...rowProps}
-      subtitle={[subtitle, notice].filter(Boolean).join(' · ')}
+      subtitle={joinParts(subtitle, notice)}
       leading={
         status && (
           <Icon icon={TriangleAlertIcon} color={status === 'warning' ? 'warning' : 'textMuted'} />

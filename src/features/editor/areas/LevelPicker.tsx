@@ -3,7 +3,7 @@ import type { DoriLevel } from '../../../core/model/fields';
 import { LevelBadge } from '../../../core/ui/LevelBadge';
 import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../../core/ui/tokens';
+import { MIN_TOUCH_SIZE_DP, radii, spacing } from '../../../core/ui/tokens';
 import { Touchable } from '../../../core/ui/Touchable';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 
@@ -48,8 +48,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   option: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE_DP,
+    minHeight: MIN_TOUCH_SIZE_DP,
     borderRadius: radii.chip,
     borderWidth: 2,
     borderColor: colors.surfaceMuted,

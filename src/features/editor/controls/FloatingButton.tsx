@@ -3,7 +3,7 @@ import { Icon } from '../../../core/ui/Icon';
 import type { IconComponent } from '../../../core/ui/icons';
 import { Text } from '../../../core/ui/Text';
 import { useTheme } from '../../../core/ui/theme';
-import { floatingShadow, MIN_TOUCH_SIZE, radii, spacing } from '../../../core/ui/tokens';
+import { floatingShadow, MIN_TOUCH_SIZE_DP, radii, spacing } from '../../../core/ui/tokens';
 import { Touchable } from '../../../core/ui/Touchable';
 
 interface FloatingButtonProps {
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE_DP,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
   },

@@ -3,7 +3,7 @@ import { Icon } from '../../../core/ui/Icon';
 import { EllipsisIcon, type IconComponent } from '../../../core/ui/icons';
 import { Text } from '../../../core/ui/Text';
 import { createThemedStyles } from '../../../core/ui/theme';
-import { MIN_TOUCH_SIZE, radii } from '../../../core/ui/tokens';
+import { MIN_TOUCH_SIZE_DP, radii } from '../../../core/ui/tokens';
 import { Touchable } from '../../../core/ui/Touchable';
 import { useEditor } from '../store/useEditor';
 import { MORE_ENTRIES, TOOLBAR_ENTRIES, useActiveToolEntry } from '../toolRegistry';
@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE_DP,
     borderRadius: radii.button,
   },
   activeItem: { backgroundColor: colors.accentMuted },

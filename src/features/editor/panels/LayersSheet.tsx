@@ -23,7 +23,7 @@ import { Button } from '../../../core/ui/Button';
 import { Sheet } from '../../../core/ui/Sheet';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import { Text } from '../../../core/ui/Text';
-import { MIN_TOUCH_SIZE, spacing } from '../../../core/ui/tokens';
+import { MIN_TOUCH_SIZE_DP, spacing } from '../../../core/ui/tokens';
 import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { fadeTool } from '../tools/fadeTool';
@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: MIN_TOUCH_SIZE + 2,
+    minHeight: MIN_TOUCH_SIZE_DP + 2,
   },
   label: { flex: 1, marginLeft: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { ListRowContent } from '../../../core/ui/ListRow';
 import { Stack } from '../../../core/ui/Stack';
 import { spacing } from '../../../core/ui/tokens';
 import { Touchable } from '../../../core/ui/Touchable';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { HEAD_END_ICONS } from '../../cabling/headEndIcons';
 import { describeHeadEndLoad, describeHeadEndRole } from '../equipmentText';
@@ -20,7 +21,7 @@ interface HeadEndRowProps {
 export function HeadEndRow({ load, planName, onPress }: HeadEndRowProps) {
   const formatter = useFormatter();
   const { headEnd, excessPortCount, excessW } = load;
-  const subtitle = [describeHeadEndRole(load), planName].filter(Boolean).join(' · ');
+  const subtitle = joinParts(describeHeadEndRole(load), planName);
   return (
     <Touchable
       aria-label={`${headEnd.label}, ${subtitle}, ${describeHeadEndLoad(load, formatter)}`}

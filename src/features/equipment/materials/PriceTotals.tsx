@@ -3,6 +3,7 @@ import { Stack } from '../../../core/ui/Stack';
 import { Text } from '../../../core/ui/Text';
 import { spacing } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { FigureRow } from '../../cabling/FigureRow';
 import type { BillOfMaterials } from '../billOfMaterials';
@@ -18,7 +19,7 @@ export function PriceTotalLine({ bill }: { bill: BillOfMaterials }) {
   return (
     <Stack direction="row" justify="space-between" gap="xs" wrap style={styles.line}>
       <Text variant="caption" color="textMuted">
-        {label.filter(Boolean).join(' · ')}
+        {joinParts(...label)}
       </Text>
       <Text variant="heading" weight="bold">
         {formatMoney(totalCents, currencyCode, useFormatter())}

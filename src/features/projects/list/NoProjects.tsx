@@ -6,17 +6,17 @@ import { useIsLargeText } from '../../../core/ui/useIsLargeText';
 import { PlanIllustration } from '../PlanIllustration';
 
 /** The height that the header, the text and the buttons need. */
-const RESERVED_HEIGHT = 450;
-const MIN_ILLUSTRATION_SIZE = 96;
-const MAX_ILLUSTRATION_SIZE = 232;
+const RESERVED_HEIGHT_DP = 450;
+const MIN_ILLUSTRATION_SIZE_DP = 96;
+const MAX_ILLUSTRATION_SIZE_DP = 232;
 
 export function NoProjects({ onCreate, onImport }: { onCreate: () => void; onImport: () => void }) {
   const isLargeText = useIsLargeText();
   const illustrationSize = Math.min(
-    useWindowDimensions().height - RESERVED_HEIGHT,
-    MAX_ILLUSTRATION_SIZE,
+    useWindowDimensions().height - RESERVED_HEIGHT_DP,
+    MAX_ILLUSTRATION_SIZE_DP,
   );
-  const hasIllustration = !isLargeText && illustrationSize >= MIN_ILLUSTRATION_SIZE;
+  const hasIllustration = !isLargeText && illustrationSize >= MIN_ILLUSTRATION_SIZE_DP;
   return (
     <EmptyState
       illustration={hasIllustration && <PlanIllustration size={illustrationSize} />}

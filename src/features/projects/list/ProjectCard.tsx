@@ -16,7 +16,7 @@ import { useFormatter } from '../../../core/units/useFormatter';
 import { formatRelativeDate } from '../relativeDate';
 import { ThumbnailFrame, type ThumbnailComponent } from '../ThumbnailFrame';
 
-const THUMBNAIL_SIZE = 84;
+const THUMBNAIL_SIZE_DP = 84;
 
 interface ProjectCardProps {
   project: Project;
@@ -71,7 +71,7 @@ export const ProjectCard = memo(function ProjectCard({
             Thumbnail={Thumbnail}
             planDocument={summary?.firstPlan}
             targetHeightM={project.targetHeightM}
-            size={THUMBNAIL_SIZE}
+            size={THUMBNAIL_SIZE_DP}
             isLoading={!summary}
           />
         )}

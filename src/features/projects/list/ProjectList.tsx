@@ -26,7 +26,7 @@ const ORDER_LABELS: Record<ProjectOrder, string> = {
 };
 
 /** Half the gap between two cards. */
-const CELL_PADDING = 5;
+const CELL_PADDING_DP = 5;
 
 /** A project that is edited moves to the top, where it must be visible and not above the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
@@ -72,7 +72,7 @@ export function ProjectList({ projects, Thumbnail, onOpen, onExport }: ProjectLi
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{
         ...contentStyle,
-        paddingHorizontal: contentStyle.paddingHorizontal - CELL_PADDING,
+        paddingHorizontal: contentStyle.paddingHorizontal - CELL_PADDING_DP,
       }}
       renderItem={({ item }) => (
         <View style={styles.cell}>
@@ -122,8 +122,8 @@ export function ProjectList({ projects, Thumbnail, onOpen, onExport }: ProjectLi
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: CELL_PADDING },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: CELL_PADDING_DP },
   search: { flex: 1 },
   sort: { width: 47, height: 47 },
-  cell: { padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING_DP },
 });

@@ -18,10 +18,10 @@ import { PlanIllustration } from '../PlanIllustration';
 import { ThumbnailFrame, type ThumbnailComponent } from '../ThumbnailFrame';
 import { usePlanMenu, type PlanMenuHandlers } from './usePlanMenu';
 
-const THUMBNAIL_SIZE = 64;
-const TABLET_THUMBNAIL_SIZE = 128;
+const THUMBNAIL_SIZE_DP = 64;
+const TABLET_THUMBNAIL_SIZE_DP = 128;
 /** Each row decodes an image and draws a plan, so a long list is shown in pages. */
-const PAGE_SIZE = 12;
+const PLANS_PER_PAGE = 12;
 
 interface PlanListProps extends PlanMenuHandlers {
   Thumbnail: ThumbnailComponent;
@@ -60,7 +60,7 @@ export function PlanList({
   const openMenu = usePlanMenu(menuHandlers);
   const isWide = useIsWideLayout();
   const isShort = useIsShortWindow();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [shownCount, setShownCount] = useState(PLANS_PER_PAGE);
   const hiddenCount = plans.length - shownCount;
 
   if (plans.length === 0) return <FirstPlanCard onAdd={onAdd} />;
@@ -80,7 +80,7 @@ export function PlanList({
                   Thumbnail={Thumbnail}
                   planDocument={planDocument}
                   targetHeightM={project.targetHeightM}
-                  size={isWide && !isShort ? TABLET_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+                  size={isWide && !isShort ? TABLET_THUMBNAIL_SIZE_DP : THUMBNAIL_SIZE_DP}
                 />
               }
               trailing={
@@ -102,7 +102,7 @@ export function PlanList({
             value={formatCount(hiddenCount, 'plan')}
             icon={ChevronDownIcon}
             hasChevron={false}
-            onPress={() => setShownCount(shownCount + 2 * PAGE_SIZE)}
+            onPress={() => setShownCount(shownCount + 2 * PLANS_PER_PAGE)}
           />
         )}
         <ListRow title="Add plan" icon={PlusIcon} tone="accent" onPress={onAdd} />

@@ -2,12 +2,13 @@ import { StyleSheet } from 'react-native';
 import type { Project } from '../../../core/model/project';
 import { Text } from '../../../core/ui/Text';
 import { Touchable } from '../../../core/ui/Touchable';
+import { joinParts } from '../../../core/units/joinParts';
 
 /** A name longer than this is set smaller, so that it does not push the totals off the screen. */
 const LARGE_NAME_LENGTH = 40;
 
 export function ProjectHeading({ project, onEdit }: { project: Project; onEdit: () => void }) {
-  const subtitle = [project.client, project.site].filter(Boolean).join(' · ');
+  const subtitle = joinParts(project.client, project.site);
   return (
     <Touchable
       accessibilityHint="Edits the name, client and site"

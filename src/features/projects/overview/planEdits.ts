@@ -38,12 +38,12 @@ export function movePlan(
 /** Head-ends on other plans lose an upstream head-end that was on the deleted plan. */
 export function deletePlan(document: ProjectDocument, planId: string): ProjectDocument {
   const deletedIds = new Set(findPlanDocument(document, planId)?.headEnds.map(({ id }) => id));
-  const disconnect = (headEnd: HeadEnd): HeadEnd =>
+  const disconnectUpstream = (headEnd: HeadEnd): HeadEnd =>
     headEnd.upstreamHeadEndId !== undefined && deletedIds.has(headEnd.upstreamHeadEndId)
       ? { ...headEnd, upstreamHeadEndId: undefined }
       : headEnd;
   const plans = document.plans
     .filter(({ plan }) => plan.id !== planId)
-    .map((entry) => ({ ...entry, headEnds: entry.headEnds.map(disconnect) }));
+    .map((entry) => ({ ...entry, headEnds: entry.headEnds.map(disconnectUpstream) }));
   return { ...document, plans };
 }

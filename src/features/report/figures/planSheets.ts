@@ -16,7 +16,7 @@ import { createDrawingOptions } from './planFigure';
 
 /** With less paper per marker than this, markers and captions hide the plan under them. */
 const MIN_AREA_PER_MARKER_PT2 = 6500;
-const MIN_CROWD_SIZE = 30;
+const MIN_CROWDED_MARKER_COUNT = 30;
 const MAX_LARGE_MARKER_COUNT = 16;
 const MAX_TILES_PER_SIDE = 12;
 /** A tiling is tried only if it shows the plan this much larger than the one before it. */
@@ -46,7 +46,7 @@ export function isCrowded(document: PlanDocument, extent: Bounds, scale: number)
   const markerCount = countMarkers(document);
   const areaPx2 = (extent.maxX - extent.minX) * (extent.maxY - extent.minY);
   const areaPt2 = areaPx2 * (scale * MIN_POINTS_PER_UNIT) ** 2;
-  return markerCount >= MIN_CROWD_SIZE && areaPt2 < MIN_AREA_PER_MARKER_PT2 * markerCount;
+  return markerCount >= MIN_CROWDED_MARKER_COUNT && areaPt2 < MIN_AREA_PER_MARKER_PT2 * markerCount;
 }
 
 /** A frame with large markers and captions; undefined when the plan has no room for them. */

@@ -1,5 +1,6 @@
 import type { Camera } from '../../../core/model/camera';
 import type { PageSize } from '../../../core/services/services';
+import { joinParts } from '../../../core/units/joinParts';
 import {
   BAND_THICKNESS_PX,
   computeSideView,
@@ -16,7 +17,7 @@ import { renderShapes } from '../../drawing/svgMarkup';
 import { measureText } from '../../drawing/textLayout';
 import type { Block } from '../html/blocks';
 import type { ReportContext } from '../reportContext';
-import { formatMountHeight, joinParts } from '../sections/reportText';
+import { formatMountHeight } from '../sections/reportText';
 import { MIN_POINTS_PER_UNIT } from './figureFrame';
 
 const TEXT_MARGIN = 8;

@@ -8,7 +8,7 @@ export const PAGE_SIZES: Readonly<Record<Settings['paperSize'], PageSize>> = {
 
 export const PAGE_MARGIN_PT = 44;
 /** From the bottom edge of the paper to the bottom of the content. It holds the footer. */
-export const FOOTER_ZONE_PT = 58;
+const FOOTER_ZONE_PT = 58;
 /** Print engines round differently; a page element this much shorter never spills onto a second sheet. */
 export const PAGE_SLACK_PT = 6;
 

@@ -16,6 +16,7 @@ import { TextField } from '../../../core/ui/TextField';
 import { spacing } from '../../../core/ui/tokens';
 import { useDialogs } from '../../../core/ui/useDialogs';
 import { formatCount } from '../../../core/units/formatCount';
+import { PAPER_SIZE_OPTIONS } from '../../settings/paperSizes';
 import { useSaveSettings, useSettings } from '../../settings/useSettings';
 import {
   countSections,
@@ -28,10 +29,6 @@ import {
 import { useReportOptions } from './useReportOptions';
 
 const PRESET_OPTIONS = PRESETS.map(({ label }) => ({ value: label, label }));
-const PAPER_OPTIONS = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'Letter' },
-] as const;
 
 function PresetCard() {
   const { options, updateOptions } = useReportOptions();
@@ -148,7 +145,7 @@ function SettingsCard({ onOpenSettings }: ReportOptionsFormProps) {
         </Stack>
         <SegmentedControl
           label="Paper size"
-          options={PAPER_OPTIONS}
+          options={PAPER_SIZE_OPTIONS}
           value={settings.paperSize}
           onChange={(paperSize) => void changePaperSize(paperSize)}
         />

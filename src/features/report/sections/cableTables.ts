@@ -1,5 +1,6 @@
 import { formatCount } from '../../../core/units/formatCount';
 import type { Formatter } from '../../../core/units/formatter';
+import { joinParts } from '../../../core/units/joinParts';
 import {
   countBoxes,
   selectCableOrders,
@@ -18,7 +19,6 @@ import { sumLengths } from '../../cabling/exactLength';
 import type { RouteLength } from '../../cabling/routeLength';
 import type { Cell, Table, TableColumn, TableRow } from '../html/table';
 import type { ExportInput } from '../reportInput';
-import { joinParts } from './reportText';
 
 export const LENGTH_PARTS: readonly { title: string; field: keyof RouteLength }[] = [
   { title: 'Horizontal', field: 'horizontalM' },

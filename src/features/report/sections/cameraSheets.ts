@@ -2,6 +2,7 @@ import { computeBounds, expandBounds, type Bounds } from '../../../core/geometry
 import type { Camera } from '../../../core/model/camera';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { formatCount } from '../../../core/units/formatCount';
+import { joinParts } from '../../../core/units/joinParts';
 import { formatShortCableTotal } from '../../cabling/cableText';
 import { selectCabling, type CableRun } from '../../cabling/cableTotals';
 import { getCone, getCoverageScene } from '../../coverage/coverageCache';
@@ -30,12 +31,7 @@ import { createHeading, SECTION_SPACE_PT } from '../html/elements';
 import type { ReportContext } from '../reportContext';
 import { describeZoomSetting } from './cameraTable';
 import { createLevelBadge } from './levelGuide';
-import {
-  computeLevelDistanceM,
-  formatMountHeight,
-  formatResolution,
-  joinParts,
-} from './reportText';
+import { computeLevelDistanceM, formatMountHeight, formatResolution } from './reportText';
 
 const GAP_PT = 9;
 /** With these heights, two sheets fit on a Letter page. */

@@ -2,6 +2,7 @@ import type { Camera } from '../../../core/model/camera';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { formatCount } from '../../../core/units/formatCount';
 import type { Formatter } from '../../../core/units/formatter';
+import { joinParts } from '../../../core/units/joinParts';
 import { formatShortCableTotal } from '../../cabling/cableText';
 import { selectCabling } from '../../cabling/cableTotals';
 import { formatLens } from '../../optics/cameraSummary';
@@ -13,7 +14,6 @@ import {
   computeLevelDistanceM,
   formatMountHeight,
   formatResolution,
-  joinParts,
   sortCameras,
 } from './reportText';
 

@@ -1,4 +1,5 @@
 import { formatCount } from '../../../core/units/formatCount';
+import { joinParts } from '../../../core/units/joinParts';
 import { computeDrawnExtent } from '../../drawing/planExtent';
 import { fitFrame } from '../figures/figureFrame';
 import { createPicture } from '../figures/picture';
@@ -17,7 +18,6 @@ import {
 import { createStatistics, createWarning } from '../html/elements';
 import { findCoverPlan } from '../imageRequests';
 import type { ReportContext } from '../reportContext';
-import { joinParts } from './reportText';
 import {
   createCableStatistic,
   createCameraStatistic,

@@ -1,3 +1,4 @@
+import { computeBoundsCentre } from '../../../core/canvas/viewport';
 import { filterShapesInBounds } from '../../../core/geometry/shapeIndex';
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { lightColors as colors } from '../../../core/ui/tokens';
@@ -25,10 +26,7 @@ function drawSheetOutlines(enlargements: readonly FigureFrame[], keyFrame: Figur
   const boxes = enlargements.map((frame) =>
     projectBounds(computeFrameBounds(frame, FRAME_PADDING), keyFrame),
   );
-  const centres = boxes.map(({ minX, minY, maxX, maxY }) => ({
-    x: (minX + maxX) / 2,
-    y: (minY + maxY) / 2,
-  }));
+  const centres = boxes.map(computeBoundsCentre);
   return [
     ...mergePaths(
       'sheet-outlines',

@@ -1,6 +1,7 @@
 import type { PlanDocument } from '../../../core/model/planDocument';
 import { lightColors as colors } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
+import { joinParts } from '../../../core/units/joinParts';
 import { HEAD_END_KIND_NAMES } from '../../cabling/headEnds';
 import { DORI_LEVELS } from '../../optics/doriLevels';
 import { createPlanExcerpter } from '../figures/planExcerpt';
@@ -21,7 +22,6 @@ import {
   describeTargetHeight,
   formatLevelDensity,
   ignoresObstacles,
-  joinParts,
   NO_WALLS_NOTICE,
 } from './reportText';
 

@@ -10,11 +10,6 @@ import { DORI_LEVELS } from '../../optics/doriLevels';
 import { computeMaxDistanceM } from '../../optics/pixelDensity';
 import type { ExportInput } from '../reportInput';
 
-/** Joins the parts that are present with a middle dot. */
-export function joinParts(...parts: readonly (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function sortCameras({ cameras }: PlanDocument): Camera[] {
   return sortNaturally(cameras, ({ label }) => label);
 }

@@ -1,3 +1,4 @@
+import { countCameras } from '../../../core/model/projectDocument';
 import { selectCabling } from '../../cabling/cableTotals';
 import { formatShortCableTotal, formatUnmeasuredCount } from '../../cabling/cableText';
 import { selectPoeLoad } from '../../equipment/power';
@@ -6,7 +7,7 @@ import type { Statistic } from '../html/elements';
 import type { ExportInput } from '../reportInput';
 
 export function createCameraStatistic({ document, formatter }: ExportInput): Statistic {
-  const cameraCount = document.plans.reduce((count, { cameras }) => count + cameras.length, 0);
+  const cameraCount = countCameras(document);
   return {
     value: formatter.formatNumber(cameraCount, 0),
     caption: cameraCount === 1 ? 'Camera' : 'Cameras',
