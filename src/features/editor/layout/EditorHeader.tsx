@@ -6,7 +6,6 @@ import { ScreenHeader } from '../../../core/ui/ScreenHeader';
 import { MAX_FIXED_FONT_SCALE, typography } from '../../../core/ui/tokens';
 import { formatCount } from '../../../core/units/formatCount';
 import { useFormatter } from '../../../core/units/useFormatter';
-import { formatShortCableTotal } from '../../cabling/cableText';
 import { selectCabling } from '../../cabling/cableTotals';
 import { describePlan } from '../../cabling/describePlan';
 import { measureText } from '../../drawing/textLayout';
@@ -30,8 +29,9 @@ function useTotalsText(): string {
     describePlan(document, total, formatter),
     describePlan(document, total, formatter, { isCompact: true }),
   ];
-  const shortestText = total?.routeCount
-    ? formatShortCableTotal(total, formatter)
+  const isMeasured = total && total.routeCount > 0 && total.unmeasuredCount === 0;
+  const shortestText = isMeasured
+    ? `${formatter.formatLength(total.lengthM)} cable`
     : formatCount(document.cameras.length, 'camera');
   return (
     candidateTexts.find((text) => measureText(text, fontSize) <= availableWidth) ?? shortestText
