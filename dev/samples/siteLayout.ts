@@ -11,7 +11,7 @@ import type { ProjectDocument } from '../../src/core/model/projectDocument';
 import { reportOptionsSchema } from '../../src/core/model/reportOptions';
 
 export type PositionM = readonly [x: number, y: number];
-export type RectangleM = readonly [x: number, y: number, width: number, height: number];
+type RectangleM = readonly [x: number, y: number, width: number, height: number];
 
 export interface CameraLayout {
   readonly position: PositionM;

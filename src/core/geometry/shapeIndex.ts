@@ -1,27 +1,13 @@
-import Flatbush from 'flatbush';
 import { computeBounds, type Bounds } from './bounds';
 import type { Point } from './point';
+import { createSpatialSearch, type SpatialSearch } from './spatialSearch';
 
 interface Shape {
   readonly points: readonly Point[];
 }
 
 /** A collection keeps its reference until it is edited, so its index is built once per edit. */
-const indexCache = new WeakMap<readonly Shape[], Flatbush>();
-
-function getIndex(shapes: readonly Shape[]): Flatbush {
-  let index = indexCache.get(shapes);
-  if (!index) {
-    index = new Flatbush(shapes.length);
-    for (const { points } of shapes) {
-      const { minX, minY, maxX, maxY } = computeBounds(points);
-      index.add(minX, minY, maxX, maxY);
-    }
-    index.finish();
-    indexCache.set(shapes, index);
-  }
-  return index;
-}
+const searchesByShapes = new WeakMap<readonly Shape[], SpatialSearch<Shape>>();
 
 /**
  * Keeps, in order, the shapes whose bounding box overlaps `bounds`.
@@ -29,11 +15,12 @@ function getIndex(shapes: readonly Shape[]): Flatbush {
  */
 export function filterShapesInBounds<Item extends Shape>(
   shapes: readonly Item[],
-  { minX, minY, maxX, maxY }: Bounds,
+  bounds: Bounds,
 ): Item[] {
-  if (shapes.length === 0) return [];
-  return getIndex(shapes)
-    .search(minX, minY, maxX, maxY)
-    .sort((first, second) => first - second)
-    .flatMap((index) => shapes[index] ?? []);
+  let searchShapes = searchesByShapes.get(shapes);
+  if (!searchShapes) {
+    searchShapes = createSpatialSearch(shapes, ({ points }) => computeBounds(points));
+    searchesByShapes.set(shapes, searchShapes);
+  }
+  return searchShapes(bounds) as Item[];
 }

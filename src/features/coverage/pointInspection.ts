@@ -16,14 +16,14 @@ const MIN_LINE_OF_SIGHT_M = 0.1;
 
 export type MissReason = 'wall' | 'tooFar' | 'underCamera' | 'outsideView';
 
-export interface Sighting<Camera> {
+interface Sighting<Camera> {
   readonly camera: Camera;
   readonly distanceM: number;
   readonly densityPxPerM: number;
   readonly level: DoriLevel;
 }
 
-export interface Miss<Camera> {
+interface Miss<Camera> {
   readonly camera: Camera;
   readonly distanceM: number;
   readonly reason: MissReason;

@@ -17,7 +17,7 @@ export const HALO_RADIUS = 21;
 const MIN_MARKER_SPACING = 19;
 /** When more cameras than this share overlap, all are dots; a mix of both sizes is hard to read. */
 const MAX_OVERLAPPING_FRACTION = 0.25;
-const MIN_CROWD_SIZE = 12;
+const MIN_CROWDED_CAMERA_COUNT = 12;
 
 export interface Marker<Entity> {
   readonly entity: Entity;
@@ -81,7 +81,7 @@ function layOutCameras(context: DrawingContext): Pick<Markers, 'cameras' | 'isCr
     markers.filter(({ centre }) => !grid.claimBox(createCentredBox(centre, MIN_MARKER_SPACING))),
   );
   const isCrowded =
-    overlapping.size >= MIN_CROWD_SIZE &&
+    overlapping.size >= MIN_CROWDED_CAMERA_COUNT &&
     overlapping.size > markers.length * MAX_OVERLAPPING_FRACTION;
   const dotRadius = computeDotRadius(markers.length);
   const cameras = markers.map((marker) =>

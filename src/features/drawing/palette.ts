@@ -23,7 +23,7 @@ function createPalette(colors: Colors, coneOpacityFactor: number) {
 export type DrawingPalette = Readonly<ReturnType<typeof createPalette>>;
 
 export const LIGHT_PALETTE: DrawingPalette = createPalette(lightColors, 1);
-export const DARK_PALETTE: DrawingPalette = createPalette(darkColors, 1.5);
+const DARK_PALETTE: DrawingPalette = createPalette(darkColors, 1.5);
 
 /** A plan image is usually white, so it takes the light palette in both themes. */
 export function getDrawingPalette(

@@ -7,7 +7,7 @@ export const MATERIAL_CATEGORY_NAMES = {
   custom: 'Other items',
 } as const;
 
-export type MaterialCategory = keyof typeof MATERIAL_CATEGORY_NAMES;
+type MaterialCategory = keyof typeof MATERIAL_CATEGORY_NAMES;
 
 export interface MaterialLine {
   /** A derived line's key in `Pricing.unitPricesCents`, or a custom line's id. */

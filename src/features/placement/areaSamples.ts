@@ -6,7 +6,7 @@ import type { DoriLevel } from '../../core/model/fields';
 import { computeAreaPx2, type AreaRequirement } from '../coverage/areaCoverage';
 
 /** Sets of samples are stored as one bit mask per block. 30 bits stay small integers. */
-export const BLOCK_SIZE = 30;
+const BLOCK_SIZE = 30;
 const MIN_SAMPLE_COUNT = 180;
 const MAX_SAMPLE_COUNT = 16_384;
 const SAMPLES_PER_SQUARED_REACH = 96;

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { isAreaMet } from '../coverage/areaCoverage';
 import type { Position } from './candidates';
-import type { AreaTally, PlacementProblem, PlacementRequest } from './placementProblem';
+import type { AreaSampleCounts, PlacementProblem, PlacementRequest } from './placementProblem';
 import type { ProposalEvaluator } from './proposalEvaluator';
 import type { SearchTask } from './searchTask';
 import { Selection } from './selection';
@@ -12,20 +12,20 @@ const MAX_CORRECTION_COUNT = 4;
 /** Greedy set cover on the samples, continued until the exact cones confirm every reachable area. */
 export function* findGreedySelection(
   { minCoverageFraction }: PlacementRequest,
-  { blocks, openMasks, positions, tallies }: PlacementProblem,
+  { blocks, openMasks, positions, areaCounts }: PlacementProblem,
   evaluator: Pick<ProposalEvaluator<unknown>, 'measureAreas'>,
 ): SearchTask<Selection> {
-  const selection = new Selection(blocks, openMasks, tallies.length);
+  const selection = new Selection(blocks, openMasks, areaCounts.length);
   for (let round = 0; round <= MAX_CORRECTION_COUNT; round += 1) {
     const coverages = yield* evaluator.measureAreas(selection.listCandidates());
-    tallies.forEach((tally, index) => {
+    areaCounts.forEach((counts, index) => {
       const coverage = coverages[index]!;
       if (isAreaMet(coverage, minCoverageFraction)) return;
       if (round === 0) {
-        selection.setShortfall(index, computeInitialShortfall(tally, minCoverageFraction));
-      } else if (isReachable(tally, minCoverageFraction)) {
+        selection.setShortfall(index, computeInitialShortfall(counts, minCoverageFraction));
+      } else if (isReachable(counts, minCoverageFraction)) {
         const missingFraction = minCoverageFraction - coverage.coveredFraction;
-        selection.setShortfall(index, Math.ceil(missingFraction * tally.sampleCount));
+        selection.setShortfall(index, Math.ceil(missingFraction * counts.sampleCount));
       }
     });
     if (selection.getTotalShortfall() === 0) break;
@@ -34,16 +34,19 @@ export function* findGreedySelection(
   return selection;
 }
 
-function isReachable({ sampleCount, coverableCount }: AreaTally, minCoverageFraction: number) {
+function isReachable(
+  { sampleCount, coverableCount }: AreaSampleCounts,
+  minCoverageFraction: number,
+) {
   return coverableCount >= minCoverageFraction * sampleCount;
 }
 
 /** Where the target is out of reach, it applies to the part of the area that can be covered. */
-function computeInitialShortfall(tally: AreaTally, minCoverageFraction: number): number {
-  const goalCount = isReachable(tally, minCoverageFraction)
-    ? Math.ceil(minCoverageFraction * tally.sampleCount)
-    : Math.floor(minCoverageFraction * tally.coverableCount);
-  return goalCount - tally.coveredCount;
+function computeInitialShortfall(counts: AreaSampleCounts, minCoverageFraction: number): number {
+  const goalCount = isReachable(counts, minCoverageFraction)
+    ? Math.ceil(minCoverageFraction * counts.sampleCount)
+    : Math.floor(minCoverageFraction * counts.coverableCount);
+  return goalCount - counts.coveredCount;
 }
 
 /**

@@ -4,13 +4,13 @@ import { computeFootprint, computeReachM, type Footprint } from '../coverage/foo
 import { DORI_LEVELS } from '../optics/doriLevels';
 
 const MAX_TILT_DEG = 90;
-export const DISTANCE_BIN_COUNT = 128;
+const DISTANCE_BIN_COUNT = 128;
 
 /**
  * At each distance from the camera, the covered angles to the centre line are those between
  * `minAnglesRad` and `maxAnglesRad`. Both are indexed by `findDistanceBin`.
  */
-export interface AngleTable {
+interface AngleTable {
   readonly minAnglesRad: Float64Array;
   readonly maxAnglesRad: Float64Array;
 }

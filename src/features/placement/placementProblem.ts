@@ -33,7 +33,7 @@ export interface PlacementRequest<Template extends FootprintCamera = FootprintCa
 }
 
 /** Sample counts of one area. Each of the last three includes the one before it. */
-export interface AreaTally {
+export interface AreaSampleCounts {
   readonly sampleCount: number;
   /** Covered by the existing cameras. */
   readonly coveredCount: number;
@@ -50,7 +50,7 @@ export interface PlacementProblem {
   /** The samples that no existing camera covers, one mask per block. */
   readonly openMasks: Int32Array;
   readonly positions: readonly Position[];
-  readonly tallies: readonly AreaTally[];
+  readonly areaCounts: readonly AreaSampleCounts[];
 }
 
 export function* createPlacementProblem(request: PlacementRequest): SearchTask<PlacementProblem> {
@@ -89,15 +89,16 @@ export function* createPlacementProblem(request: PlacementRequest): SearchTask<P
       });
     }
   }
-  const listTallies = () => tallyAreas(areas, blocks, openMasks, coverableMasks, visibleMasks);
+  const listAreaCounts = () =>
+    countAreaSamples(areas, blocks, openMasks, coverableMasks, visibleMasks);
 
   const spacingPx = chooseMountSpacingM(profiles) * pxPerMetre;
   yield* addPositions(listWallMounts(yield* loadWallGraph(scene), spacingPx, pxPerMetre));
-  for (const [index, { coverableCount, sampleCount }] of listTallies().entries()) {
+  for (const [index, { coverableCount, sampleCount }] of listAreaCounts().entries()) {
     if (coverableCount >= minCoverageFraction * sampleCount) continue;
     yield* addPositions(yield* listOutlineMounts(areas[index]!.points, spacingPx, scene));
   }
-  return { profiles, blocks, openMasks, positions, tallies: listTallies() };
+  return { profiles, blocks, openMasks, positions, areaCounts: listAreaCounts() };
 }
 
 function createProfiles({ areas, template, scene }: PlacementRequest): LensProfiles {
@@ -137,26 +138,26 @@ function* computeOpenMasks(
   return openMasks;
 }
 
-function tallyAreas(
+function countAreaSamples(
   areas: readonly AreaRequirement[],
   blocks: readonly SampleBlock[],
   openMasks: Int32Array,
   coverableMasks: Int32Array,
   visibleMasks: Int32Array,
-): AreaTally[] {
-  const tallies = areas.map(() => ({
+): AreaSampleCounts[] {
+  const areaCounts = areas.map(() => ({
     sampleCount: 0,
     coveredCount: 0,
     coverableCount: 0,
     visibleCount: 0,
   }));
   blocks.forEach(({ areaIndex, points }, index) => {
-    const tally = tallies[areaIndex]!;
+    const counts = areaCounts[areaIndex]!;
     const coveredCount = points.length - countBits(openMasks[index]!);
-    tally.sampleCount += points.length;
-    tally.coveredCount += coveredCount;
-    tally.coverableCount += coveredCount + countBits(coverableMasks[index]!);
-    tally.visibleCount += coveredCount + countBits(visibleMasks[index]!);
+    counts.sampleCount += points.length;
+    counts.coveredCount += coveredCount;
+    counts.coverableCount += coveredCount + countBits(coverableMasks[index]!);
+    counts.visibleCount += coveredCount + countBits(visibleMasks[index]!);
   });
-  return tallies;
+  return areaCounts;
 }

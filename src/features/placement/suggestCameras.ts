@@ -20,7 +20,7 @@ import { scaleProgress, type SearchTask } from './searchTask';
  */
 export type FailureReason = 'emptyArea' | 'levelOutOfRange' | 'outOfReach' | 'blindZones';
 
-export interface AreaOutcome extends AreaCoverage {
+interface AreaOutcome extends AreaCoverage {
   readonly failureReason?: FailureReason;
 }
 
@@ -95,10 +95,10 @@ function* searchPlacement<Template extends FootprintCamera>(
 
 function explainFailure(
   { areas, minCoverageFraction }: PlacementRequest,
-  { profiles, tallies }: PlacementProblem,
+  { profiles, areaCounts }: PlacementProblem,
   areaIndex: number,
 ): FailureReason {
-  const { sampleCount, visibleCount } = tallies[areaIndex]!;
+  const { sampleCount, visibleCount } = areaCounts[areaIndex]!;
   if (sampleCount === 0) return 'emptyArea';
   if (!profiles[areas[areaIndex]!.requiredLevel]) return 'levelOutOfRange';
   return visibleCount < minCoverageFraction * sampleCount ? 'outOfReach' : 'blindZones';

@@ -10,7 +10,7 @@ import type { WallMount } from './wallMount';
 
 export type LensProfiles = Readonly<Partial<Record<DoriLevel, LensProfile>>>;
 
-export interface VisibleSample {
+interface VisibleSample {
   /** The sample's bit in its block's mask. */
   readonly bit: number;
   /** Clockwise from the mount's own bearing, from -π to π. */

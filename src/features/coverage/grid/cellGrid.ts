@@ -51,13 +51,6 @@ export function createCells({ columnCount, rowCount }: CellGrid): Uint8Array {
   return new Uint8Array(columnCount * rowCount);
 }
 
-export function computeCellCentre(grid: CellGrid, cellIndex: number): Point {
-  return {
-    x: grid.origin.x + ((cellIndex % grid.columnCount) + 0.5) * grid.cellWidthPx,
-    y: grid.origin.y + (Math.floor(cellIndex / grid.columnCount) + 0.5) * grid.cellHeightPx,
-  };
-}
-
 /**
  * Sets every cell whose centre is inside `ring` (even-odd rule). Each edge notes the cell at which
  * it crosses each row; sorted by cell index, those crossings pair up into the runs to fill.

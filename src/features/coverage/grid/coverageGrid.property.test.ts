@@ -7,9 +7,16 @@ import {
 import { createReferenceCheck, isBehindWall } from '../../../../test/coverage/referenceModel';
 import { isPointInRing, computeSignedArea } from '../../../core/geometry/polygon';
 import { createCoverageScene } from '../scene';
-import { computeCellCentre, createCellGrid, createCells, fillRing } from './cellGrid';
+import { createCellGrid, createCells, fillRing, type CellGrid } from './cellGrid';
 import { traceCellOutlines } from './cellOutlines';
 import { computeCoverageGrid } from './coverageGrid';
+
+function computeCellCentre(grid: CellGrid, cellIndex: number) {
+  return {
+    x: grid.origin.x + ((cellIndex % grid.columnCount) + 0.5) * grid.cellWidthPx,
+    y: grid.origin.y + (Math.floor(cellIndex / grid.columnCount) + 0.5) * grid.cellHeightPx,
+  };
+}
 
 /** The odd offsets keep cell centres off the generated walls. */
 const grid = createCellGrid(

@@ -8,7 +8,7 @@ import { collectWallSegments, getSegment, type Polyline, type WallSegments } fro
 const SEGMENTS_PER_CELL = 2;
 
 /** The grid as one quadrant sees it: rows follow its depth axis and columns its lateral axis. */
-export interface GridFrame {
+interface GridFrame {
   readonly minRow: number;
   readonly maxRow: number;
   readonly minColumn: number;

@@ -9,7 +9,7 @@ import { DORI_LEVELS } from '../../optics/doriLevels';
 import { collectIds, NO_IDS, type IdSet } from '../document/entities';
 import { formatPct } from './coverageText';
 
-const PAGE_SIZE = 20;
+const AREAS_PER_PAGE = 20;
 
 interface AreaChoicesProps {
   readonly results: readonly AreaResult[];
@@ -18,7 +18,7 @@ interface AreaChoicesProps {
 }
 
 export function AreaChoices({ results, chosenIds, onChange }: AreaChoicesProps) {
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [shownCount, setShownCount] = useState(AREAS_PER_PAGE);
   const areas = results.map(({ area }) => area);
   const isEveryChosen = areas.every(({ id }) => chosenIds.has(id));
   return (
@@ -56,7 +56,7 @@ export function AreaChoices({ results, chosenIds, onChange }: AreaChoicesProps) 
           <ListRow
             title="Show more"
             tone="accent"
-            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+            onPress={() => setShownCount(shownCount + AREAS_PER_PAGE)}
           />
         )}
       </ListCard>

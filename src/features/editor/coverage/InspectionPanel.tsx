@@ -19,7 +19,7 @@ import { MISS_TEXTS } from './coverageText';
 import { usePointInspection } from './useCoverage';
 
 const MAX_MISS_COUNT = 3;
-const ROW_HEIGHT = 28;
+const ROW_HEIGHT_DP = 28;
 
 interface CameraRowProps {
   readonly badge: ReactNode;
@@ -96,8 +96,8 @@ export function InspectionPanel({ point }: { point: Point }) {
 
 const styles = StyleSheet.create({
   // Half a row shows that the list scrolls.
-  list: { maxHeight: 3.5 * ROW_HEIGHT },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: ROW_HEIGHT },
+  list: { maxHeight: 3.5 * ROW_HEIGHT_DP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: ROW_HEIGHT_DP },
   header: { flex: 1 },
   badge: { minWidth: 22, alignItems: 'center' },
   label: { flexShrink: 1 },

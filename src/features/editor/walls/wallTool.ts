@@ -15,7 +15,7 @@ import {
 /** The door width on a plan that has no scale yet. */
 const UNCALIBRATED_DOOR_WIDTH_DP = 24;
 
-export type WallMode = 'line' | 'rectangle' | 'door';
+type WallMode = 'line' | 'rectangle' | 'door';
 
 export interface WallToolState {
   readonly mode: WallMode;
