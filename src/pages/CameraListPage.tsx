@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { SaveFailureBanner } from '../core/database/SaveFailureBanner';
-import { useProjectDocument, useProjectSession } from '../core/database/useProjectSession';
-import type { Point } from '../core/geometry/point';
+import { useProjectDocument } from '../core/database/useProjectSession';
 import type { Camera } from '../core/model/camera';
-import { findPlanDocument, updatePlanDocument } from '../core/model/projectDocument';
+import { findPlanDocument } from '../core/model/projectDocument';
 import { Button } from '../core/ui/Button';
 import { EmptyState } from '../core/ui/EmptyState';
 import { CctvIcon, SlidersHorizontalIcon } from '../core/ui/icons';
@@ -14,13 +13,13 @@ import { CameraList } from '../features/cameras/list/CameraList';
 import { CameraSheet } from '../features/cameras/list/CameraSheet';
 import { SelectionSheet } from '../features/cameras/list/SelectionSheet';
 import { useCameraSearch } from '../features/cameras/list/useCameraSearch';
-import { deleteEntities, moveEntities } from '../features/editor/document/edits';
+import { useCameraEdits } from '../features/editor/useCameraEdits';
 import { OpenPlanButton } from './navigation/OpenPlanButton';
 import type { PageProps } from './routes';
 
 export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
   const { projectId } = route.params;
-  const session = useProjectSession();
+  const { moveCamera, deleteCamera } = useCameraEdits();
   const document = useProjectDocument();
   const [edited, setEdited] = useState<Pick<Camera, 'id' | 'planId'>>();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
@@ -28,23 +27,7 @@ export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
   const editedCamera =
     edited && findPlanDocument(document, edited.planId)?.cameras.find(({ id }) => id === edited.id);
 
-  function moveCamera({ id, planId, x, y }: Camera, position: Point) {
-    const offset = { x: position.x - x, y: position.y - y };
-    session.update((current) =>
-      updatePlanDocument(current, planId, (planDocument) =>
-        moveEntities(planDocument, new Set([id]), offset),
-      ),
-    );
-  }
-
-  async function deleteCamera({ planId }: Camera, entityIds: ReadonlySet<string>) {
-    await session.commit((current) =>
-      updatePlanDocument(current, planId, (planDocument) =>
-        deleteEntities(planDocument, entityIds),
-      ),
-    );
-    setEdited(undefined);
-  }
+  const closeCameraSheet = () => setEdited(undefined);
 
   return (
     <>
@@ -93,8 +76,8 @@ export function CameraListPage({ navigation, route }: PageProps<'CameraList'>) {
         <CameraSheet
           camera={editedCamera}
           onMove={(position) => moveCamera(editedCamera, position)}
-          onDelete={(entityIds) => deleteCamera(editedCamera, entityIds)}
-          onClose={() => setEdited(undefined)}
+          onDelete={(entityIds) => deleteCamera(editedCamera, entityIds).then(closeCameraSheet)}
+          onClose={closeCameraSheet}
         />
       )}
       {selectedIds && (

@@ -1,5 +1,6 @@
 import type { CameraSpecification } from '../../core/model/camera';
 import type { Formatter } from '../../core/units/formatter';
+import { joinParts } from '../../core/units/joinParts';
 import { computeFieldOfView } from './fieldOfView';
 import { getZoomRange, type Optics } from './lens';
 
@@ -31,7 +32,7 @@ export function formatLens(camera: DescribedCamera, formatter: Formatter): strin
 /** "2 MP · 4 mm · 70°" */
 export function formatOpticsSummary(camera: DescribedCamera, formatter: Formatter): string {
   const angle = `${formatter.formatNumber(computeFieldOfView(camera).horizontalDeg, 0)}°`;
-  return [formatMegapixels(camera, formatter), formatLens(camera, formatter), angle].join(' · ');
+  return joinParts(formatMegapixels(camera, formatter), formatLens(camera, formatter), angle);
 }
 
 /** "2 MP · 4 mm · 70° · 3.0 m high" */

@@ -14,13 +14,13 @@ import { LayersSheet } from '../panels/LayersSheet';
 import { useEditor, useEditorState } from '../store/useEditor';
 
 /** The width that the back button, the actions and the margins take. */
-const HEADER_CONTROLS_WIDTH = 204;
+const HEADER_CONTROLS_WIDTH_DP = 204;
 
 /** The fullest summary of the plan that fits on one line. */
 function useTotalsText(): string {
   const formatter = useFormatter();
   const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - HEADER_CONTROLS_WIDTH;
+  const availableWidth = width - HEADER_CONTROLS_WIDTH_DP;
   const project = useEditorState((state) => state.project);
   const document = useEditorState((state) => state.document);
   const total = selectCabling(project, useSettings()).totalsByPlanId.get(document.plan.id);

@@ -13,7 +13,7 @@ import { ToolControls } from './ToolControls';
 import { ToolHint } from './ToolHint';
 import { usePanel } from './usePanel';
 
-export const SIDE_PANEL_WIDTH = 376;
+export const SIDE_PANEL_WIDTH_DP = 376;
 
 function DetailsPane() {
   const styles = useStyles();
@@ -21,7 +21,7 @@ function DetailsPane() {
   const { right } = useSafeAreaInsets();
   const title = useEditorState(getDetailsTitle);
   return (
-    <View style={[styles.pane, { width: SIDE_PANEL_WIDTH + right, paddingRight: right }]}>
+    <View style={[styles.pane, { width: SIDE_PANEL_WIDTH_DP + right, paddingRight: right }]}>
       <View style={styles.paneHeader}>
         <PanelHeader
           title={title}
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  column: { flexShrink: 1, width: SIDE_PANEL_WIDTH, pointerEvents: 'box-none' },
+  column: { flexShrink: 1, width: SIDE_PANEL_WIDTH_DP, pointerEvents: 'box-none' },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: spacing.md,

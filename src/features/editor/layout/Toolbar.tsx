@@ -8,8 +8,8 @@ import { Touchable } from '../../../core/ui/Touchable';
 import { useEditor } from '../store/useEditor';
 import { MORE_ENTRIES, TOOLBAR_ENTRIES, useActiveToolEntry } from '../toolRegistry';
 
-const TOOLBAR_HEIGHT = 54;
-const TOOL_RAIL_WIDTH = 68;
+const TOOLBAR_HEIGHT_DP = 54;
+const TOOL_RAIL_WIDTH_DP = 68;
 /** Six labels share the width of a phone. */
 const MAX_LABEL_FONT_SCALE = 1.15;
 
@@ -76,8 +76,8 @@ export function Toolbar({ isVertical, onMorePress }: ToolbarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', height: TOOLBAR_HEIGHT },
-  rail: { flex: 1, width: TOOL_RAIL_WIDTH, maxHeight: 6 * TOOL_RAIL_WIDTH },
+  bar: { flexDirection: 'row', height: TOOLBAR_HEIGHT_DP },
+  rail: { flex: 1, width: TOOL_RAIL_WIDTH_DP, maxHeight: 6 * TOOL_RAIL_WIDTH_DP },
   item: {
     flex: 1,
     alignItems: 'center',

@@ -3,21 +3,21 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Insets } from '../../../core/canvas/viewport';
 import { useEditorState } from '../store/useEditor';
-import { SIDE_PANEL_WIDTH } from './SideDock';
+import { SIDE_PANEL_WIDTH_DP } from './SideDock';
 import { usePanel } from './usePanel';
 
 /** The scale bar or a banner, the Fit button, and a caption above a camera on the plan's edge. */
-const TOP_INSET = 64;
+const TOP_INSET_DP = 64;
 /** A camera's summary and the toolbar. It is kept free, so that selecting covers nothing. */
-const BOTTOM_DOCK_INSET = 228;
+const BOTTOM_DOCK_INSET_DP = 228;
 /** The toolbar and one row of controls: all that a small phone can spare. */
-const SMALL_BOTTOM_DOCK_INSET = 152;
+const SMALL_BOTTOM_DOCK_INSET_DP = 152;
 /** The summary card and the hint of the side layout. */
-const SUMMARY_CARD_INSET = 160;
+const SUMMARY_CARD_INSET_DP = 160;
 /** The floating controls of the side layout, which may overlap a corner of the plan. */
-const SIDE_CONTROLS_INSET = 200;
+const SIDE_CONTROLS_INSET_DP = 200;
 /** A shorter window has no room to keep free for a summary under the plan. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
+const MIN_TALL_WINDOW_HEIGHT_DP = 700;
 
 interface CanvasInsets {
   /** The parts of the canvas that the plan is fitted clear of. */
@@ -30,9 +30,9 @@ interface CanvasInsets {
 
 export function useCanvasInsets(isSideLayout: boolean): CanvasInsets {
   const { right, bottom } = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_DP;
   const [dockExcess, setDockExcess] = useState(0);
-  const minDockHeight = bottom + (isTall ? BOTTOM_DOCK_INSET : SMALL_BOTTOM_DOCK_INSET);
+  const minDockHeight = bottom + (isTall ? BOTTOM_DOCK_INSET_DP : SMALL_BOTTOM_DOCK_INSET_DP);
   // Only the excess is state, so that a dock within the inset causes no render.
   const setDockHeight = (height: number) => setDockExcess(Math.max(0, height - minDockHeight));
   const hasPanel = usePanel() !== undefined;
@@ -40,17 +40,17 @@ export function useCanvasInsets(isSideLayout: boolean): CanvasInsets {
 
   if (!isSideLayout) {
     return {
-      insets: { top: TOP_INSET, right, bottom: minDockHeight + dockExcess, left: 0 },
+      insets: { top: TOP_INSET_DP, right, bottom: minDockHeight + dockExcess, left: 0 },
       controlsRight: right,
       setDockHeight,
     };
   }
-  const controlsRight = right + (isDetailsOpen ? SIDE_PANEL_WIDTH : 0);
+  const controlsRight = right + (isDetailsOpen ? SIDE_PANEL_WIDTH_DP : 0);
   const insets = isTall
-    ? { top: TOP_INSET, right: controlsRight, bottom: bottom + SUMMARY_CARD_INSET, left: 0 }
+    ? { top: TOP_INSET_DP, right: controlsRight, bottom: bottom + SUMMARY_CARD_INSET_DP, left: 0 }
     : {
         top: 0,
-        right: right + (hasPanel ? SIDE_PANEL_WIDTH : SIDE_CONTROLS_INSET),
+        right: right + (hasPanel ? SIDE_PANEL_WIDTH_DP : SIDE_CONTROLS_INSET_DP),
         bottom,
         left: 0,
       };

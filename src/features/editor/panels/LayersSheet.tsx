@@ -24,7 +24,7 @@ import { Sheet } from '../../../core/ui/Sheet';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import { Text } from '../../../core/ui/Text';
 import { MIN_TOUCH_SIZE_DP, spacing } from '../../../core/ui/tokens';
-import { DORI_LEVELS, DORI_LEVELS_NEAR_TO_FAR } from '../../optics/doriLevels';
+import { DORI_LEVEL_OPTIONS } from '../../optics/doriLevels';
 import { useEditor, useEditorState } from '../store/useEditor';
 import { fadeTool } from '../tools/fadeTool';
 import { getFadePct } from './FadePanel';
@@ -37,11 +37,6 @@ const LAYERS: readonly { name: LayerName; label: string; icon: IconComponent }[]
   { name: 'labels', label: 'Labels', icon: TypeIcon },
   { name: 'background', label: 'Background', icon: ImageIcon },
 ];
-
-const CONE_LEVEL_OPTIONS = DORI_LEVELS_NEAR_TO_FAR.map((level) => ({
-  value: level,
-  label: DORI_LEVELS[level].name,
-}));
 
 function LayerRow({
   layer: { name, label, icon },
@@ -117,7 +112,7 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
       <ChipGroup
         label="Draw cones to"
         isGrid
-        options={CONE_LEVEL_OPTIONS}
+        options={DORI_LEVEL_OPTIONS}
         value={plan.coneLevel}
         onChange={(coneLevel) => editor.updatePlan({ coneLevel })}
       />

@@ -3,11 +3,7 @@ import type { ProjectSession } from '../../../core/database/projectSession';
 import { LIMITS } from '../../../core/model/limits';
 import type { Plan } from '../../../core/model/plan';
 import type { PlanDocument } from '../../../core/model/planDocument';
-import {
-  findPlanDocument,
-  updatePlanDocument,
-  type ProjectDocument,
-} from '../../../core/model/projectDocument';
+import { countCameras, findPlanDocument, getPlanDocument, updatePlanDocument } from '../../../core/model/projectDocument';
 import type { Settings } from '../../../core/model/settings';
 import type { RoutesQuestion } from '../../cameras/askAboutRoutes';
 import { deleteEntities, listOrphanedRoutes } from '../document/edits';
@@ -46,10 +42,6 @@ export type EditorSession = Pick<ProjectSession, 'store' | 'getDocument' | 'upda
 
 const CAMERA_LIMIT_NOTICE = `A project holds up to ${LIMITS.cameraCount} cameras. Start another for the rest.`;
 
-function countCameras({ plans }: ProjectDocument): number {
-  return plans.reduce((count, { cameras }) => count + cameras.length, 0);
-}
-
 /** Snapshots hold pixel positions, which mean something else on another image. */
 function hasSameImage(first: Plan, second: Plan): boolean {
   return first.imageUri === second.imageUri;
@@ -66,8 +58,7 @@ export class Editor {
 
   constructor(session: EditorSession, planId: string, environment: EditorEnvironment) {
     const project = session.getDocument();
-    const document = findPlanDocument(project, planId);
-    if (!document) throw new Error(`planId ${planId} is not in project ${project.project.id}`);
+    const document = getPlanDocument(project, planId);
     this.session = session;
     this.planId = planId;
     this.environment = environment;

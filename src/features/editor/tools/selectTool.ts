@@ -21,7 +21,7 @@ const IDLE: SelectState = { phase: 'idle' };
 /** A tap this close to the previous one is aimed at the same spot. */
 const REPEAT_TAP_RADIUS_DP = 12;
 const CROWD_RADIUS_DP = 2 * TOUCH_RADIUS_DP;
-const MIN_CROWD_SIZE = 4;
+const MIN_CROWDED_CAMERA_COUNT = 4;
 
 /** The selected vertex, unless its shape was deselected or has lost it since. */
 export function findSelectedVertex(
@@ -101,7 +101,7 @@ function findIntendedManipulation(point: Point, context: ToolContext): Manipulat
   const nearbyCameras = document.cameras.filter(
     (camera) => computeDistance(camera, point) * scale <= CROWD_RADIUS_DP,
   );
-  return nearbyCameras.length < MIN_CROWD_SIZE ? manipulation : undefined;
+  return nearbyCameras.length < MIN_CROWDED_CAMERA_COUNT ? manipulation : undefined;
 }
 
 function isEmptyAt(point: Point, context: ToolContext): boolean {
