@@ -1,7 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { anonymizeDocument } from '../anonymizeDocument';
-import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
-import { pressButton, renderApp } from '../renderApp';
+import { anonymizeDocument } from '../support/data/anonymizeDocument';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+  createRoute,
+} from '../support/data/factories';
+import { pressButton, renderApp } from '../support/drivers/renderApp';
 
 it('acceptance check 11: an exported, deleted and imported project is identical', async () => {
   const camera = createCamera({ x: 120.5, bearingDeg: 45 });

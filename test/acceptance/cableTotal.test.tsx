@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createOnePlanProject } from '../cablingFactories';
-import { findCanvas } from '../canvasDriver';
-import { createLine, createRoute } from '../factories';
-import { fillField, pressButton, renderApp } from '../renderApp';
+import { createOnePlanProject } from '../support/data/cablingFactories';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createLine, createRoute } from '../support/data/factories';
+import { fillField, pressButton, renderApp } from '../support/drivers/renderApp';
 
 it('acceptance check 6: a 5 m route with 3 m drop, 2 loops of 1 m and 10% slack totals 11.0 m', async () => {
   const route = createRoute({ points: createLine({ lengthPx: 200, start: { x: 400, y: 400 } }) });

@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp } from '../renderApp';
+import { fillField, pressButton, renderApp } from '../support/drivers/renderApp';
 
 async function openCalculator() {
   await renderApp();

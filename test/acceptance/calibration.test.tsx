@@ -1,8 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { findCanvas } from '../canvasDriver';
-import { choosePlanFile, enterKnownLength, loadPlans, openAddPlan } from '../planScreens';
-import { pressButton } from '../renderApp';
-import { createImage } from '../testImages';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import {
+  choosePlanFile,
+  enterKnownLength,
+  loadPlans,
+  openAddPlan,
+} from '../support/drivers/planScreens';
+import { pressButton } from '../support/drivers/renderApp';
+import { createImage } from '../support/data/testImages';
 
 it('acceptance check 5: 400 px calibrated as 10 m gives 40 px/m, and a 200 px route shows 5.0 m', async () => {
   const app = await openAddPlan();

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ROTATION_HANDLE_DISTANCE_DP } from '../../src/features/drawing/markerSizes';
-import { createCamera } from '../factories';
-import { openEditor } from '../openEditor';
-import { pressButton } from '../renderApp';
+import { createCamera } from '../support/data/factories';
+import { openEditor } from '../support/drivers/openEditor';
+import { pressButton } from '../support/drivers/renderApp';
 
 const POSITION = { x: 600, y: 400 };
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../renderApp';
+import { renderApp } from '../support/drivers/renderApp';
 
 it('acceptance check 1: a fresh install shows the empty project list with Create and Import', async () => {
   await renderApp();

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choosePlanFile, enterKnownLength, openAddPlan } from '../planScreens';
-import { fillField, pressButton } from '../renderApp';
-import { findCanvas } from '../canvasDriver';
-import { createImage } from '../testImages';
+import { choosePlanFile, enterKnownLength, openAddPlan } from '../support/drivers/planScreens';
+import { fillField, pressButton } from '../support/drivers/renderApp';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createImage } from '../support/data/testImages';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 

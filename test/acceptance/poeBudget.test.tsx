@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
-import { pressButton, renderApp } from '../renderApp';
+import { createCamera, createPlanDocument, createProjectDocument } from '../support/data/factories';
+import { pressButton, renderApp } from '../support/drivers/renderApp';
 
 it('acceptance check 9: the overview shows 65 W and a warning for a 60 W budget', async () => {
   const cameras = [25, 25, 15].map((poeW, index) =>

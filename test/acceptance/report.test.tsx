@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
-import { pressButton, renderApp } from '../renderApp';
-import { listPageTexts } from '../reportFixtures';
-import { loadSkia } from '../skia';
-import { createImage } from '../testImages';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+  createRoute,
+} from '../support/data/factories';
+import { pressButton, renderApp } from '../support/drivers/renderApp';
+import { listPageTexts } from '../support/data/reportFixtures';
+import { loadSkia } from '../support/services/skia';
+import { createImage } from '../support/data/testImages';
 
 it('acceptance check 10: the report has a branded cover, a plan with cones, both tables, the box count and the notes', async () => {
   const camera = createCamera({ x: 600, y: 700 });

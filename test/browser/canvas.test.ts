@@ -1,4 +1,4 @@
-import { createPlanDocument, createProjectDocument } from '../factories';
+import { createPlanDocument, createProjectDocument } from '../support/data/factories';
 import { withBrowserApp, type BrowserApp } from './BrowserApp';
 
 const CENTRE = { x: 195, y: 380 };

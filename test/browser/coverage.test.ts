@@ -5,7 +5,7 @@ import {
   createProjectDocument,
   createRectangle,
   createWall,
-} from '../factories';
+} from '../support/data/factories';
 import { withBrowserApp, type BrowserApp } from './BrowserApp';
 
 /** The default plan is 30 m by 20 m at 40 px/m. */

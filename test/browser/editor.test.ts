@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import type { Point } from '../../src/core/geometry/point';
-import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
+import { createCamera, createPlanDocument, createProjectDocument } from '../support/data/factories';
 import { withBrowserApp, type BrowserApp, type BrowserAppOptions } from './BrowserApp';
 
 const PLAN_SIZE = { widthPx: 1200, heightPx: 1400 };

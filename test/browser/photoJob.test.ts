@@ -1,6 +1,6 @@
 import { mapQuad, createRectangleQuad } from '../../src/core/geometry/homography';
 import { METRES_PER_FOOT } from '../../src/core/units/length';
-import { createPlanPhoto, SHEET_DOTS, SHEET_SIZE_M } from '../planPhoto';
+import { createPlanPhoto, SHEET_DOTS, SHEET_SIZE_M } from '../support/data/planPhoto';
 import { withBrowserApp, type BrowserApp } from './BrowserApp';
 import { drawCable, placeCameras, placeRecorder, shareReport } from './jobSteps';
 

@@ -1,6 +1,11 @@
 import { launchChromium } from '../../dev/server/launchChromium';
 import { buildReportHtml } from '../../src/features/report/buildReportHtml';
-import { createReportInput, LAYOUT_CASES, listPageTexts, selectSections } from '../reportFixtures';
+import {
+  createReportInput,
+  LAYOUT_CASES,
+  listPageTexts,
+  selectSections,
+} from '../support/data/reportFixtures';
 import { readPdfPages } from './readPdf';
 
 const MAX_PDF_SIZE_BYTES = 10_000_000;

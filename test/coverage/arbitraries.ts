@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createCamera, createRectangle } from '../factories';
+import { createCamera, createRectangle } from '../support/data/factories';
 
 export const PX_PER_METRE = 20;
 export const SITE_SIDE_PX = 30 * PX_PER_METRE;

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import { createTestServices } from '../createTestServices';
-import { NodeFileStore } from '../NodeFileStore';
-import { SqliteDatabaseSource } from '../SqliteDatabaseSource';
+import { createTestServices } from '../support/services/createTestServices';
+import { NodeFileStore } from '../support/services/NodeFileStore';
+import { SqliteDatabaseSource } from '../support/services/SqliteDatabaseSource';
 
 /** Services whose database and files are in `directory`. */
 export function createDiskServices(directory: string) {

@@ -1,4 +1,4 @@
-import { createTestServices } from '../createTestServices';
+import { createTestServices } from '../support/services/createTestServices';
 import { interceptCalls } from './interceptCalls';
 import { OPERATIONS, readStateAfterRestart, seedProject } from './operations';
 

@@ -6,7 +6,11 @@ import { createSampleProject } from '../../dev/samples/siteLayout';
 import { openRepositories } from '../../src/core/database/repositories';
 import { SCHEMA_VERSION } from '../../src/core/model/project';
 import { prepareExport, writeBackup } from '../../src/features/backup/exportBackup';
-import { createCameraTemplate, createProjectDocument, createSettings } from '../factories';
+import {
+  createCameraTemplate,
+  createProjectDocument,
+  createSettings,
+} from '../support/data/factories';
 import { createDiskServices } from './diskServices';
 import { createPopulatedProject, storeProjectFiles } from './populatedProject';
 import { describeStoredFormat, getFixtureDirectory } from './storedFormat';

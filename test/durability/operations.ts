@@ -13,8 +13,8 @@ import { importBackup } from '../../src/features/backup/importBackup';
 import { addPlans } from '../../src/features/plan-import/addPlans';
 import { storePreparedImages } from '../../src/features/plan-import/files/storePreparedImages';
 import { replacePlanImage } from '../../src/features/plan-import/replacement/alignment';
-import { anonymizeDocument } from '../anonymizeDocument';
-import { createPngBytes } from '../pngBytes';
+import { anonymizeDocument } from '../support/data/anonymizeDocument';
+import { createPngBytes } from '../support/data/pngBytes';
 import { createPopulatedProject, storeProjectFiles } from './populatedProject';
 
 type Operation = (services: Services, repositories: Repositories) => Promise<unknown>;

@@ -10,8 +10,8 @@ import {
   createProjectDocument,
   createRoute,
   createWall,
-} from '../factories';
-import { createPngBytes } from '../pngBytes';
+} from '../support/data/factories';
+import { createPngBytes } from '../support/data/pngBytes';
 
 /** Two plans with one entity of each type, a plan image and a site photo. */
 export function createPopulatedProject(): ProjectDocument {

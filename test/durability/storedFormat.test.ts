@@ -5,8 +5,8 @@ import { migrations } from '../../src/core/database/migrations';
 import { openRepositories } from '../../src/core/database/repositories';
 import { SCHEMA_VERSION } from '../../src/core/model/project';
 import { listFilePaths } from '../../src/core/model/projectDocument';
-import { anonymizeDocument } from '../anonymizeDocument';
-import { createStorage } from '../storage';
+import { anonymizeDocument } from '../support/data/anonymizeDocument';
+import { createStorage } from '../support/drivers/storage';
 import { createDiskServices } from './diskServices';
 import { describeStoredFormat, getFixtureDirectory } from './storedFormat';
 

@@ -16,10 +16,10 @@ import { computeMaxDistanceM } from '../../src/features/optics/pixelDensity';
 import { suggestCameras } from '../../src/features/placement/suggestCameras';
 import { buildReportHtml } from '../../src/features/report/buildReportHtml';
 import { createCsv } from '../../src/features/report/csv/csvTables';
-import { createCamera, createCameraSpecification, createRoute } from '../factories';
-import { FakeFileStore } from '../FakeFileStore';
-import { createPngBytes } from '../pngBytes';
-import { createReportInput, selectSections } from '../reportFixtures';
+import { createCamera, createCameraSpecification, createRoute } from '../support/data/factories';
+import { FakeFileStore } from '../support/services/FakeFileStore';
+import { createPngBytes } from '../support/data/pngBytes';
+import { createReportInput, selectSections } from '../support/data/reportFixtures';
 
 const NON_ASCII_NAME = 'Müller & Söhne 倉庫 📷';
 

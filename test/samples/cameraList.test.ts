@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { groupBy } from '../../src/core/collections/groupBy';
-import { planListImport } from '../cameraLists';
+import { planListImport } from '../support/drivers/cameraLists';
 
 const MIN_SHARE = 0.9;
 const PLANNING_TIMEOUT_MS = 120_000;

@@ -2,7 +2,7 @@ import ExifReader from 'exifreader';
 import { unzipSync } from 'fflate';
 import { join } from 'node:path';
 import { withBrowserApp, type BrowserApp } from '../browser/BrowserApp';
-import { createProjectDocument } from '../factories';
+import { createProjectDocument } from '../support/data/factories';
 
 const SAMPLES_DIRECTORY = process.env.SAMPLES_DIRECTORY!;
 

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '../../src/core/model/limits';
-import { findCanvas } from '../canvasDriver';
-import { createPlanDocument } from '../factories';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createPlanDocument } from '../support/data/factories';
 import {
   choosePlanFile,
   createPlans,
@@ -9,8 +9,8 @@ import {
   openAddPlan,
   PDF_FILE,
   waitForCalibration,
-} from '../planScreens';
-import { pressButton } from '../renderApp';
+} from '../support/drivers/planScreens';
+import { pressButton } from '../support/drivers/renderApp';
 
 /** 4096 × 512 px when rendered, which keeps the tests quick. */
 const PAGE_SIZE = { widthPt: 2880, heightPt: 360 };

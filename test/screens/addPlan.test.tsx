@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import ExifReader from 'exifreader';
 import { LIMITS } from '../../src/core/model/limits';
 import { DiskFullError } from '../../src/core/services/fileStore';
-import { findCanvas } from '../canvasDriver';
-import { LOCALES } from '../createTestServices';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { LOCALES } from '../support/services/createTestServices';
 import {
   adjustSlider,
   choosePlanFile,
@@ -12,9 +12,15 @@ import {
   openAddPlan,
   PDF_FILE,
   waitForCalibration,
-} from '../planScreens';
-import { fillField, pressButton, pressControl } from '../renderApp';
-import { addExif, createImage, createPngHeader, decodeImage, DOT_COLORS } from '../testImages';
+} from '../support/drivers/planScreens';
+import { fillField, pressButton, pressControl } from '../support/drivers/renderApp';
+import {
+  addExif,
+  createImage,
+  createPngHeader,
+  decodeImage,
+  DOT_COLORS,
+} from '../support/data/testImages';
 
 const createImageFile = async () => ({
   name: 'Ground floor.png',

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 import { DiskFullError } from '../../src/core/services/fileStore';
-import { createBackupJson } from '../backupJson';
-import { createPlanDocument, createProjectDocument } from '../factories';
-import { createPngBytes } from '../pngBytes';
-import { pressButton, renderApp } from '../renderApp';
-import { createBackupZip } from '../storage';
+import { createBackupJson } from '../support/data/backupJson';
+import { createPlanDocument, createProjectDocument } from '../support/data/factories';
+import { createPngBytes } from '../support/data/pngBytes';
+import { pressButton, renderApp } from '../support/drivers/renderApp';
+import { createBackupZip } from '../support/drivers/storage';
 
 async function openOverview(document = createProjectDocument()) {
   const app = await renderApp({ projects: [document] });

@@ -3,10 +3,10 @@ import {
   createMeasuredRoute,
   createMeasuredRoutes,
   createOnePlanProject,
-} from '../cablingFactories';
-import { findCanvas } from '../canvasDriver';
-import { createCamera, createHeadEnd, createRoute } from '../factories';
-import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
+} from '../support/data/cablingFactories';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createCamera, createHeadEnd, createRoute } from '../support/data/factories';
+import { fillField, pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
 
 const camera = createCamera({ id: 'camera', x: 100, y: 100 });
 const recorder = createHeadEnd({ id: 'recorder', label: 'NVR1', x: 500, y: 100 });

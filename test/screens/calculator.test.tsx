@@ -5,8 +5,8 @@ import {
   pressControl,
   renderApp,
   type RenderAppOptions,
-} from '../renderApp';
-import { loadSkia } from '../skia';
+} from '../support/drivers/renderApp';
+import { loadSkia } from '../support/services/skia';
 
 async function openCalculator(options?: RenderAppOptions) {
   const app = await renderApp(options);

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { findCanvas } from '../canvasDriver';
-import { LOCALES } from '../createTestServices';
-import { createCamera, createPlanDocument } from '../factories';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { LOCALES } from '../support/services/createTestServices';
+import { createCamera, createPlanDocument } from '../support/data/factories';
 import {
   adjustSlider,
   choosePlanAction,
@@ -12,8 +12,8 @@ import {
   openProject,
   PDF_FILE,
   submitScale,
-} from '../planScreens';
-import { fillField, pressButton, pressControl } from '../renderApp';
+} from '../support/drivers/planScreens';
+import { fillField, pressButton, pressControl } from '../support/drivers/renderApp';
 
 const PLAN = { name: 'Yard', source: 'image', imageUri: 'images/yard.png', pxPerMetre: 40 };
 const START = { x: 100, y: 100 };

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCameraTemplate } from '../factories';
-import { fillField, pressButton, renderApp } from '../renderApp';
+import { createCameraTemplate } from '../support/data/factories';
+import { fillField, pressButton, renderApp } from '../support/drivers/renderApp';
 
 async function openFromSettings(pageName: string) {
   await pressButton('Settings');

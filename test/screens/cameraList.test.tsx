@@ -1,10 +1,20 @@
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Camera } from '../../src/core/model/camera';
 import type { Plan } from '../../src/core/model/plan';
-import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
-import { fillField, pressButton, renderApp, type RenderAppOptions } from '../renderApp';
-import { loadSkia } from '../skia';
-import { createImage } from '../testImages';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+  createRoute,
+} from '../support/data/factories';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  type RenderAppOptions,
+} from '../support/drivers/renderApp';
+import { loadSkia } from '../support/services/skia';
+import { createImage } from '../support/data/testImages';
 
 async function openCameraList(
   firstCamera: Partial<Camera> = {},

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, renderApp } from '../renderApp';
+import { pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
 
 const LIST = 'Model,Resolution,FOV\nXC-1,4MP,103\nXC-2,8MP,94-31\nXC-3,4MP,130 diagonal';
 

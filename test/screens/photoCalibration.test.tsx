@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { computeDistance } from '../../src/core/geometry/point';
-import { findCanvas } from '../canvasDriver';
-import { createPlanPhoto } from '../planPhoto';
-import { enterKnownLength, loadPlans, openAddPlan, submitScale } from '../planScreens';
-import { pressButton } from '../renderApp';
-import { addExif, decodeImage, DOT_COLORS } from '../testImages';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createPlanPhoto } from '../support/data/planPhoto';
+import {
+  enterKnownLength,
+  loadPlans,
+  openAddPlan,
+  submitScale,
+} from '../support/drivers/planScreens';
+import { pressButton } from '../support/drivers/renderApp';
+import { addExif, decodeImage, DOT_COLORS } from '../support/data/testImages';
 
 describe('a plan photographed 35° off axis', () => {
   async function straightenPhoto({ focalLength35Mm, exifFocalLength35Mm, pitchDeg = 0 }) {

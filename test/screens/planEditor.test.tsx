@@ -2,9 +2,9 @@ import { act, fireEventAsync, render, screen, waitFor } from '@testing-library/r
 import { Profiler } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { App } from '../../src/App';
-import { createCamera, createHeadEnd, createRoute } from '../factories';
-import { navigateToEditor, openEditor } from '../openEditor';
-import { fillField, pressButton } from '../renderApp';
+import { createCamera, createHeadEnd, createRoute } from '../support/data/factories';
+import { navigateToEditor, openEditor } from '../support/drivers/openEditor';
+import { fillField, pressButton } from '../support/drivers/renderApp';
 
 const CAMERA_POSITION = { x: 200, y: 200 };
 const RECORDER_POSITION = { x: 1000, y: 200 };

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
-import { choosePlanAction } from '../planScreens';
-import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+  createRoute,
+} from '../support/data/factories';
+import { choosePlanAction } from '../support/drivers/planScreens';
+import { fillField, pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
 
 const GROUND_FLOOR = createPlanDocument({
   plan: { name: 'Ground floor', order: 0 },

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
-import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
-import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
+import { createCamera, createPlanDocument, createProjectDocument } from '../support/data/factories';
+import { fillField, pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
 
 const SHOP = createProjectDocument({
   project: { name: 'Shop', client: 'Acme', updatedAt: '2026-03-02T12:00:00.000Z' },

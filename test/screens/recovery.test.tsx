@@ -2,11 +2,16 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { AppState } from 'react-native';
 import { App } from '../../src/App';
-import { findCanvas } from '../canvasDriver';
-import { createTestServices } from '../createTestServices';
-import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
-import { createPngBytes } from '../pngBytes';
-import { pressButton, renderApp } from '../renderApp';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createTestServices } from '../support/services/createTestServices';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+  createRoute,
+} from '../support/data/factories';
+import { createPngBytes } from '../support/data/pngBytes';
+import { pressButton, renderApp } from '../support/drivers/renderApp';
 
 describe('launch', () => {
   it('explains a database from a newer version', async () => {

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { findCanvas } from '../canvasDriver';
-import { createCamera, createPlanDocument } from '../factories';
+import { findCanvas } from '../support/drivers/canvasDriver';
+import { createCamera, createPlanDocument } from '../support/data/factories';
 import {
   choosePlanAction,
   choosePlanFile,
   loadPlans,
   openProject,
   waitForCalibration,
-} from '../planScreens';
-import { fillField, pressButton } from '../renderApp';
-import { createImage } from '../testImages';
+} from '../support/drivers/planScreens';
+import { fillField, pressButton } from '../support/drivers/renderApp';
+import { createImage } from '../support/data/testImages';
 
 const OLD_PATH = 'images/old.png';
 const CAMERAS = [createCamera({ x: 500, y: 300 })];

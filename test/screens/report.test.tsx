@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { createPdfPrinter, PRINT_TIMEOUT_MS } from '../../src/core/services/device/pdfPrinter';
 import { SECTION_TEXTS } from '../../src/features/report/options/reportSections';
-import { createCamera, createPlanDocument, createProjectDocument } from '../factories';
-import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
-import { selectSections } from '../reportFixtures';
-import { loadSkia } from '../skia';
+import { createCamera, createPlanDocument, createProjectDocument } from '../support/data/factories';
+import { fillField, pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
+import { selectSections } from '../support/data/reportFixtures';
+import { loadSkia } from '../support/services/skia';
 
 jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: jest.fn(() => new Promise(() => {})),

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
-import { loadSkia } from '../skia';
-import { createImage } from '../testImages';
+import { fillField, pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
+import { loadSkia } from '../support/services/skia';
+import { createImage } from '../support/data/testImages';
 
 async function openSettings(options) {
   const app = await renderApp(options);

@@ -6,10 +6,10 @@ import {
   createPlanDocument,
   createProjectDocument,
   createRoute,
-} from '../factories';
-import { pressButton, pressControl, renderApp } from '../renderApp';
-import { listPageTexts } from '../reportFixtures';
-import { loadSkia } from '../skia';
+} from '../support/data/factories';
+import { pressButton, pressControl, renderApp } from '../support/drivers/renderApp';
+import { listPageTexts } from '../support/data/reportFixtures';
+import { loadSkia } from '../support/services/skia';
 
 /** Seven runs of 80.1 m need three boxes, one more than their length alone. */
 const CAMERAS = Array.from({ length: 7 }, (_, index) =>

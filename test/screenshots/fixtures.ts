@@ -2,7 +2,12 @@ import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { SHOP } from '../../dev/samples/shop';
 import { createSampleProject } from '../../dev/samples/siteLayout';
-import { createCamera, createPlanDocument, createProjectDocument, createRoute } from '../factories';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+  createRoute,
+} from '../support/data/factories';
 
 const LONG_NAME = 'Northern Regional Distribution Centre, Phase Two Extension and Vehicle Yard';
 

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef, Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { findCanvas } from '../../../test/canvasDriver';
+import { findCanvas } from '../../../test/support/drivers/canvasDriver';
 import { Canvas, type CanvasHandle } from './Canvas';
 import { CanvasLayer } from './CanvasLayer';
 import { convertToScreen, NO_INSETS } from './viewport';

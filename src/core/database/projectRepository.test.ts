@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { anonymizeDocument } from '../../../test/anonymizeDocument';
+import { anonymizeDocument } from '../../../test/support/data/anonymizeDocument';
 import {
   createPopulatedProject,
   storeProjectFiles,
 } from '../../../test/durability/populatedProject';
-import { createProjectDocument } from '../../../test/factories';
-import { projectDocumentArbitrary } from '../../../test/projectArbitrary';
-import { createStorage } from '../../../test/storage';
+import { createProjectDocument } from '../../../test/support/data/factories';
+import { projectDocumentArbitrary } from '../../../test/support/data/projectArbitrary';
+import { createStorage } from '../../../test/support/drivers/storage';
 import { listFilePaths } from '../model/projectDocument';
 import { TABLE_NAMES } from './schema';
 

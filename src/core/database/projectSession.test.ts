@@ -1,6 +1,10 @@
-import { createCamera, createPlanDocument, createProjectDocument } from '../../../test/factories';
-import { createPngBytes } from '../../../test/pngBytes';
-import { createStorage, type Storage } from '../../../test/storage';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+} from '../../../test/support/data/factories';
+import { createPngBytes } from '../../../test/support/data/pngBytes';
+import { createStorage, type Storage } from '../../../test/support/drivers/storage';
 import type { Camera } from '../model/camera';
 import { LIMITS } from '../model/limits';
 import { updatePlanDocument } from '../model/projectDocument';

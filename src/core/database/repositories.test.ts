@@ -1,10 +1,10 @@
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices } from '../../../test/support/services/createTestServices';
 import {
   createPopulatedProject,
   storeProjectFiles,
 } from '../../../test/durability/populatedProject';
-import { createPngBytes } from '../../../test/pngBytes';
-import { createStorage } from '../../../test/storage';
+import { createPngBytes } from '../../../test/support/data/pngBytes';
+import { createStorage } from '../../../test/support/drivers/storage';
 import { MissingDatabaseError, NewerDatabaseError, openRepositories } from './repositories';
 
 describe('openRepositories', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { FakeFileStore } from '../../../test/FakeFileStore';
-import { addExif, createImage } from '../../../test/testImages';
+import { FakeFileStore } from '../../../test/support/services/FakeFileStore';
+import { addExif, createImage } from '../../../test/support/data/testImages';
 import { UserFacingError } from '../model/userFacingError';
 import { DamagedImageError, UnsupportedImageError } from './imageErrors';
 import { openImageSource } from './imageSource';

@@ -1,13 +1,13 @@
 import ExifReader from 'exifreader';
-import { FakeFileStore } from '../../../test/FakeFileStore';
-import { loadSkia } from '../../../test/skia';
+import { FakeFileStore } from '../../../test/support/services/FakeFileStore';
+import { loadSkia } from '../../../test/support/services/skia';
 import {
   addExif,
   createImage,
   createPngHeader,
   decodeImage,
   DOT_COLORS,
-} from '../../../test/testImages';
+} from '../../../test/support/data/testImages';
 import { createImageDataUri } from './imageDataUri';
 import { DamagedImageError, OversizedImageError, UnsupportedImageError } from './imageErrors';
 import { limitImageSize } from './imageLayout';

@@ -1,4 +1,4 @@
-import { FakeFileStore } from '../../../test/FakeFileStore';
+import { FakeFileStore } from '../../../test/support/services/FakeFileStore';
 import { isPdfFile } from './pdfSignature';
 
 it.each([

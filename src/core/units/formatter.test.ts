@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { LOCALES } from '../../../test/createTestServices';
+import { LOCALES } from '../../../test/support/services/createTestServices';
 import { createFormatter } from './formatter';
 import { parseDecimal } from './parseNumber';
 

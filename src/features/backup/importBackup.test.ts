@@ -1,12 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
 import { createCipheriv } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createBackupJson } from '../../../test/backupJson';
-import { createHeadEnd } from '../../../test/factories';
-import { createPngBytes } from '../../../test/pngBytes';
-import { loadSkia } from '../../../test/skia';
-import { createBackupZip, createStorage } from '../../../test/storage';
-import { createImage } from '../../../test/testImages';
+import { createBackupJson } from '../../../test/support/data/backupJson';
+import { createHeadEnd } from '../../../test/support/data/factories';
+import { createPngBytes } from '../../../test/support/data/pngBytes';
+import { loadSkia } from '../../../test/support/services/skia';
+import { createBackupZip, createStorage } from '../../../test/support/drivers/storage';
+import { createImage } from '../../../test/support/data/testImages';
 
 const ZEROS = Buffer.alloc(16);
 const IMAGES = { 'images/plan-1.png': createPngBytes() };

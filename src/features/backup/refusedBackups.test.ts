@@ -1,9 +1,14 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { anonymizeDocument } from '../../../test/anonymizeDocument';
-import { createBackupJson } from '../../../test/backupJson';
-import { createPngBytes } from '../../../test/pngBytes';
-import { BACKUP_PATH, createBackupZip, createStorage, type Storage } from '../../../test/storage';
+import { anonymizeDocument } from '../../../test/support/data/anonymizeDocument';
+import { createBackupJson } from '../../../test/support/data/backupJson';
+import { createPngBytes } from '../../../test/support/data/pngBytes';
+import {
+  BACKUP_PATH,
+  createBackupZip,
+  createStorage,
+  type Storage,
+} from '../../../test/support/drivers/storage';
 import { BackupError } from './backupError';
 import { importBackup } from './importBackup';
 

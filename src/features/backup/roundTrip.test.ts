@@ -1,14 +1,18 @@
 import fc from 'fast-check';
 import { strFromU8, Unzip, unzipSync } from 'fflate';
-import { anonymizeDocument } from '../../../test/anonymizeDocument';
+import { anonymizeDocument } from '../../../test/support/data/anonymizeDocument';
 import {
   createPopulatedProject,
   storeProjectFiles,
 } from '../../../test/durability/populatedProject';
-import { createCamera, createPlanDocument, createProjectDocument } from '../../../test/factories';
-import { createPngBytes } from '../../../test/pngBytes';
-import { projectDocumentArbitrary } from '../../../test/projectArbitrary';
-import { createStorage, type Storage } from '../../../test/storage';
+import {
+  createCamera,
+  createPlanDocument,
+  createProjectDocument,
+} from '../../../test/support/data/factories';
+import { createPngBytes } from '../../../test/support/data/pngBytes';
+import { projectDocumentArbitrary } from '../../../test/support/data/projectArbitrary';
+import { createStorage, type Storage } from '../../../test/support/drivers/storage';
 import { listFilePaths } from '../../core/model/projectDocument';
 import { prepareExport, writeBackup } from './exportBackup';
 import { computeZipBytes } from './zip/writeZip';

@@ -2,8 +2,8 @@ import {
   createMeasuredRoute,
   createMeasuredRoutes,
   createOnePlanProject,
-} from '../../../test/cablingFactories';
-import { createSettings } from '../../../test/factories';
+} from '../../../test/support/data/cablingFactories';
+import { createSettings } from '../../../test/support/data/factories';
 import { METRES_PER_FOOT } from '../../core/units/length';
 import { selectCableOrders } from './cableOrder';
 

@@ -3,7 +3,7 @@ import {
   createMeasuredRoutes,
   createOnePlanProject,
   metricFormatter,
-} from '../../../test/cablingFactories';
+} from '../../../test/support/data/cablingFactories';
 import {
   createCamera,
   createHeadEnd,
@@ -11,7 +11,7 @@ import {
   createProjectDocument,
   createRoute,
   createSettings,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import { formatCableTotal } from './cableText';
 import { selectCabling } from './cableTotals';
 

@@ -1,4 +1,4 @@
-import { createSettings } from '../../../test/factories';
+import { createSettings } from '../../../test/support/data/factories';
 import { getRouteDefaults } from './createRoute';
 
 describe('getRouteDefaults', () => {

@@ -1,4 +1,8 @@
-import { createHeadEnd, createPlanDocument, createProjectDocument } from '../../../test/factories';
+import {
+  createHeadEnd,
+  createPlanDocument,
+  createProjectDocument,
+} from '../../../test/support/data/factories';
 import { getNextHeadEndLabel } from './headEnds';
 
 describe('getNextHeadEndLabel', () => {

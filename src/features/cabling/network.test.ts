@@ -1,5 +1,5 @@
-import { createOnePlanProject } from '../../../test/cablingFactories';
-import { createHeadEnd, createRoute } from '../../../test/factories';
+import { createOnePlanProject } from '../../../test/support/data/cablingFactories';
+import { createHeadEnd, createRoute } from '../../../test/support/data/factories';
 import { getUplinkRefusal, listUpstreamChain, selectNetwork } from './network';
 
 const first = createHeadEnd({ id: 'first', kind: 'switch', label: 'SW1' });

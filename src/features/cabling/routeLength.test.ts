@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { imperialFormatter } from '../../../test/cablingFactories';
-import { createLine, createRoute } from '../../../test/factories';
+import { imperialFormatter } from '../../../test/support/data/cablingFactories';
+import { createLine, createRoute } from '../../../test/support/data/factories';
 import { METRES_PER_FOOT } from '../../core/units/length';
 import { computeRouteLength, getLengthStatus } from './routeLength';
 

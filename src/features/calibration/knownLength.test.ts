@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createLine } from '../../../test/factories';
+import { createLine } from '../../../test/support/data/factories';
 import { computeDrawingPxPerMetre } from './drawingScale';
 import { computeAxisScales, isLongEnough } from './knownLength';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createCamera } from '../../../test/factories';
+import { createCamera } from '../../../test/support/data/factories';
 import { cameraSchema } from '../../core/model/camera';
 import { applyCameraEdit, type CameraEdit } from './cameraEdit';
 

@@ -1,6 +1,6 @@
 import { createSearchEntry, searchEntries } from './cameraSearch';
 import { createStarterTemplates } from './templates/starterTemplates';
-import { createCameraSpecification } from '../../../test/factories';
+import { createCameraSpecification } from '../../../test/support/data/factories';
 
 const entries = [
   ...createStarterTemplates().map(({ name, specification }) =>

@@ -3,7 +3,7 @@ import {
   createCameraSpecification,
   createPlanDocument,
   createProjectDocument,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import { createCameraLabels, getNextCameraLabel } from './cameraLabels';
 import { duplicateCamera, getNextSpecification } from './createCamera';
 import { applySpecification, extractSpecification } from './specification';

@@ -1,4 +1,4 @@
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices } from '../../../test/support/services/createTestServices';
 import { openRepositories } from '../../core/database/repositories';
 import { seedCameraLibrary } from './seedCameraLibrary';
 

@@ -2,14 +2,14 @@ import {
   createMeasuredRoute,
   createOnePlanProject,
   metricFormatter,
-} from '../../../test/cablingFactories';
+} from '../../../test/support/data/cablingFactories';
 import {
   createArea,
   createCamera,
   createHeadEnd,
   createRoute,
   createSettings,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import { summarizeGroup } from './check';
 import { computeCheckGroups } from './computeChecks';
 

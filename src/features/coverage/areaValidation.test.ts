@@ -1,4 +1,4 @@
-import { createRectangle } from '../../../test/factories';
+import { createRectangle } from '../../../test/support/data/factories';
 import { findAreaError } from './areaValidation';
 
 const [topLeft, topRight, bottomRight, bottomLeft] = createRectangle();

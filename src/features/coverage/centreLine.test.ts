@@ -1,4 +1,4 @@
-import { createCamera } from '../../../test/factories';
+import { createCamera } from '../../../test/support/data/factories';
 import { computeCentreLineRange, computeFurthestTiltDeg } from './centreLine';
 
 function formatRange(camera, densityPxPerM) {

@@ -1,5 +1,5 @@
 import { createScene } from '../../../test/coverage/sceneFromWalls';
-import { createCamera, createRectangle } from '../../../test/factories';
+import { createCamera, createRectangle } from '../../../test/support/data/factories';
 import { computeBounds } from '../../core/geometry/bounds';
 import { computeSignedArea, isPointInRing } from '../../core/geometry/polygon';
 import { computeCone } from './cone';

@@ -1,4 +1,9 @@
-import { createCamera, createLine, createPlanDocument, createWall } from '../../../test/factories';
+import {
+  createCamera,
+  createLine,
+  createPlanDocument,
+  createWall,
+} from '../../../test/support/data/factories';
 import { isPointInRing } from '../../core/geometry/polygon';
 import { getBlindZone, getCone, getCoverageScene, hasCoverage } from './coverageCache';
 

@@ -4,7 +4,7 @@ import {
   createPlanDocument,
   createRectangle,
   createWall,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import { isPointInRing } from '../../core/geometry/polygon';
 import { convertToCoveredPct } from './areaCoverage';
 import { computeFractionAtLevel, computeMapPercentages } from './coverageMap';

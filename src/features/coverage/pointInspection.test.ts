@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { cameraArbitrary, sceneOptionsArbitrary } from '../../../test/coverage/arbitraries';
 import { createReferenceCheck } from '../../../test/coverage/referenceModel';
-import { createCamera, createLine } from '../../../test/factories';
+import { createCamera, createLine } from '../../../test/support/data/factories';
 import { inspectPoint } from './pointInspection';
 import { createCoverageScene } from './scene';
 

@@ -7,7 +7,7 @@ import {
   createPlanDocument,
   createRoute,
   createWall,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import { hasBoundsOverlap } from '../../core/geometry/bounds';
 import { drawPlan } from './drawPlan';
 import { createCentredBox, measureLabel } from './markerSizes';

@@ -1,4 +1,4 @@
-import { createCamera, createPlanDocument } from '../../../test/factories';
+import { createCamera, createPlanDocument } from '../../../test/support/data/factories';
 import { drawThumbnail, limitCones } from './drawThumbnail';
 import { LIGHT_PALETTE } from './palette';
 

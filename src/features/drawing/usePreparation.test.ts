@@ -1,6 +1,6 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { generateRooms } from '../../../test/coverage/generatedScenes';
-import { createCamera, createPlanDocument, createWall } from '../../../test/factories';
+import { createCamera, createPlanDocument, createWall } from '../../../test/support/data/factories';
 import { useAreConesReady, useAreRoomsReady } from './usePreparation';
 
 function createDocumentWithCameras(cameraCount) {

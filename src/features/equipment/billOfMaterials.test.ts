@@ -2,7 +2,7 @@ import {
   createMeasuredRoute,
   createMeasuredRoutes,
   metricFormatter,
-} from '../../../test/cablingFactories';
+} from '../../../test/support/data/cablingFactories';
 import {
   createCamera,
   createHeadEnd,
@@ -10,7 +10,7 @@ import {
   createProjectDocument,
   createRoute,
   createSettings,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import { selectBillOfMaterials } from './billOfMaterials';
 
 const RECORDING = { bitrateMbps: 4, hoursPerDay: 24, retentionDays: 30 };

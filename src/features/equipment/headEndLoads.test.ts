@@ -1,5 +1,8 @@
-import { createMeasuredRoute, createOnePlanProject } from '../../../test/cablingFactories';
-import { createCamera, createHeadEnd, createSettings } from '../../../test/factories';
+import {
+  createMeasuredRoute,
+  createOnePlanProject,
+} from '../../../test/support/data/cablingFactories';
+import { createCamera, createHeadEnd, createSettings } from '../../../test/support/data/factories';
 import { selectHeadEndLoads } from './headEndLoads';
 
 const camera = createCamera({ poeW: 12.95, bitrateMbps: 4 });

@@ -1,4 +1,4 @@
-import { metricFormatter } from '../../../test/cablingFactories';
+import { metricFormatter } from '../../../test/support/data/cablingFactories';
 import { createFormatter } from '../../core/units/formatter';
 import { computeLineTotalCents, computeTaxCents, formatMoney } from './money';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createOnePlanProject } from '../../../test/cablingFactories';
-import { createCamera } from '../../../test/factories';
+import { createOnePlanProject } from '../../../test/support/data/cablingFactories';
+import { createCamera } from '../../../test/support/data/factories';
 import { computePortPowerW, selectPoeLoad } from './power';
 
 function computeLoad(powersW, poeBudgetW, plan = {}) {

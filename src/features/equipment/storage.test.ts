@@ -1,5 +1,5 @@
-import { createOnePlanProject, metricFormatter } from '../../../test/cablingFactories';
-import { createCamera } from '../../../test/factories';
+import { createOnePlanProject, metricFormatter } from '../../../test/support/data/cablingFactories';
+import { createCamera } from '../../../test/support/data/factories';
 import { formatRetention, formatStorageTotal, selectStorage } from './storage';
 
 const RECORDING = { bitrateMbps: 4, hoursPerDay: 24, retentionDays: 30 };

@@ -1,5 +1,5 @@
-import { createCamera } from '../../../test/factories';
-import { LOCALES } from '../../../test/createTestServices';
+import { createCamera } from '../../../test/support/data/factories';
+import { LOCALES } from '../../../test/support/services/createTestServices';
 import { createFormatter } from '../../core/units/formatter';
 import { formatLens } from './cameraSummary';
 

@@ -1,4 +1,4 @@
-import { LOCALES } from '../../../test/createTestServices';
+import { LOCALES } from '../../../test/support/services/createTestServices';
 import { createFormatter } from '../../core/units/formatter';
 import { formatDensity } from './densityText';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createCameraSpecification } from '../../../test/factories';
+import { createCameraSpecification } from '../../../test/support/data/factories';
 import { computeDefaultTiltDeg } from './defaultTilt';
 import { computeFieldOfView, estimateFocalLengthMm } from './fieldOfView';
 

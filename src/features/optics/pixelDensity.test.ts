@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createCameraSpecification } from '../../../test/factories';
+import { createCameraSpecification } from '../../../test/support/data/factories';
 import { DORI_LEVELS, findDoriLevel } from './doriLevels';
 import { estimateFocalLengthMm } from './fieldOfView';
 import { computeDensityPxPerM, computeMaxDistanceM } from './pixelDensity';

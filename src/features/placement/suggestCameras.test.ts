@@ -6,7 +6,7 @@ import {
 } from '../../../test/coverage/generatedScenes';
 import { countGreedyCameras } from '../../../test/coverage/greedyPlacement';
 import { createReferenceCheck } from '../../../test/coverage/referenceModel';
-import { createCamera, createCameraSpecification } from '../../../test/factories';
+import { createCamera, createCameraSpecification } from '../../../test/support/data/factories';
 import { computeBounds } from '../../core/geometry/bounds';
 import { computeDistance } from '../../core/geometry/point';
 import { findClosestPointOnSegment, listSegments } from '../../core/geometry/polyline';

@@ -6,13 +6,13 @@ import {
   createProjectDocument,
   createRoute,
   createWall,
-} from '../../../test/factories';
+} from '../../../test/support/data/factories';
 import {
   createReportInput,
   LAYOUT_CASES,
   listPageTexts,
   selectSections,
-} from '../../../test/reportFixtures';
+} from '../../../test/support/data/reportFixtures';
 import { ESTIMATE_NOTICE } from '../optics/estimateNotice';
 import { buildReportHtml } from './buildReportHtml';
 

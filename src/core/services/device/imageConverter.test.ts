@@ -1,7 +1,7 @@
 import ImageEditor from '@react-native-community/image-editor';
 import { Image } from 'react-native';
 import { disk } from '../../../../test/device/nativeFileSystem';
-import { createImage } from '../../../../test/testImages';
+import { createImage } from '../../../../test/support/data/testImages';
 import { writeBytes } from '../fileBytes';
 import { DeviceFileStore } from './DeviceFileStore';
 import { createImageConverter } from './imageConverter';

@@ -1,5 +1,5 @@
 import Share from 'react-native-share';
-import { FakeFileStore } from '../../../../test/FakeFileStore';
+import { FakeFileStore } from '../../../../test/support/services/FakeFileStore';
 import { createSharer } from './sharer';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createOnePlanProject } from '../../../../test/cablingFactories';
+import { createOnePlanProject } from '../../../../test/support/data/cablingFactories';
 import {
   createCamera,
   createHeadEnd,
@@ -8,7 +8,7 @@ import {
   createProjectDocument,
   createRoute,
   createWall,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { computePolylineLength, listSegments } from '../../../core/geometry/polyline';
 import { connectAll, describeConnectResult } from './connectAll';
 

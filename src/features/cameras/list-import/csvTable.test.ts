@@ -1,5 +1,5 @@
-import { planListImport } from '../../../../test/cameraLists';
-import { FakeFileStore } from '../../../../test/FakeFileStore';
+import { planListImport } from '../../../../test/support/drivers/cameraLists';
+import { FakeFileStore } from '../../../../test/support/services/FakeFileStore';
 import { LIMITS } from '../../../core/model/limits';
 import { writeBytes } from '../../../core/services/fileBytes';
 import { readCsvTable } from './csvTable';

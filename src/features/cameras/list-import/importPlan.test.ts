@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { planListImport } from '../../../../test/cameraLists';
+import { planListImport } from '../../../../test/support/drivers/cameraLists';
 import { cameraTemplateSchema } from '../../../core/model/cameraTemplate';
 import { UserFacingError } from '../../../core/model/userFacingError';
 import { computeMaxDistanceM } from '../../optics/pixelDensity';

@@ -1,4 +1,4 @@
-import { createCameraSpecification } from '../../../../test/factories';
+import { createCameraSpecification } from '../../../../test/support/data/factories';
 import { createFormatter } from '../../../core/units/formatter';
 import { findCutShortHint } from './cutShortHint';
 

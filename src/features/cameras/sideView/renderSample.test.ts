@@ -1,4 +1,4 @@
-import { loadSkia } from '../../../../test/skia';
+import { loadSkia } from '../../../../test/support/services/skia';
 import { FACE_SAMPLE } from './densitySamples';
 import { countSampleRows, renderSample } from './renderSample';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createCameraSpecification } from '../../../../test/factories';
+import { createCameraSpecification } from '../../../../test/support/data/factories';
 import { cameraSpecificationSchema } from '../../../core/model/camera';
 import { computeMaxDistanceM } from '../../optics/pixelDensity';
 import { applyCameraEdit } from '../cameraEdit';

@@ -1,4 +1,4 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
 import {
   createArea,
   createCamera,
@@ -6,7 +6,7 @@ import {
   createLabel,
   createRectangle,
   createWall,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { cameraSchema } from '../../../core/model/camera';
 import { createProposal } from '../coverage/proposal';
 import { getToolState } from '../store/editorState';

@@ -1,4 +1,4 @@
-import { createHeadEnd, createPlanDocument } from '../../../../test/factories';
+import { createHeadEnd, createPlanDocument } from '../../../../test/support/data/factories';
 import { createLinkedHeadEnd, suggestFirstHeadEndKind } from './headEndDefaults';
 
 const recorder = createHeadEnd();

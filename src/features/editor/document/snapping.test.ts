@@ -1,5 +1,5 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
-import { createCamera, createRoute, createWall } from '../../../../test/factories';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
+import { createCamera, createRoute, createWall } from '../../../../test/support/data/factories';
 import { VERTEX_SNAP_SOURCES } from '../tools/snapSources';
 
 const POINT = { x: 105, y: 105 };

@@ -1,5 +1,5 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
-import { createCamera, createHeadEnd, createRoute } from '../../../../test/factories';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
+import { createCamera, createHeadEnd, createRoute } from '../../../../test/support/data/factories';
 import { collectIds } from '../document/entities';
 import { cableTool } from '../tools/cableTool';
 import { headEndTool } from '../tools/headEndTool';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createTestServices } from '../../../../test/createTestServices';
-import { createEditorDriver } from '../../../../test/editorDriver';
+import { createTestServices } from '../../../../test/support/services/createTestServices';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
 import {
   createArea,
   createCamera,
@@ -9,7 +9,7 @@ import {
   createPlanDocument,
   createProjectDocument,
   createWall,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { ProjectSession } from '../../../core/database/projectSession';
 import { openRepositories } from '../../../core/database/repositories';
 import { cableRouteSchema } from '../../../core/model/cableRoute';

@@ -1,5 +1,10 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
-import { createCamera, createHeadEnd, createLabel, createRoute } from '../../../../test/factories';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
+import {
+  createCamera,
+  createHeadEnd,
+  createLabel,
+  createRoute,
+} from '../../../../test/support/data/factories';
 import { LIMITS } from '../../../core/model/limits';
 import { updatePlanDocument } from '../../../core/model/projectDocument';
 import { updateEntity } from '../document/edits';

@@ -3,7 +3,12 @@ import type { ProjectSession } from '../../../core/database/projectSession';
 import { LIMITS } from '../../../core/model/limits';
 import type { Plan } from '../../../core/model/plan';
 import type { PlanDocument } from '../../../core/model/planDocument';
-import { countCameras, findPlanDocument, getPlanDocument, updatePlanDocument } from '../../../core/model/projectDocument';
+import {
+  countCameras,
+  findPlanDocument,
+  getPlanDocument,
+  updatePlanDocument,
+} from '../../../core/model/projectDocument';
 import type { Settings } from '../../../core/model/settings';
 import type { RoutesQuestion } from '../../cameras/askAboutRoutes';
 import { deleteEntities, listOrphanedRoutes } from '../document/edits';

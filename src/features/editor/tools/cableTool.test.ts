@@ -1,5 +1,5 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
-import { createCamera, createHeadEnd, createRoute } from '../../../../test/factories';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
+import { createCamera, createHeadEnd, createRoute } from '../../../../test/support/data/factories';
 import { getToolState } from '../store/editorState';
 import { cableTool, completeCable, finishCable, type RouteEndsAnswer } from './cableTool';
 import { suggestRouteEnds } from './routeEndsSuggestion';

@@ -1,5 +1,5 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
-import { createCamera, createCameraSpecification } from '../../../../test/factories';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
+import { createCamera, createCameraSpecification } from '../../../../test/support/data/factories';
 import { editCameras } from '../store/commands';
 import { cameraTool } from './cameraTool';
 

@@ -1,4 +1,4 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
 import { getToolState } from '../store/editorState';
 import { measureTool } from './measureTool';
 

@@ -1,11 +1,11 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
 import {
   createCamera,
   createLabel,
   createPlan,
   createRectangle,
   createRoute,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { multiSelectTool } from './multiSelectTool';
 
 const inside = createCamera({ x: 100, y: 100 });

@@ -1,4 +1,4 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
 import {
   createArea,
   createCamera,
@@ -7,7 +7,7 @@ import {
   createRectangle,
   createRoute,
   createWall,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { collectIds } from '../document/entities';
 import { removeSelectedVertex, selectTool } from './selectTool';
 

@@ -3,7 +3,7 @@ import {
   createLine,
   createPlanDocument,
   createWall,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { getCone, getCoverageScene } from '../../coverage/coverageCache';
 import { listAffectedCameras } from './affectedCameras';
 

@@ -1,5 +1,5 @@
-import { createEditorDriver } from '../../../../test/editorDriver';
-import { createRectangle, createWall } from '../../../../test/factories';
+import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
+import { createRectangle, createWall } from '../../../../test/support/data/factories';
 import { cameraTool } from '../tools/cameraTool';
 import { EMPTY_SKETCH } from '../tools/polylineSketch';
 import { wallTool } from './wallTool';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createSheetCamera, SHEET_SIZE_M } from '../../../../test/planPhoto';
+import { createSheetCamera, SHEET_SIZE_M } from '../../../../test/support/data/planPhoto';
 import { mapQuad } from '../../../core/geometry/homography';
 import { computeFramedLayout, estimateAspectRatio } from './framedLayout';
 import {

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { createCamera, createPlanDocument, createRoute } from '../../../../test/factories';
+import {
+  createCamera,
+  createPlanDocument,
+  createRoute,
+} from '../../../../test/support/data/factories';
 import { computePolylineLength } from '../../../core/geometry/polyline';
 import { hasEnoughDistance, replacePlanImage } from './alignment';
 

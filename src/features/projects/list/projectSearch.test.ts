@@ -1,4 +1,4 @@
-import { createProject } from '../../../../test/factories';
+import { createProject } from '../../../../test/support/data/factories';
 import { searchProjects, sortProjects } from './projectSearch';
 
 const PROJECTS = [

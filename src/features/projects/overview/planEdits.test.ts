@@ -2,7 +2,7 @@ import {
   createHeadEnd,
   createPlanDocument,
   createProjectDocument,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { deletePlan, movePlan } from './planEdits';
 
 function createDocument(orders) {

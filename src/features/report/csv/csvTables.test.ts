@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { LOCALES } from '../../../../test/createTestServices';
+import { LOCALES } from '../../../../test/support/services/createTestServices';
 import {
   createCamera,
   createPlanDocument,
   createProjectDocument,
   createRoute,
   createSettings,
-} from '../../../../test/factories';
+} from '../../../../test/support/data/factories';
 import { createFormatter } from '../../../core/units/formatter';
 import { createCsv } from './csvTables';
 

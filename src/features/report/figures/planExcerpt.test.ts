@@ -1,4 +1,4 @@
-import { createCamera, createPlanDocument } from '../../../../test/factories';
+import { createCamera, createPlanDocument } from '../../../../test/support/data/factories';
 import { fitFrame } from './figureFrame';
 import { createPlanExcerpter } from './planExcerpt';
 

@@ -1,6 +1,6 @@
 import * as fs from 'node:fs';
 import { dirname, join } from 'node:path';
-import type { ByteRange, FileStore } from '../src/core/services/fileStore';
+import type { ByteRange, FileStore } from '../../../src/core/services/fileStore';
 
 /** Real files under `rootDirectory`, for tests that outlive a process and for benchmarks. */
 export class NodeFileStore implements FileStore {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { CanvasViewProvider } from '../src/core/canvas/CanvasViewProvider';
-import { convertToScreen, type Viewport } from '../src/core/canvas/viewport';
-import type { Point } from '../src/core/geometry/point';
+import { CanvasViewProvider } from '../../../src/core/canvas/CanvasViewProvider';
+import { convertToScreen, type Viewport } from '../../../src/core/canvas/viewport';
+import type { Point } from '../../../src/core/geometry/point';
 
 export const CANVAS_SIZE = { width: 390, height: 600 };
 

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import type { ByteRange, FileStore } from '../src/core/services/fileStore';
+import type { ByteRange, FileStore } from '../../../src/core/services/fileStore';
 
 type Operation = Exclude<keyof FileStore, 'getUri'>;
 

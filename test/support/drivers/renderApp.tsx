@@ -1,13 +1,13 @@
 import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
-import { seedDatabase, type SeedData } from '../dev/seedDatabase';
-import { App } from '../src/App';
-import { openRepositories } from '../src/core/database/repositories';
+import { seedDatabase, type SeedData } from '../../../dev/seedDatabase';
+import { App } from '../../../src/App';
+import { openRepositories } from '../../../src/core/database/repositories';
 import {
   createTestServices,
   type TestServiceOptions,
   type TestServices,
-} from './createTestServices';
-import { FakeFileStore } from './FakeFileStore';
+} from '../services/createTestServices';
+import { FakeFileStore } from '../services/FakeFileStore';
 
 // The first render of a screen loads its modules, which takes seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,5 +1,5 @@
 import { findCanvas } from './canvasDriver';
-import { createPlanDocument, createProjectDocument } from './factories';
+import { createPlanDocument, createProjectDocument } from '../data/factories';
 import { pressButton, renderApp, type RenderAppOptions } from './renderApp';
 
 /** Goes from the project list to the editor of the factories' default project and plan. */

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import type { ProjectSessionState } from '../src/core/database/projectSession';
-import type { Point } from '../src/core/geometry/point';
-import type { ProjectDocument } from '../src/core/model/projectDocument';
-import type { Settings } from '../src/core/model/settings';
-import { Editor, type EditorSession } from '../src/features/editor/store/editor';
-import { createPointerHandler } from '../src/features/editor/store/pointerHandler';
-import type { Tool } from '../src/features/editor/tools/tool';
-import { createPlanDocument, createProjectDocument, createSettings } from './factories';
+import type { ProjectSessionState } from '../../../src/core/database/projectSession';
+import type { Point } from '../../../src/core/geometry/point';
+import type { ProjectDocument } from '../../../src/core/model/projectDocument';
+import type { Settings } from '../../../src/core/model/settings';
+import { Editor, type EditorSession } from '../../../src/features/editor/store/editor';
+import { createPointerHandler } from '../../../src/features/editor/store/pointerHandler';
+import type { Tool } from '../../../src/features/editor/tools/tool';
+import { createPlanDocument, createProjectDocument, createSettings } from '../data/factories';
 
 /** A session that keeps its document in memory and saves nothing. */
 export function createMemorySession(document: ProjectDocument): EditorSession {

@@ -1,14 +1,14 @@
-import { HOUSE } from '../dev/samples/house';
-import { SHOP } from '../dev/samples/shop';
-import { createSampleProject } from '../dev/samples/siteLayout';
-import { WAREHOUSE } from '../dev/samples/warehouse';
-import { LIMITS } from '../src/core/model/limits';
-import type { ProjectDocument } from '../src/core/model/projectDocument';
-import type { Settings } from '../src/core/model/settings';
-import { createFormatter } from '../src/core/units/formatter';
-import { computeCheckGroups } from '../src/features/checks/computeChecks';
-import { SECTION_NAMES } from '../src/features/report/options/reportSections';
-import type { ReportInput } from '../src/features/report/reportInput';
+import { HOUSE } from '../../../dev/samples/house';
+import { SHOP } from '../../../dev/samples/shop';
+import { createSampleProject } from '../../../dev/samples/siteLayout';
+import { WAREHOUSE } from '../../../dev/samples/warehouse';
+import { LIMITS } from '../../../src/core/model/limits';
+import type { ProjectDocument } from '../../../src/core/model/projectDocument';
+import type { Settings } from '../../../src/core/model/settings';
+import { createFormatter } from '../../../src/core/units/formatter';
+import { computeCheckGroups } from '../../../src/features/checks/computeChecks';
+import { SECTION_NAMES } from '../../../src/features/report/options/reportSections';
+import type { ReportInput } from '../../../src/features/report/reportInput';
 import { createSettings } from './factories';
 
 const UK_LOCALE = {

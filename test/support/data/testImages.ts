@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import type { Point } from '../src/core/geometry/point';
-import { loadSkia } from './skia';
+import type { Point } from '../../../src/core/geometry/point';
+import { loadSkia } from '../services/skia';
 
 /** The values of Skia's `ImageFormat`. */
 const IMAGE_FORMATS = { jpeg: 3, png: 4, webp: 6 };

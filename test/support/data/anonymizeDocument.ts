@@ -1,4 +1,4 @@
-import type { ProjectDocument } from '../src/core/model/projectDocument';
+import type { ProjectDocument } from '../../../src/core/model/projectDocument';
 
 /** Replaces ids and file paths by their order of appearance, so that copies compare as equal. */
 export function anonymizeDocument({ project, plans, reportOptions, pricing }: ProjectDocument) {

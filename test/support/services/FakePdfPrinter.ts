@@ -1,6 +1,6 @@
-import { writeBytes } from '../src/core/services/fileBytes';
-import type { FileStore } from '../src/core/services/fileStore';
-import type { PdfPrinter } from '../src/core/services/services';
+import { writeBytes } from '../../../src/core/services/fileBytes';
+import type { FileStore } from '../../../src/core/services/fileStore';
+import type { PdfPrinter } from '../../../src/core/services/services';
 
 type PrintJob = Parameters<PdfPrinter['printPdf']>[0];
 

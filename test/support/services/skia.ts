@@ -1,4 +1,4 @@
-import type { SkiaApi } from '../src/core/services/services';
+import type { SkiaApi } from '../../../src/core/services/services';
 
 let skiaPromise: Promise<SkiaApi> | undefined;
 

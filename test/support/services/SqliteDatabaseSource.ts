@@ -3,9 +3,9 @@ import watermelonLogger from '@nozbe/watermelondb/utils/common/logger';
 import { toPromise } from '@nozbe/watermelondb/utils/fp/Result';
 import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
-import { migrations } from '../src/core/database/migrations';
-import { schema, TABLE_NAMES } from '../src/core/database/schema';
-import type { DatabaseSource } from '../src/core/services/services';
+import { migrations } from '../../../src/core/database/migrations';
+import { schema, TABLE_NAMES } from '../../../src/core/database/schema';
+import type { DatabaseSource } from '../../../src/core/services/services';
 
 watermelonLogger.silence();
 

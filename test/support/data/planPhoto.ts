@@ -1,7 +1,7 @@
-import { convertToRadians } from '../src/core/geometry/angle';
-import { createRectangleQuad, mapQuad } from '../src/core/geometry/homography';
-import type { Point } from '../src/core/geometry/point';
-import { listRingEdges } from '../src/core/geometry/polygon';
+import { convertToRadians } from '../../../src/core/geometry/angle';
+import { createRectangleQuad, mapQuad } from '../../../src/core/geometry/homography';
+import type { Point } from '../../../src/core/geometry/point';
+import { listRingEdges } from '../../../src/core/geometry/polygon';
 import { createImage } from './testImages';
 
 export const SHEET_SIZE_M = { width: 20, height: 14 };

@@ -1,5 +1,5 @@
-import type { CableRoute } from '../src/core/model/cableRoute';
-import { createFormatter } from '../src/core/units/formatter';
+import type { CableRoute } from '../../../src/core/model/cableRoute';
+import { createFormatter } from '../../../src/core/units/formatter';
 import { createPlanDocument, createProjectDocument, createRoute } from './factories';
 
 /** A project with one plan at 40 px/m. */

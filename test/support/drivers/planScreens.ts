@@ -1,8 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import type { Point } from '../src/core/geometry/point';
-import type { PlanDocument } from '../src/core/model/planDocument';
+import type { Point } from '../../../src/core/geometry/point';
+import type { PlanDocument } from '../../../src/core/model/planDocument';
 import { findCanvas } from './canvasDriver';
-import { createPlanDocument, createProjectDocument } from './factories';
+import { createPlanDocument, createProjectDocument } from '../data/factories';
 import {
   fillField,
   pressButton,
@@ -10,7 +10,7 @@ import {
   renderApp,
   type RenderAppOptions,
 } from './renderApp';
-import { loadSkia } from './skia';
+import { loadSkia } from '../services/skia';
 
 type TestApp = Awaited<ReturnType<typeof renderApp>>;
 

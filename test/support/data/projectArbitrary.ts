@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { z } from 'zod';
-import { PLAN_COLLECTION_NAMES } from '../src/core/model/planDocument';
-import { backupSchema, convertToDocument } from '../src/features/backup/backupFormat';
+import { PLAN_COLLECTION_NAMES } from '../../../src/core/model/planDocument';
+import { backupSchema, convertToDocument } from '../../../src/features/backup/backupFormat';
 
 const TRICKY_TEXTS = [
   `O'Neil "A&B"`,

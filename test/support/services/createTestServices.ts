@@ -1,14 +1,14 @@
-import { FakeDocumentPicker } from '../dev/fakes/FakeDocumentPicker';
-import { FakeIncomingFiles } from '../dev/fakes/FakeIncomingFiles';
-import { FakePhotoSource } from '../dev/fakes/FakePhotoSource';
-import { FakeSharer } from '../dev/fakes/FakeSharer';
-import { writeBytes } from '../src/core/services/fileBytes';
-import type { Locale, Services, SkiaApi } from '../src/core/services/services';
+import { FakeDocumentPicker } from '../../../dev/fakes/FakeDocumentPicker';
+import { FakeIncomingFiles } from '../../../dev/fakes/FakeIncomingFiles';
+import { FakePhotoSource } from '../../../dev/fakes/FakePhotoSource';
+import { FakeSharer } from '../../../dev/fakes/FakeSharer';
+import { writeBytes } from '../../../src/core/services/fileBytes';
+import type { Locale, Services, SkiaApi } from '../../../src/core/services/services';
 import { FakeFileStore } from './FakeFileStore';
 import { FakePdfPrinter } from './FakePdfPrinter';
 import { FakePdfRasterizer } from './FakePdfRasterizer';
 import { SqliteDatabaseSource } from './SqliteDatabaseSource';
-import { createImage } from './testImages';
+import { createImage } from '../data/testImages';
 
 // prettier-ignore
 export const LOCALES = {

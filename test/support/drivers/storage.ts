@@ -1,10 +1,10 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
-import { readProjectDocument } from '../src/core/database/projectQueries';
-import { openRepositories } from '../src/core/database/repositories';
-import type { ProjectDocument } from '../src/core/model/projectDocument';
-import { prepareExport, writeBackup } from '../src/features/backup/exportBackup';
-import { importBackup } from '../src/features/backup/importBackup';
-import { createTestServices, type TestServiceOptions } from './createTestServices';
+import { readProjectDocument } from '../../../src/core/database/projectQueries';
+import { openRepositories } from '../../../src/core/database/repositories';
+import type { ProjectDocument } from '../../../src/core/model/projectDocument';
+import { prepareExport, writeBackup } from '../../../src/features/backup/exportBackup';
+import { importBackup } from '../../../src/features/backup/importBackup';
+import { createTestServices, type TestServiceOptions } from '../services/createTestServices';
 
 export const BACKUP_PATH = 'temporary/picked/backup';
 

@@ -1,7 +1,7 @@
-import { writeBytes } from '../src/core/services/fileBytes';
-import { createTemporaryPath, type FileStore } from '../src/core/services/fileStore';
-import type { OpenPdfResult, PageSize, PdfRasterizer } from '../src/core/services/services';
-import { createImage } from './testImages';
+import { writeBytes } from '../../../src/core/services/fileBytes';
+import { createTemporaryPath, type FileStore } from '../../../src/core/services/fileStore';
+import type { OpenPdfResult, PageSize, PdfRasterizer } from '../../../src/core/services/services';
+import { createImage } from '../data/testImages';
 
 /** Opens any path as a document with `pageSizes`, and renders its pages as blank JPEGs. */
 export class FakePdfRasterizer implements PdfRasterizer {
