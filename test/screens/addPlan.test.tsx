@@ -45,6 +45,16 @@ describe('an image', () => {
       heightPx: 600,
     });
     expect(plan.pxPerMetre).toBeUndefined();
+  });
+
+  it('leaves only the plan image in the file store', async () => {
+    const app = await openAddPlan();
+    await choosePlanFile(app, await createImageFile());
+
+    await pressButton('Continue');
+    await waitForCalibration();
+
+    const [{ plan }] = await loadPlans(app);
     await waitFor(() => expect(app.services.fileStore.listPaths()).toEqual([plan.imageUri]));
   });
 

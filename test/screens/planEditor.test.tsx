@@ -252,7 +252,7 @@ describe('React renders', () => {
     return { canvas, onRender };
   }
 
-  it('none until a pan ends', async () => {
+  it('do not occur until a pan ends', async () => {
     const { canvas, onRender } = await openProfiledEditor();
 
     await canvas.press({ x: 600, y: 700 });
@@ -264,7 +264,7 @@ describe('React renders', () => {
     expect(onRender).toHaveBeenCalled();
   });
 
-  it('none until a pinch ends', async () => {
+  it('do not occur until a pinch ends', async () => {
     const { canvas, onRender } = await openProfiledEditor();
     const createFingers = (offsetDp: number) =>
       [-offsetDp, offsetDp].map((x) => ({ x: 195 + x, y: 300 }));

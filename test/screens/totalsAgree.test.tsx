@@ -40,14 +40,20 @@ async function openOverview() {
   return app;
 }
 
-it('shows the totals on screen', async () => {
+it('shows the totals on the overview', async () => {
   await openOverview();
 
   expect(await screen.findByLabelText(/560\.7 m.*3 boxes/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^PoE load, 45\.5 W/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/9,072 GB/)).toBeOnTheScreen();
+});
+
+it('shows the price total in Materials', async () => {
+  await openOverview();
+
   await pressButton(/^Materials/);
   await pressControl('radio', 'Prices');
+
   expect((await screen.findAllByText('£407.98'))[0]).toBeOnTheScreen();
 });
 
