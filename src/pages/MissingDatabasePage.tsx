@@ -13,7 +13,7 @@ export function MissingDatabasePage({ onRetry }: { onRetry: () => void }) {
   const dialogs = useDialogs();
 
   async function startEmpty() {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: 'Start with no projects?',
       message:
         'The plan images and site photos that remain will be deleted. You can then import your backups.',

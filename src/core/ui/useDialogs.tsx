@@ -23,28 +23,31 @@ interface ConfirmOptions {
 function createDialogs(store: OverlayStore) {
   /** Resolves to the value that the dialog closes with, or to undefined when it is dismissed. */
   function showDialog<Value>(
-    render: (close: (value?: Value) => void) => ReactElement,
+    render: (closeDialog: (value?: Value) => void) => ReactElement,
   ): Promise<Value | undefined> {
     Keyboard.dismiss();
     return new Promise((resolve) => {
-      const removeDialog = openDialog(store, { element: render(close), dismiss: () => close() });
-      function close(value?: Value) {
+      const removeDialog = openDialog(store, {
+        element: render(closeDialog),
+        dismiss: () => closeDialog(),
+      });
+      function closeDialog(value?: Value) {
         removeDialog();
         resolve(value);
       }
     });
   }
 
-  function choose<const Value>(options: ChoiceOptions<Value>): Promise<Value | undefined> {
-    return showDialog<Value>((close) => <ChoiceDialog {...options} onClose={close} />);
+  function askChoice<const Value>(options: ChoiceOptions<Value>): Promise<Value | undefined> {
+    return showDialog<Value>((closeDialog) => <ChoiceDialog {...options} onClose={closeDialog} />);
   }
 
-  async function confirm({
+  async function askConfirmation({
     confirmLabel,
     isDestructive,
     ...options
   }: ConfirmOptions): Promise<boolean> {
-    const choice = await choose({
+    const choice = await askChoice({
       ...options,
       options: [{ value: true, label: confirmLabel, isDestructive }],
     });
@@ -52,7 +55,7 @@ function createDialogs(store: OverlayStore) {
   }
 
   function confirmDiscard(message = 'What you entered has not been saved.'): Promise<boolean> {
-    return confirm({
+    return askConfirmation({
       title: 'Discard changes?',
       message,
       confirmLabel: 'Discard',
@@ -61,39 +64,39 @@ function createDialogs(store: OverlayStore) {
     });
   }
 
-  async function alert(options: { title: string; message: string }): Promise<void> {
-    await choose({ ...options, options: [], cancelLabel: 'OK' });
+  async function showAlert(options: { title: string; message: string }): Promise<void> {
+    await askChoice({ ...options, options: [], cancelLabel: 'OK' });
   }
 
   function showError(title: string, error: unknown): Promise<void> {
-    return alert({ title, message: getUserMessage(error, UNEXPECTED_ERROR_MESSAGE) });
+    return showAlert({ title, message: getUserMessage(error, UNEXPECTED_ERROR_MESSAGE) });
   }
 
   function showMenu(options: MenuOptions): void {
-    void showDialog((close) => <Menu {...options} onClose={() => close()} />);
+    void showDialog((closeDialog) => <Menu {...options} onClose={() => closeDialog()} />);
   }
 
-  function prompt(options: PromptOptions): Promise<string | undefined> {
+  function askText(options: PromptOptions): Promise<string | undefined> {
     return new Promise((resolve) => {
       let hasEdits = false;
       const removeDialog = openDialog(store, {
-        dismiss,
+        dismiss: dismissPrompt,
         element: (
           <PromptDialog
             {...options}
             onEditedChange={(isEdited) => (hasEdits = isEdited)}
-            onDismiss={dismiss}
-            onClose={close}
+            onDismiss={dismissPrompt}
+            onClose={closeDialog}
           />
         ),
       });
-      function close(text: string | undefined) {
+      function closeDialog(text: string | undefined) {
         removeDialog();
         resolve(text);
       }
-      function dismiss() {
-        if (!hasEdits) close(undefined);
-        else void confirmDiscard().then((isConfirmed) => isConfirmed && close(undefined));
+      function dismissPrompt() {
+        if (!hasEdits) closeDialog(undefined);
+        else void confirmDiscard().then((isConfirmed) => isConfirmed && closeDialog(undefined));
       }
     });
   }
@@ -105,19 +108,19 @@ function createDialogs(store: OverlayStore) {
   ): Promise<Result | undefined> {
     const controller = new AbortController();
     const progressStore = createStore<TaskProgress>(() => ({ isCancelling: false }));
-    function cancel() {
+    function cancelTask() {
       if (!isCancellable) return;
       progressStore.setState({ isCancelling: true });
       controller.abort();
     }
     Keyboard.dismiss();
     const removeDialog = openDialog(store, {
-      dismiss: cancel,
+      dismiss: cancelTask,
       element: (
         <ProgressDialog
           title={title}
           progressStore={progressStore}
-          onCancel={isCancellable ? cancel : undefined}
+          onCancel={isCancellable ? cancelTask : undefined}
         />
       ),
     });
@@ -137,7 +140,16 @@ function createDialogs(store: OverlayStore) {
     }
   }
 
-  return { alert, choose, confirm, confirmDiscard, prompt, runWithProgress, showError, showMenu };
+  return {
+    showAlert,
+    askChoice,
+    askConfirmation,
+    confirmDiscard,
+    askText,
+    runWithProgress,
+    showError,
+    showMenu,
+  };
 }
 
 export type Dialogs = ReturnType<typeof createDialogs>;

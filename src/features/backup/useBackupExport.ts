@@ -14,7 +14,7 @@ export function useBackupExport(): (projectId: string) => void {
   const dialogs = useDialogs();
 
   function confirmWarnings(warnings: readonly string[]) {
-    return dialogs.confirm({
+    return dialogs.askConfirmation({
       title: 'The backup would be incomplete',
       message: joinSentences(warnings),
       confirmLabel: 'Export anyway',

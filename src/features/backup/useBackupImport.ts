@@ -30,7 +30,8 @@ export function useBackupImport(onImported?: (projectId: string) => void): Backu
 
     const { value: project, repairs } = result;
     if (repairs.length === 0) showToast({ message: `Imported “${project.name}”` });
-    else await dialogs.alert({ title: 'Imported with warnings', message: joinSentences(repairs) });
+    else
+      await dialogs.showAlert({ title: 'Imported with warnings', message: joinSentences(repairs) });
     onImported?.(project.id);
   }
 

@@ -26,7 +26,7 @@ export function CableTypePicker({ value, onChange }: CableTypePickerProps) {
   const selectedName = createCableTypeResolver(settings)(value).name;
 
   async function addType() {
-    const name = await dialogs.prompt({
+    const name = await dialogs.askText({
       title: 'Add cable type',
       label: 'Name',
       placeholder: 'Cat6 shielded',
@@ -38,7 +38,7 @@ export function CableTypePicker({ value, onChange }: CableTypePickerProps) {
     );
     if (listedName !== undefined) return onChange(listedName);
 
-    const medium = await dialogs.choose({
+    const medium = await dialogs.askChoice({
       title: `What kind of cable is ${name}?`,
       message: 'Only twisted pair is checked for length and power loss.',
       options: MEDIUM_OPTIONS,

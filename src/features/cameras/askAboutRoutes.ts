@@ -11,7 +11,7 @@ export function askAboutRoutes(dialogs: Dialogs, { cameraLabels, routeCount }: R
   const isSingleCamera = cameraLabels.length === 1;
   const subject = isSingleCamera ? cameraLabels[0] : formatCount(cameraLabels.length, 'camera');
   const cables = routeCount === 1 ? 'cable' : 'cables';
-  return dialogs.choose({
+  return dialogs.askChoice({
     title: `Delete ${subject}?`,
     message: `${isSingleCamera ? 'It has' : 'They have'} ${formatCount(routeCount, 'cable')}. A cable that you keep stays in the totals, unassigned.`,
     options: [

@@ -51,7 +51,7 @@ export function ProjectDefaultsForm({ renderCableFields }: ProjectDefaultsFormPr
     editProject((project) => ({ cableDefaults: { ...project.cableDefaults, ...patch } }));
 
   async function applyToExistingCameras() {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: `Change ${differingCameras}?`,
       message: 'Their own recording settings are replaced with these defaults.',
       confirmLabel: 'Change',

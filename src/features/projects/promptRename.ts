@@ -8,7 +8,7 @@ export async function promptRename(
 ): Promise<void> {
   let typedName: string | undefined = name;
   for (;;) {
-    typedName = await dialogs.prompt({
+    typedName = await dialogs.askText({
       title,
       label: 'Name',
       initialValue: typedName,

@@ -43,7 +43,7 @@ function createProjectActions(
         planCount === 0
           ? 'It has no plans.'
           : `Its ${formatCount(planCount, 'plan')} and ${formatCount(cameraCount, 'camera')} will be deleted too.`;
-      const isConfirmed = await dialogs.confirm({
+      const isConfirmed = await dialogs.askConfirmation({
         title: `Delete “${project.name}”?`,
         message: `${contents} ${describeExportStatus(project)} This cannot be undone.`,
         confirmLabel: 'Delete',

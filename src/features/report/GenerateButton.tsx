@@ -33,7 +33,7 @@ export function GenerateButton({
       );
       if (pdfPath !== undefined) onGenerated(pdfPath);
     } catch (error) {
-      const shouldRetry = await dialogs.confirm({
+      const shouldRetry = await dialogs.askConfirmation({
         title: 'The PDF could not be generated',
         message: getUserMessage(error, FAILURE_MESSAGE),
         confirmLabel: 'Try again',

@@ -38,7 +38,7 @@ export function LogoPicker() {
   }
 
   async function removeLogo() {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: 'Remove the logo?',
       message: 'New reports will show only your company name.',
       confirmLabel: 'Remove',

@@ -30,7 +30,7 @@ export function UnsavedEditsGuard({ projectId }: { projectId: string }) {
 
   const leaveProject = useExclusiveAction(async (action: NavigationAction) => {
     if (await session.save()) return navigation.dispatch(action);
-    const choice = await dialogs.choose({
+    const choice = await dialogs.askChoice({
       title: 'Your last changes are not saved',
       message:
         'Sightcone keeps trying while it is open, but closing the app would lose them. A backup exported now includes them.',

@@ -45,7 +45,7 @@ describe('a dialog', () => {
   it('hides the screen behind it from screen readers', () => {
     const dialogs = renderOverlays();
 
-    startDialog(() => dialogs.alert({ title: 'Title', message: 'Message' }));
+    startDialog(() => dialogs.showAlert({ title: 'Title', message: 'Message' }));
 
     expect(screen.queryByRole('button', { name: 'Behind' })).toBeNull();
   });
@@ -53,14 +53,16 @@ describe('a dialog', () => {
   it('announces its title to screen readers', () => {
     const dialogs = renderOverlays();
 
-    startDialog(() => dialogs.alert({ title: 'Could not export', message: 'Message' }));
+    startDialog(() => dialogs.showAlert({ title: 'Could not export', message: 'Message' }));
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Could not export');
   });
 
   it('resolves to false when a confirmation is cancelled', async () => {
     const dialogs = renderOverlays();
-    const result = startDialog(() => dialogs.confirm({ title: 'Delete?', confirmLabel: 'Delete' }));
+    const result = startDialog(() =>
+      dialogs.askConfirmation({ title: 'Delete?', confirmLabel: 'Delete' }),
+    );
 
     await pressButton('Cancel');
 
@@ -69,7 +71,7 @@ describe('a dialog', () => {
 
   it('keeps a prompt open while its text is invalid', async () => {
     const dialogs = renderOverlays();
-    startDialog(() => dialogs.prompt({ title: 'Rename', label: 'Name', initialValue: '  ' }));
+    startDialog(() => dialogs.askText({ title: 'Rename', label: 'Name', initialValue: '  ' }));
 
     await pressButton('Save');
 
@@ -105,7 +107,7 @@ describe('a toast', () => {
     await pressButton('Show');
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
-    startDialog(() => dialogs.alert({ title: 'Title', message: 'Message' }));
+    startDialog(() => dialogs.showAlert({ title: 'Title', message: 'Message' }));
     await pressButton('OK');
 
     expect(screen.getByText('Saved')).toBeOnTheScreen();
@@ -145,7 +147,7 @@ describe('a second sheet', () => {
       </Sheet>,
     );
 
-    startDialog(() => dialogs.alert({ title: 'Title', message: 'Message' }));
+    startDialog(() => dialogs.showAlert({ title: 'Title', message: 'Message' }));
 
     const [, childModal] = screen.UNSAFE_getAllByType(Modal);
     expect(within(childModal).getByText('Message')).toBeOnTheScreen();
@@ -175,7 +177,9 @@ describe('the back button over a sheet', () => {
   it('dismisses a dialog above the sheet, and not the sheet', async () => {
     const onClose = jest.fn();
     const dialogs = renderOverlays(<Sheet title="Details" onClose={onClose} />);
-    const result = startDialog(() => dialogs.confirm({ title: 'Delete?', confirmLabel: 'Delete' }));
+    const result = startDialog(() =>
+      dialogs.askConfirmation({ title: 'Delete?', confirmLabel: 'Delete' }),
+    );
 
     await pressBackButton();
 

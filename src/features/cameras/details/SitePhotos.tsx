@@ -28,7 +28,7 @@ export function SitePhotos({ photoUris, onChange }: SitePhotosProps) {
   const buttonProps = { variant: 'secondary', size: 'compact', disabled: !!busyOrigin } as const;
 
   async function deletePhoto(path: string) {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: 'Delete this photo?',
       message: 'It is removed from the camera, its report sheet and later backups.',
       confirmLabel: 'Delete',

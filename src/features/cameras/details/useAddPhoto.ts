@@ -19,7 +19,7 @@ export function useAddPhoto(onStored: (path: string) => Promise<void>) {
     const result = await photoSource.takePhoto();
     if (result.status !== 'denied' && result.status !== 'unavailable') return result;
     const isDenied = result.status === 'denied';
-    const choice = await dialogs.choose({
+    const choice = await dialogs.askChoice({
       title: isDenied ? 'Camera access is off' : 'No camera available',
       message: isDenied
         ? 'Sightcone needs the camera to photograph the site. Allow it in Settings, or choose a photo you already have.'

@@ -24,7 +24,7 @@ export function DeleteCameraButton({ camera, routes, onDelete }: DeleteCameraBut
       const answer = await askAboutRoutes(dialogs, question);
       return answer && (answer === 'delete' ? routes : []);
     }
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: `Delete ${camera.label}?`,
       message: 'Its settings, note and photos go with it. This cannot be undone.',
       confirmLabel: 'Delete',

@@ -35,7 +35,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
   }
 
   async function deletePreset({ id, name }: SensorPreset) {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: `Delete ${name}?`,
       message: 'Cameras that use it keep their sensor size.',
       confirmLabel: 'Delete preset',

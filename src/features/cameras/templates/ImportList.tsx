@@ -22,7 +22,7 @@ export function ImportList() {
   if (!imports?.length) return null;
 
   async function removeImport({ id, fileName, templateCount }: ImportSummary) {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: `Remove ${fileName}?`,
       message: `This removes ${formatCameraCount(templateCount, formatter)} from My cameras, with any edits you made to them. Cameras on your plans stay.`,
       confirmLabel: 'Remove list',

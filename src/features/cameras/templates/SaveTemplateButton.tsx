@@ -24,7 +24,7 @@ export const SaveTemplateButton = memo(
 
     async function saveTemplate() {
       const camera = getCamera();
-      const name = await dialogs.prompt({
+      const name = await dialogs.askText({
         title: 'Save to My cameras',
         label: 'Name',
         initialValue: `${formatMegapixels(camera, formatter)} ${camera.model ?? 'camera'}, ${formatLens(camera, formatter)}`,

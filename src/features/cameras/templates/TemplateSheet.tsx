@@ -36,7 +36,10 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps) {
 
   async function saveTemplate({ name }: { name: string }) {
     if (!cameraForm.isValid) {
-      void dialogs.alert({ title: 'Camera not saved', message: 'Correct the marked field first.' });
+      void dialogs.showAlert({
+        title: 'Camera not saved',
+        message: 'Correct the marked field first.',
+      });
       return;
     }
     try {
@@ -48,7 +51,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps) {
   }
 
   async function deleteTemplate({ id, name }: CameraTemplate) {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: `Delete ${name}?`,
       message: 'Cameras already placed from it stay on their plans.',
       confirmLabel: 'Delete camera',

@@ -26,7 +26,7 @@ export function AreaPanel({ area }: { area: CoverageArea }) {
     editor.commitEdit((document) => updateEntity(document, 'areas', area.id, patch));
 
   async function renameArea() {
-    const name = await dialogs.prompt({
+    const name = await dialogs.askText({
       title: 'Rename area',
       label: 'Name',
       initialValue: area.name,

@@ -12,7 +12,7 @@ export function LabelPrompt() {
   useEffect(() => {
     if (phase !== 'awaitingText') return;
     void dialogs
-      .prompt({
+      .askText({
         title: 'New label',
         label: 'Text',
         placeholder: 'Stockroom',

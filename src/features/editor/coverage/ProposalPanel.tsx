@@ -43,7 +43,7 @@ function FailureBanner({ failures }: Pick<Proposal, 'failures'>) {
     <Banner
       message={title}
       actionLabel="See why"
-      onPress={() => void dialogs.alert({ title, message })}
+      onPress={() => void dialogs.showAlert({ title, message })}
     />
   );
 }

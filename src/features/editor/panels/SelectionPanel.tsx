@@ -42,7 +42,7 @@ function LabelPanel({ label }: { label: Label }) {
   const dialogs = useDialogs();
 
   async function editText() {
-    const text = await dialogs.prompt({
+    const text = await dialogs.askText({
       title: 'Edit label',
       label: 'Text',
       initialValue: label.text,

@@ -29,7 +29,7 @@ export function PriceOptions({ bill, onChange }: PriceOptionsProps) {
   async function chooseCurrency(choice: string) {
     const currencyCode =
       choice === OTHER_CURRENCY
-        ? await dialogs.prompt({
+        ? await dialogs.askText({
             title: 'Currency',
             label: 'Currency code',
             schema: typedCurrencyCodeSchema,

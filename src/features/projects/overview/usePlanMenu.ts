@@ -38,7 +38,7 @@ export function usePlanMenu({ onCalibrate, onReplaceImage, onResizeGrid }: PlanM
 
   async function confirmDeletion(planDocument: PlanDocument) {
     const { id, name } = planDocument.plan;
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.askConfirmation({
       title: `Delete “${name}”?`,
       message: describeLoss(planDocument),
       confirmLabel: 'Delete',

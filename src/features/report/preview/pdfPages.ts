@@ -32,7 +32,7 @@ export async function openPdfPages(
     return image;
   }
 
-  async function close() {
+  async function closePages() {
     const results = await Promise.allSettled(imagesByKey.values());
     const paths = results.flatMap((image) =>
       image.status === 'fulfilled' ? image.value.path : [],
@@ -45,10 +45,10 @@ export async function openPdfPages(
       pageCount: document.pageCount,
       pageSize: await document.getPageSize(0),
       getPageImage,
-      close,
+      close: closePages,
     };
   } catch (error) {
-    await close();
+    await closePages();
     throw error;
   }
 }
