@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { expandBounds, type Bounds } from '../../core/geometry/bounds';
 import type { Point } from '../../core/geometry/point';
 import type { Segment } from '../../core/geometry/polyline';
@@ -66,6 +67,16 @@ export interface DrawingContext extends DrawingOptions {
   readonly detail: Detail;
 }
 
+/** During a drag, the id sets and most collections keep their reference from move to move. */
+const filterByIds = weakMapMemoize(
+  <Entity extends { id: string }>(
+    entities: readonly Entity[],
+    includedIds: ReadonlySet<string> | undefined,
+    excludedIds: ReadonlySet<string> | undefined,
+  ): readonly Entity[] =>
+    entities.filter(({ id }) => !excludedIds?.has(id) && (includedIds?.has(id) ?? true)),
+);
+
 export function createDrawingContext(
   document: PlanDocument,
   options: DrawingOptions,
@@ -81,7 +92,7 @@ export function createDrawingContext(
     if (hiddenLayers.includes(layer)) return [];
     if (OMITTED_LAYERS[detail].includes(layer)) return [];
     if (!excludedIds && !includedIds) return entities;
-    return entities.filter(({ id }) => !excludedIds?.has(id) && (includedIds?.has(id) ?? true));
+    return filterByIds(entities, includedIds, excludedIds);
   }
 
   return {
