@@ -13,16 +13,20 @@ interface LayerProps {
  * into a bitmap of its own size, so it covers the screen and a margin, never the whole plan.
  */
 export function CanvasLayer({ children }: LayerProps) {
-  const { viewport, size, marginDp } = useCanvasView();
+  const { viewport, liveViewport, size, marginDp } = useCanvasView();
   const width = size.width + 2 * marginDp;
   const height = size.height + 2 * marginDp;
-  return (
-    <ViewportTransform layoutViewport={viewport}>
-      <View style={{ position: 'absolute', left: -marginDp, top: -marginDp, width, height }}>
-        <Svg width={width} height={height} viewBox={`${-marginDp} ${-marginDp} ${width} ${height}`}>
-          {children}
-        </Svg>
-      </View>
-    </ViewportTransform>
+  const layer = (
+    <View style={{ position: 'absolute', left: -marginDp, top: -marginDp, width, height }}>
+      <Svg width={width} height={height} viewBox={`${-marginDp} ${-marginDp} ${width} ${height}`}>
+        {children}
+      </Svg>
+    </View>
+  );
+  // A view that cannot be panned always shows the committed viewport, so it needs no transform.
+  return liveViewport ? (
+    <ViewportTransform layoutViewport={viewport}>{layer}</ViewportTransform>
+  ) : (
+    layer
   );
 }

@@ -1,5 +1,6 @@
-import { useMemo, useState, type RefObject } from 'react';
+import { memo, useMemo, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Canvas, type CanvasHandle } from '../../../core/canvas/Canvas';
 import { Magnifier } from '../../../core/canvas/Magnifier';
 import { PlanBackground } from '../../../core/canvas/PlanBackground';
@@ -27,14 +28,23 @@ function Background({ onImageError }: { onImageError?: () => void }) {
   return <PlanBackground plan={plan} isImageHidden={isImageHidden} onImageError={onImageError} />;
 }
 
+const MagnifiedLayers = memo(function MagnifiedLayers() {
+  return (
+    <>
+      <Background />
+      <StaticLayer />
+      <InteractionLayer />
+    </>
+  );
+});
+
 function FingerMagnifier() {
-  const point = useEditorState((state) => state.magnifiedPoint);
+  // Every move creates a new point, also while the finger stays on one snap target.
+  const point = useEditorState(useShallow((state) => state.magnifiedPoint));
   return (
     point && (
       <Magnifier point={point}>
-        <Background />
-        <StaticLayer />
-        <InteractionLayer />
+        <MagnifiedLayers />
       </Magnifier>
     )
   );

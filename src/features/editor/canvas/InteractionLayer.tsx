@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 import { useCanvasView } from '../../../core/canvas/canvasContext';
 import { CanvasLayer } from '../../../core/canvas/CanvasLayer';
 import { convertToScreen } from '../../../core/canvas/viewport';
@@ -14,8 +15,10 @@ const SNAP_RING_RADIUS_DP = 20;
 function SnapRing() {
   const { viewport } = useCanvasView();
   const { accent } = useOverlayColors();
-  const point = useEditorState(({ snap, draft, magnifiedPoint }) =>
-    draft || magnifiedPoint ? snap?.point : undefined,
+  const point = useEditorState(
+    useShallow(({ snap, draft, magnifiedPoint }) =>
+      draft || magnifiedPoint ? snap?.point : undefined,
+    ),
   );
   if (!point) return null;
   const { x, y } = convertToScreen(point, viewport);

@@ -1,7 +1,9 @@
 import { Circle, Path } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 import { useCanvasView } from '../../../core/canvas/canvasContext';
 import { convertToScreen } from '../../../core/canvas/viewport';
 import { formatRings } from '../../drawing/pathData';
+import { getToolState } from '../store/editorState';
 import { useEditorState, useToolState } from '../store/useEditor';
 import { cableTool } from '../tools/cableTool';
 import { measureTool } from '../tools/measureTool';
@@ -12,8 +14,10 @@ import { SketchOverlay } from './SketchOverlay';
 import { useOverlayColors } from './useOverlayColors';
 
 export function CableOverlay() {
-  const { sketch } = useToolState(cableTool);
-  return <SketchOverlay points={listSketchPoints(sketch)} color="cable" />;
+  const points = useEditorState(
+    useShallow((state) => listSketchPoints(getToolState(state, cableTool).sketch)),
+  );
+  return <SketchOverlay points={points} color="cable" />;
 }
 
 export function MeasureOverlay() {

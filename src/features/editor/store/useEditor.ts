@@ -12,7 +12,7 @@ export function useEditor(): Editor {
   return editor;
 }
 
-/** `select` must return a stored reference or a primitive, never a new object. */
+/** `select` must return a stored reference or a primitive, unless it is wrapped in `useShallow`. */
 export function useEditorState<Value>(select: (state: EditorState) => Value): Value {
   return useStore(useEditor().store, select);
 }

@@ -28,6 +28,14 @@ function appendPoint({ points }: PolylineSketch, point: Point): PolylineSketch {
   return { points: lastPoint && isSamePoint(lastPoint, point) ? points : [...points, point] };
 }
 
+/** Keeps `sketch` while the finger stays on one snap target, so that it is not drawn again. */
+function movePendingPoint(sketch: PolylineSketch, point: Point): PolylineSketch {
+  const { points, pendingPoint } = sketch;
+  return pendingPoint && isSamePoint(pendingPoint, point)
+    ? sketch
+    : { points, pendingPoint: point };
+}
+
 /**
  * A tap adds a vertex. A drag adds one where it ends and, on an empty sketch, where it starts.
  * The second tap of a double tap adds nothing: the tool decides whether it finishes the sketch.
@@ -47,6 +55,6 @@ export function advanceSketch(
   const snap = findSnap(event.point);
   const point = snap?.point ?? event.point;
   return event.type === 'drag'
-    ? { sketch: { points: sketch.points, pendingPoint: point }, snap, magnifiedPoint: point }
+    ? { sketch: movePendingPoint(sketch, point), snap, magnifiedPoint: point }
     : { sketch: appendPoint(sketch, point), snap };
 }
