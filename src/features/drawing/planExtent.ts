@@ -4,6 +4,8 @@ import type { PlanDocument } from '../../core/model/planDocument';
 import { getCone, getCoverageScene } from '../coverage/coverageCache';
 
 const MARGIN_M = 1;
+/** A smaller gain from cropping does not justify cutting through the building's outer walls. */
+const MIN_CROP_MAGNIFICATION = 1.5;
 
 function listEntityPoints(document: PlanDocument): Point[] {
   const { cameras, headEnds, labels, routes, walls, areas } = document;
@@ -47,4 +49,15 @@ export function computeDrawnExtent(document: PlanDocument, targetHeightM: number
     maxX: Math.max(entities.maxX, Math.min(cones.maxX, plan.widthPx)),
     maxY: Math.max(entities.maxY, Math.min(cones.maxY, plan.heightPx)),
   };
+}
+
+/** What is drawn where that is a small part of the plan, and otherwise the whole plan. */
+export function computeIllustrationExtent(document: PlanDocument, targetHeightM: number): Bounds {
+  const whole = computePlanExtent(document, targetHeightM);
+  const drawn = computeDrawnExtent(document, targetHeightM);
+  const magnification = Math.min(
+    (whole.maxX - whole.minX) / (drawn.maxX - drawn.minX),
+    (whole.maxY - whole.minY) / (drawn.maxY - drawn.minY),
+  );
+  return magnification < MIN_CROP_MAGNIFICATION ? whole : drawn;
 }

@@ -1,6 +1,6 @@
 import { formatCount } from '../../../core/units/formatCount';
 import { joinParts } from '../../../core/units/joinParts';
-import { computeDrawnExtent } from '../../drawing/planExtent';
+import { computeIllustrationExtent } from '../../drawing/planExtent';
 import { fitFrame } from '../figures/figureFrame';
 import { createPicture } from '../figures/picture';
 import { createPlanFigure } from '../figures/planFigure';
@@ -142,7 +142,7 @@ export function addCover(context: ReportContext, warnings: readonly string[]): r
   const coverPlan = findCoverPlan(document);
   const figureHeightPt = flow.remainingHeightPt - summary.heightPt - 2 * FIGURE_SPACE_PT - 9;
   if (coverPlan && figureHeightPt >= MIN_FIGURE_HEIGHT_PT) {
-    const extent = computeDrawnExtent(coverPlan, document.project.targetHeightM);
+    const extent = computeIllustrationExtent(coverPlan, document.project.targetHeightM);
     const frame = fitFrame(extent, { widthPt: flow.widthPt, heightPt: figureHeightPt });
     const options = { detail: 'overview', hiddenLayers: ['areas'], isIllustration: true } as const;
     flow.addBlock(createPlanFigure(context, coverPlan, frame, options), {
