@@ -146,6 +146,7 @@ describe('lens options', () => {
 describe('a skipped row', () => {
   it.each([
     [';4MP;;;103', 'noName'],
+    ['Total;12MP;;;206', 'totalRow'],
     ['A;;;;103', 'noResolution'],
     ['A;4MP;;2.8mm;', 'noOptics'],
     ['A;4MP;;;130 diagonal', 'diagonalOnly'],

@@ -25,6 +25,8 @@ const TECHNICAL_FIELD_NAMES = FIELD_NAMES.filter((name) => name !== 'name' && na
 /** Leaves room for the lens that tells a model's templates apart. */
 const MAX_MODEL_LENGTH = LIMITS.nameLength - 30;
 const ROWS_PER_STEP = 20;
+/** A spreadsheet's closing row, whose sums can look like a resolution and an angle. */
+const TOTAL_ROW_NAME = /^((grand |sub-?)?totals?|sum(me)?|gesamt):?$/i;
 
 function getCell({ cells }: CsvRow, mapping: ColumnMapping, fieldName: FieldName): string {
   const columnIndex = mapping[fieldName];
@@ -51,6 +53,7 @@ function createRowReader({ headers }: CsvTable, mapping: ColumnMapping) {
     if (row.cells.slice(headers.length).some((cell) => cell.trim()))
       return { skipReason: 'extraCells' };
     if (name === '') return { skipReason: 'noName' };
+    if (TOTAL_ROW_NAME.test(name)) return { skipReason: 'totalRow' };
     if (name.length > MAX_MODEL_LENGTH) return { skipReason: 'longName' };
 
     return readTexts(...TECHNICAL_FIELD_NAMES.map((fieldName) => getCell(row, mapping, fieldName)));

@@ -2,6 +2,7 @@
 export const SKIP_REASONS = {
   extraCells: 'More cells than column names',
   noName: 'No model name',
+  totalRow: 'A total, not a camera',
   longName: 'Model name is too long',
   noResolution: 'No resolution in pixels or megapixels',
   noOptics: 'No angle, and no sensor with focal length',
