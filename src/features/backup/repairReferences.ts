@@ -1,3 +1,4 @@
+import { collectIds } from '../../core/collections/collectIds';
 import type { CableRoute } from '../../core/model/cableRoute';
 import type { HeadEnd } from '../../core/model/headEnd';
 import { formatCount } from '../../core/units/formatCount';
@@ -7,10 +8,6 @@ import type { Backup } from './backupFormat';
 export interface Repaired<Value> {
   readonly value: Value;
   readonly repairs: readonly string[];
-}
-
-function collectIds(entities: readonly { id: string }[]): Set<string> {
-  return new Set(entities.map(({ id }) => id));
 }
 
 function removeEntitiesWithoutPlan(backup: Backup): Repaired<Backup> {

@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { CableRoute } from '../../../core/model/cableRoute';
 import type { Camera } from '../../../core/model/camera';
 import { Button } from '../../../core/ui/Button';
@@ -37,7 +38,7 @@ export function DeleteCameraButton({ camera, routes, onDelete }: DeleteCameraBut
     const deletedRoutes = await chooseDeletedRoutes();
     if (!deletedRoutes) return;
     try {
-      await onDelete(new Set([camera, ...deletedRoutes].map(({ id }) => id)));
+      await onDelete(collectIds([camera, ...deletedRoutes]));
     } catch (error) {
       await dialogs.showError('Camera not deleted', error);
     }

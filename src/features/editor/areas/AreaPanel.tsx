@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { CoverageArea } from '../../../core/model/coverageArea';
 import { Button } from '../../../core/ui/Button';
 import { IconButton } from '../../../core/ui/IconButton';
@@ -12,7 +13,6 @@ import { DORI_LEVELS } from '../../optics/doriLevels';
 import { formatPct } from '../coverage/coverageText';
 import { useAreaResults } from '../coverage/useCoverage';
 import { updateEntity } from '../document/edits';
-import { collectIds } from '../document/entities';
 import { useEditor } from '../store/useEditor';
 import { openFillGaps } from './areaCommands';
 import { LevelPicker } from './LevelPicker';

@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { Point } from '../../../core/geometry/point';
 import { computeSignedArea } from '../../../core/geometry/polygon';
 import type { PlanDocument } from '../../../core/model/planDocument';
@@ -6,7 +7,7 @@ import { getCoverageScene } from '../../coverage/coverageCache';
 import { findRoomOutline } from '../../coverage/rooms/roomOutline';
 import { isProposalCurrent, type Proposal } from '../coverage/proposal';
 import { addEntities } from '../document/edits';
-import { collectIds, isEditable, NO_IDS, type IdSet } from '../document/entities';
+import { isEditable, NO_IDS, type IdSet } from '../document/entities';
 import { findEnclosingAreas } from '../document/hitTest';
 import { findHandle } from '../tools/handles';
 import { EMPTY_SKETCH, type PolylineSketch } from '../tools/polylineSketch';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { collectIds } from '../../../core/collections/collectIds';
 import { Button } from '../../../core/ui/Button';
 import { ListCard } from '../../../core/ui/Card';
 import { ListRow } from '../../../core/ui/ListRow';
@@ -6,7 +7,7 @@ import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { SwitchRow } from '../../../core/ui/SwitchRow';
 import type { AreaResult } from '../../coverage/planCoverage';
 import { DORI_LEVELS } from '../../optics/doriLevels';
-import { collectIds, NO_IDS, type IdSet } from '../document/entities';
+import { NO_IDS, type IdSet } from '../document/entities';
 import { formatPct } from './coverageText';
 
 const AREAS_PER_PAGE = 20;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
+import { collectIds } from '../../../core/collections/collectIds';
 import type { CameraSpecification } from '../../../core/model/camera';
 import { Banner } from '../../../core/ui/Banner';
 import { Button } from '../../../core/ui/Button';
@@ -14,7 +15,7 @@ import { applyRecordingDefaults } from '../../cameras/createCamera';
 import { TemplatePicker } from '../../cameras/templates/TemplatePicker';
 import { DEFAULT_MIN_COVERAGE_FRACTION } from '../../coverage/areaCoverage';
 import { formatCameraSummary } from '../../optics/cameraSummary';
-import { collectIds, isEditable, type IdSet } from '../document/entities';
+import { isEditable, type IdSet } from '../document/entities';
 import { useEditor, useEditorState, useToolState } from '../store/useEditor';
 import { cameraTool, getSourceSpecification } from '../tools/cameraTool';
 import { AreaChoices } from './AreaChoices';

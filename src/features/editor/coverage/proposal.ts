@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { Camera, CameraSpecification } from '../../../core/model/camera';
 import type { CoverageArea } from '../../../core/model/coverageArea';
 import type { PlanDocument } from '../../../core/model/planDocument';
@@ -8,7 +9,7 @@ import { computeOverallFraction } from '../../coverage/areaCoverage';
 import { getCoverageScene } from '../../coverage/coverageCache';
 import { getAreaResults } from '../../coverage/planCoverage';
 import { suggestCameras, type FailureReason } from '../../placement/suggestCameras';
-import { collectIds, type IdSet } from '../document/entities';
+import { type IdSet } from '../document/entities';
 import type { ToolContext } from '../tools/tool';
 
 export interface FillOptions {

@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { Point } from '../../../core/geometry/point';
 import type { Plan } from '../../../core/model/plan';
 import {
@@ -95,10 +96,6 @@ export function mapCollections<Content extends PlanContent>(
 
 export function pickEntities(content: PlanContent, ids: IdSet): PlanContent {
   return mapCollections(content, (entities) => entities.filter(({ id }) => ids.has(id)));
-}
-
-export function collectIds(entities: readonly { readonly id: string }[]): IdSet {
-  return new Set(entities.map(({ id }) => id));
 }
 
 export function collectEntryIds(entries: readonly PlanEntry[]): IdSet {

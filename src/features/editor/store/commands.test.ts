@@ -1,6 +1,6 @@
 import { createEditorDriver } from '../../../../test/support/drivers/editorDriver';
 import { createCamera, createHeadEnd, createRoute } from '../../../../test/support/data/factories';
-import { collectIds } from '../document/entities';
+import { collectIds } from '../../../core/collections/collectIds';
 import { cableTool } from '../tools/cableTool';
 import { headEndTool } from '../tools/headEndTool';
 import { selectTool } from '../tools/selectTool';

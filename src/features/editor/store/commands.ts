@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { CableRoute } from '../../../core/model/cableRoute';
 import type { Camera } from '../../../core/model/camera';
 import type { HeadEnd } from '../../../core/model/headEnd';
@@ -13,7 +14,7 @@ import { applyCameraEdit, type CameraEdit } from '../../cameras/cameraEdit';
 import { applySpecification, extractSpecification } from '../../cameras/specification';
 import { duplicateEntities } from '../document/duplication';
 import { addEntities, replaceEntities, updateEntity } from '../document/edits';
-import { collectIds, isEditable, NO_IDS, type IdSet } from '../document/entities';
+import { isEditable, NO_IDS, type IdSet } from '../document/entities';
 import { suggestFirstHeadEndKind } from '../document/headEndDefaults';
 import { listUncabledCameras, patchRoute } from '../document/routeEnds';
 import { headEndTool } from '../tools/headEndTool';

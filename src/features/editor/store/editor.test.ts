@@ -5,10 +5,10 @@ import {
   createLabel,
   createRoute,
 } from '../../../../test/support/data/factories';
+import { collectIds } from '../../../core/collections/collectIds';
 import { LIMITS } from '../../../core/model/limits';
 import { updatePlanDocument } from '../../../core/model/projectDocument';
 import { updateEntity } from '../document/edits';
-import { collectIds } from '../document/entities';
 import { cameraTool } from '../tools/cameraTool';
 import { selectTool } from '../tools/selectTool';
 

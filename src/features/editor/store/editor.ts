@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { collectIds } from '../../../core/collections/collectIds';
 import type { ProjectSession } from '../../../core/database/projectSession';
 import { LIMITS } from '../../../core/model/limits';
 import type { Plan } from '../../../core/model/plan';
@@ -12,7 +13,7 @@ import {
 import type { Settings } from '../../../core/model/settings';
 import type { RoutesQuestion } from '../../cameras/askAboutRoutes';
 import { deleteEntities, listOrphanedRoutes } from '../document/edits';
-import { collectIds, isEditable, NO_IDS, pickEntities, type IdSet } from '../document/entities';
+import { isEditable, NO_IDS, pickEntities, type IdSet } from '../document/entities';
 import {
   EMPTY_HISTORY,
   recordEdit,

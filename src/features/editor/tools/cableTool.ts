@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import { isSamePoint, type Point } from '../../../core/geometry/point';
 import { computePolylineLength } from '../../../core/geometry/polyline';
 import type { HeadEnd } from '../../../core/model/headEnd';
@@ -5,7 +6,7 @@ import type { PlanContent } from '../../../core/model/planDocument';
 import { createRoute, getRouteDefaults } from '../../cabling/createRoute';
 import { getUplinkRefusal } from '../../cabling/network';
 import { addEntities } from '../document/edits';
-import { collectIds, getPosition, NO_IDS } from '../document/entities';
+import { getPosition, NO_IDS } from '../document/entities';
 import { createLinkedHeadEnd } from '../document/headEndDefaults';
 import { findDevices, type DeviceEntry } from '../document/hitTest';
 import { extendPath } from '../document/routeEnds';

@@ -1,9 +1,10 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import type { Camera, CameraSpecification } from '../../../core/model/camera';
 import { getNextCameraLabel } from '../../cameras/cameraLabels';
 import { createCamera, getNextSpecification } from '../../cameras/createCamera';
 import { addEntities } from '../document/edits';
-import { collectIds, getPosition } from '../document/entities';
+import { getPosition } from '../document/entities';
 import { findHitIn } from '../document/hitTest';
 import { aimCamera } from './aiming';
 import { findManipulationIn } from './manipulation';

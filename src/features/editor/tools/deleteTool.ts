@@ -1,4 +1,4 @@
-import { collectIds } from '../document/entities';
+import { collectIds } from '../../../core/collections/collectIds';
 import { findHits } from '../document/hitTest';
 import type { Tool } from './tool';
 

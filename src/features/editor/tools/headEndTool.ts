@@ -1,8 +1,9 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { Point } from '../../../core/geometry/point';
 import type { HeadEnd } from '../../../core/model/headEnd';
 import { HEAD_END_KIND_NAMES } from '../../cabling/headEnds';
 import { addEntities } from '../document/edits';
-import { collectIds, getPosition } from '../document/entities';
+import { getPosition } from '../document/entities';
 import { createLinkedHeadEnd } from '../document/headEndDefaults';
 import { findHitIn } from '../document/hitTest';
 import { findManipulationIn } from './manipulation';

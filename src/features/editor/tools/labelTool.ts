@@ -1,7 +1,7 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { Point } from '../../../core/geometry/point';
 import { createId } from '../../../core/model/createId';
 import { addEntities } from '../document/edits';
-import { collectIds } from '../document/entities';
 import { findHitIn } from '../document/hitTest';
 import { findManipulationIn } from './manipulation';
 import type { Tool, ToolContext, ToolStep } from './tool';

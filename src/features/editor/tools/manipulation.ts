@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { Point } from '../../../core/geometry/point';
 import type { CableRoute } from '../../../core/model/cableRoute';
 import type {
@@ -6,13 +7,7 @@ import type {
   PlanDocument,
 } from '../../../core/model/planDocument';
 import { moveEntities, pickMovedEntities, replaceEntities, updateEntity } from '../document/edits';
-import {
-  collectIds,
-  getPosition,
-  listEntityPoints,
-  type IdSet,
-  type PlanEntry,
-} from '../document/entities';
+import { getPosition, listEntityPoints, type IdSet, type PlanEntry } from '../document/entities';
 import { findDevices, findEnclosingAreas, findHits } from '../document/hitTest';
 import { findClosestPoint } from '../document/proximity';
 import { getEndIndex } from '../document/routeEnds';

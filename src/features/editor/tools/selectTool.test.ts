@@ -8,7 +8,7 @@ import {
   createRoute,
   createWall,
 } from '../../../../test/support/data/factories';
-import { collectIds } from '../document/entities';
+import { collectIds } from '../../../core/collections/collectIds';
 import { removeSelectedVertex, selectTool } from './selectTool';
 
 const START = { x: 100, y: 100 };

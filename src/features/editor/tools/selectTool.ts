@@ -1,6 +1,7 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import { computeDistance, type Point } from '../../../core/geometry/point';
 import { replaceEntities } from '../document/edits';
-import { collectIds, findSoleEntity, NO_IDS, type IdSet } from '../document/entities';
+import { findSoleEntity, NO_IDS, type IdSet } from '../document/entities';
 import { findEnclosingAreas, findHits, TOUCH_RADIUS_DP } from '../document/hitTest';
 import {
   canRemoveVertex,

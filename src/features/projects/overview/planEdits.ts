@@ -1,3 +1,4 @@
+import { collectIds } from '../../../core/collections/collectIds';
 import type { HeadEnd } from '../../../core/model/headEnd';
 import {
   findPlanDocument,
@@ -37,7 +38,7 @@ export function movePlan(
 
 /** Head-ends on other plans lose an upstream head-end that was on the deleted plan. */
 export function deletePlan(document: ProjectDocument, planId: string): ProjectDocument {
-  const deletedIds = new Set(findPlanDocument(document, planId)?.headEnds.map(({ id }) => id));
+  const deletedIds = collectIds(findPlanDocument(document, planId)?.headEnds ?? []);
   const disconnectUpstream = (headEnd: HeadEnd): HeadEnd =>
     headEnd.upstreamHeadEndId !== undefined && deletedIds.has(headEnd.upstreamHeadEndId)
       ? { ...headEnd, upstreamHeadEndId: undefined }
