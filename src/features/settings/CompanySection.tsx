@@ -2,15 +2,14 @@ import { Card } from '../../core/ui/Card';
 import { Disclosure } from '../../core/ui/Disclosure';
 import { FormTextField } from '../../core/ui/form/FormFields';
 import { SectionHeader } from '../../core/ui/SectionHeader';
+import { joinParts } from '../../core/units/joinParts';
 import { LogoPicker } from './LogoPicker';
 import { useSettings } from './useSettings';
 import type { SettingsForm } from './useSettingsForm';
 
 export function CompanySection({ form }: { form: SettingsForm }) {
   const { companyPhone, companyEmail, companyWebsite, companyAddress } = useSettings();
-  const contactSummary = [companyPhone, companyEmail, companyWebsite, companyAddress]
-    .filter(Boolean)
-    .join(' · ');
+  const contactSummary = joinParts(companyPhone, companyEmail, companyWebsite, companyAddress);
   return (
     <>
       <SectionHeader title="Your company" description="Printed on the cover of each report." />

@@ -4,6 +4,7 @@ import { CardSectionList, type CardSection } from '../../../core/ui/CardSectionL
 import { RulerIcon, ScissorsIcon } from '../../../core/ui/icons';
 import { ListRow } from '../../../core/ui/ListRow';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { useSettings } from '../../settings/useSettings';
 import { selectCableOrders, type CableOrder } from '../cableOrder';
@@ -46,13 +47,11 @@ export function PullList({ document, onOpenEntity }: PullListProps) {
 
   function listOrderSections(order: CableOrder): CardSection[] {
     const { cableType, boxes } = order;
-    const description = [
+    const description = joinParts(
       formatShortCableTotal(order.total, formatter),
       boxes.length > 0 && `${formatBoxCount(boxes.length)} of ${boxLengthText}`,
       formatMinBoxCount(order),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
     return [
       { key: cableType, header: <SectionHeader title={cableType} description={description} /> },
       ...boxes.map((box, index) =>

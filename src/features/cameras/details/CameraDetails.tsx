@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { cameraSchema, type Camera } from '../../../core/model/camera';
 import { Disclosure } from '../../../core/ui/Disclosure';
 import { formatCount } from '../../../core/units/formatCount';
+import { joinParts } from '../../../core/units/joinParts';
 import type { CameraEdit } from '../cameraEdit';
 import { CameraForm } from '../form/CameraForm';
 import { CameraTextField } from '../form/CameraTextField';
@@ -31,9 +32,10 @@ export function CameraDetails({
 }: CameraDetailsProps) {
   const form = useCameraForm(camera, onEdit);
   const { note, photoUris = [] } = camera;
-  const summary = [note && 'A note', photoUris.length > 0 && formatCount(photoUris.length, 'photo')]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinParts(
+    note && 'A note',
+    photoUris.length > 0 && formatCount(photoUris.length, 'photo'),
+  );
 
   return (
     <CameraForm form={form} planHeightM={targetHeightM} header={<NameFields form={form} />}>

@@ -6,6 +6,7 @@ import { ErrorState } from '../../../core/ui/ErrorState';
 import { LoadingState } from '../../../core/ui/LoadingState';
 import { SectionHeader } from '../../../core/ui/SectionHeader';
 import { Text } from '../../../core/ui/Text';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { computeFieldOfView } from '../../optics/fieldOfView';
 import { computeMaxDistanceM } from '../../optics/pixelDensity';
@@ -46,14 +47,12 @@ export function TemplateMatchList({
   if (!saved.data) return null;
 
   const describeMatch = (specification: CameraSpecification) =>
-    [
+    joinParts(
       specification.lensType === 'varifocal' &&
         `At ${formatter.formatCompactNumber(specification.fMm, 2)} mm`,
       `${formatter.formatNumber(computeFieldOfView(specification).horizontalDeg, 0)}° wide`,
       `up to ${formatter.formatLength(computeMaxDistanceM(specification, densityPxPerM))}`,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   return (
     <>

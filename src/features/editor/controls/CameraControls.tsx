@@ -3,6 +3,7 @@ import type { CameraSpecification } from '../../../core/model/camera';
 import type { CameraTemplate } from '../../../core/model/cameraTemplate';
 import { CctvIcon, ChevronDownIcon } from '../../../core/ui/icons';
 import type { Formatter } from '../../../core/units/formatter';
+import { joinParts } from '../../../core/units/joinParts';
 import { useFormatter } from '../../../core/units/useFormatter';
 import { applyRecordingDefaults } from '../../cameras/createCamera';
 import { TemplatePicker } from '../../cameras/templates/TemplatePicker';
@@ -15,9 +16,7 @@ import { FloatingButton } from './FloatingButton';
 function describeCamera(specification: CameraSpecification, formatter: Formatter): string {
   const { model = '' } = specification;
   const opticsParts = formatOpticsSummary(specification, formatter).split(' · ');
-  return [model, ...opticsParts.filter((part) => !model.includes(part))]
-    .filter(Boolean)
-    .join(' · ');
+  return joinParts(model, ...opticsParts.filter((part) => !model.includes(part)));
 }
 
 /** Shows what the next camera will be, and offers My cameras instead. */
