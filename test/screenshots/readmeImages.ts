@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { withBrowserApp, type BrowserApp } from '../browser/BrowserApp';
 import { shareReport } from '../browser/jobSteps';
-import { runSteps, tap, tapRadio, type Step } from './scenario';
+import { runSteps, tapButton, tapRadio, type Step } from './scenario';
 import { OPEN_SHOP_PLAN, SELECT_CAMERA } from './scenarios/editor';
 import { applyVariant, BASE_VARIANT, type Variant } from './variants';
 
@@ -68,12 +68,12 @@ export async function writeReadmeImages(): Promise<void> {
     const [openProject, openPlan] = OPEN_SHOP_PLAN;
     const overview = await captureScreen(app, [openProject]);
     const editor = await captureScreen(app, [openPlan, SELECT_CAMERA]);
-    const coverage = await captureScreen(app, [tap('Area'), tap('Fit to screen')], {
+    const coverage = await captureScreen(app, [tapButton('Area'), tapButton('Fit to screen')], {
       colorScheme: 'dark',
     });
     const calculator = await captureScreen(app, [
-      tap('Back'),
-      tap('Camera calculator'),
+      tapButton('Back'),
+      tapButton('Camera calculator'),
       tapRadio('Varifocal'),
     ]);
     await writeRow(

@@ -28,7 +28,7 @@ export async function runSteps(app: BrowserApp, steps: readonly Step[]): Promise
   await app.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 }
 
-export function tap(name: Name): Step {
+export function tapButton(name: Name): Step {
   return (app) => app.tap(name);
 }
 
@@ -45,7 +45,7 @@ export function tapPlan(x: number, y: number, planWidthM = 20): Step {
   return async (app) => app.tap(await app.convertPlanPoint({ x, y }, planWidthM));
 }
 
-export function fill(label: Name, text: string): Step {
+export function fillField(label: Name, text: string): Step {
   return async (app) => {
     await app.fill(label, text);
     await app
@@ -55,7 +55,7 @@ export function fill(label: Name, text: string): Step {
   };
 }
 
-export function search(text: string): Step {
+export function enterSearchText(text: string): Step {
   return (app) =>
     app
       .getByRole('searchbox', /^Search/)
@@ -83,7 +83,7 @@ export function dropFile(createFile: () => Promise<{ name: string; buffer: Buffe
 }
 
 /** Restarts the app without waiting for its first screen. */
-export function restart(): Step {
+export function restartApp(): Step {
   return ({ page }) => page.reload();
 }
 

@@ -1,7 +1,7 @@
 import { BLANK_PLAN_PROJECT, BROKEN_PLAN_PROJECT, OVERFULL_PROJECT } from '../fixtures';
 import {
   setSwitch,
-  tap,
+  tapButton,
   tapMenuItem,
   tapPlan,
   tapRadio,
@@ -9,7 +9,7 @@ import {
   type Scenario,
 } from '../scenario';
 
-export const OPEN_SHOP_PLAN = [tap(/^High Street shop/), tap(/^Ground floor/)];
+export const OPEN_SHOP_PLAN = [tapButton(/^High Street shop/), tapButton(/^Ground floor/)];
 export const SELECT_CAMERA = tapPlan(18.4, 8.6);
 
 export const EDITOR_SCENARIOS: Scenario[] = [
@@ -18,11 +18,11 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     options: { samples: 'shop' },
     states: {
       filled: OPEN_SHOP_PLAN,
-      layers: [tap('Layers')],
-      more: [tap('Close'), tap('More')],
+      layers: [tapButton('Layers')],
+      more: [tapButton('Close'), tapButton('More')],
       'camera-list': [tapMenuItem('Camera list')],
-      'all-cameras': [tap('Close'), tap('All cameras')],
-      'edit-all': [tap('Edit all')],
+      'all-cameras': [tapButton('Close'), tapButton('All cameras')],
+      'edit-all': [tapButton('Edit all')],
     },
   },
   {
@@ -30,15 +30,15 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     options: { samples: 'shop' },
     states: {
       camera: [...OPEN_SHOP_PLAN, SELECT_CAMERA],
-      'camera-details': [tap('Details')],
-      'copy-menu': [tap('Close'), tap(/^Duplicate/)],
-      'delete-camera': [tap('Close'), tap('Delete')],
-      recorder: [tap('Cancel'), tapPlan(10.5, 5.9)],
-      'recorder-details': [tap('Details')],
-      cable: [tap('Close'), tapPlan(5, 1.6)],
-      'cable-details': [tap('Details')],
-      'head-end-picker': [tap(/^Head-end/)],
-      wall: [tap('Close'), tap('Close'), tapPlan(14, 23.5)],
+      'camera-details': [tapButton('Details')],
+      'copy-menu': [tapButton('Close'), tapButton(/^Duplicate/)],
+      'delete-camera': [tapButton('Close'), tapButton('Delete')],
+      recorder: [tapButton('Cancel'), tapPlan(10.5, 5.9)],
+      'recorder-details': [tapButton('Details')],
+      cable: [tapButton('Close'), tapPlan(5, 1.6)],
+      'cable-details': [tapButton('Details')],
+      'head-end-picker': [tapButton(/^Head-end/)],
+      wall: [tapButton('Close'), tapButton('Close'), tapPlan(14, 23.5)],
       area: [tapPlan(14, 13)],
       label: [tapPlan(4.6, 4.8)],
     },
@@ -48,7 +48,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     options: { samples: 'shop' },
     devices: ['tablet', 'landscape'],
     states: {
-      camera: [...OPEN_SHOP_PLAN, SELECT_CAMERA, tap('Details')],
+      camera: [...OPEN_SHOP_PLAN, SELECT_CAMERA, tapButton('Details')],
       recorder: [tapPlan(10.5, 5.9)],
       cable: [tapPlan(5, 1.6)],
     },
@@ -57,53 +57,58 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     name: 'editor-tools',
     options: { samples: 'shop' },
     states: {
-      camera: [...OPEN_SHOP_PLAN, tap('Camera')],
-      templates: [tap(/^Next camera/)],
-      cable: [tap('Close'), tap('Cable'), tapPlan(4, 12), tapPlan(9, 17)],
-      'cable-ends': [tap('Finish')],
-      wall: [tap('Add cable'), tap('Wall')],
-      equipment: [tap('More'), tapMenuItem('Equipment')],
-      measure: [tap('More'), tapMenuItem('Measure'), tapPlan(3, 12), tapPlan(12, 16)],
-      label: [tap('More'), tapMenuItem('Label'), tapPlan(16, 3), waitForText('New label')],
+      camera: [...OPEN_SHOP_PLAN, tapButton('Camera')],
+      templates: [tapButton(/^Next camera/)],
+      cable: [tapButton('Close'), tapButton('Cable'), tapPlan(4, 12), tapPlan(9, 17)],
+      'cable-ends': [tapButton('Finish')],
+      wall: [tapButton('Add cable'), tapButton('Wall')],
+      equipment: [tapButton('More'), tapMenuItem('Equipment')],
+      measure: [tapButton('More'), tapMenuItem('Measure'), tapPlan(3, 12), tapPlan(12, 16)],
+      label: [tapButton('More'), tapMenuItem('Label'), tapPlan(16, 3), waitForText('New label')],
     },
   },
   {
     name: 'editor-coverage',
     options: { samples: 'shop' },
     states: {
-      map: [...OPEN_SHOP_PLAN, tap('Area')],
-      'fill-gaps': [tap('Fill gaps')],
-      proposal: [tap('Find positions'), waitForText('Accept')],
-      inspect: [tap('Accept'), tapRadio('Inspect'), tapPlan(9, 14)],
+      map: [...OPEN_SHOP_PLAN, tapButton('Area')],
+      'fill-gaps': [tapButton('Fill gaps')],
+      proposal: [tapButton('Find positions'), waitForText('Accept')],
+      inspect: [tapButton('Accept'), tapRadio('Inspect'), tapPlan(9, 14)],
     },
   },
   {
     name: 'editor-empty',
     options: { projects: [BLANK_PLAN_PROJECT] },
     states: {
-      grid: [tap(/^Bakery/), tap(/^Ground floor/)],
-      coverage: [tap('Area')],
+      grid: [tapButton(/^Bakery/), tapButton(/^Ground floor/)],
+      coverage: [tapButton('Area')],
       'save-error': [
         setSwitch('failWrites'),
-        tap('Camera'),
+        tapButton('Camera'),
         tapPlan(10, 6),
         waitForText('Not saved'),
       ],
-      'leave-unsaved': [tap('Back'), tap('Back')],
+      'leave-unsaved': [tapButton('Back'), tapButton('Back')],
     },
   },
   {
     name: 'editor-error',
     options: { projects: [BROKEN_PLAN_PROJECT] },
-    states: { overview: [tap(/^Bakery/)], plan: [tap(/^Ground floor, /)] },
+    states: { overview: [tapButton(/^Bakery/)], plan: [tapButton(/^Ground floor, /)] },
   },
   {
     name: 'editor-overfull',
     options: { projects: [OVERFULL_PROJECT], samples: 'warehouse' },
     isOverfull: true,
     states: {
-      camera: [tap(/^Northern/), tap(/^Ground floor of/), SELECT_CAMERA],
-      warehouse: [tap('Back'), tap('Back'), tap(/^North depot/), tap(/, 120 cameras/)],
+      camera: [tapButton(/^Northern/), tapButton(/^Ground floor of/), SELECT_CAMERA],
+      warehouse: [
+        tapButton('Back'),
+        tapButton('Back'),
+        tapButton(/^North depot/),
+        tapButton(/, 120 cameras/),
+      ],
     },
   },
 ];

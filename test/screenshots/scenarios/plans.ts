@@ -7,9 +7,9 @@ import {
 } from '../fixtures';
 import {
   chooseFile,
-  fill,
+  fillField,
   setSwitch,
-  tap,
+  tapButton,
   tapMenuItem,
   tapPlan,
   tapRadio,
@@ -17,7 +17,7 @@ import {
   type Scenario,
 } from '../scenario';
 
-const OPEN_ADD_PLAN = [tap(/^Bakery/), tap('Add plan')];
+const OPEN_ADD_PLAN = [tapButton(/^Bakery/), tapButton('Add plan')];
 const FILE_BUTTON = /^PDF or image file/;
 
 export const PLAN_SCENARIOS: Scenario[] = [
@@ -26,10 +26,14 @@ export const PLAN_SCENARIOS: Scenario[] = [
     options: { projects: [EMPTY_PROJECT] },
     states: {
       sources: OPEN_ADD_PLAN,
-      'camera-denied': [setSwitch('denyCamera'), tap(/^Take a photo/)],
-      grid: [tap(/^Blank grid/)],
-      'grid-error': [fill('Width', '2001'), tap('Create grid')],
-      'file-error': [tap('Close'), tap('Discard'), chooseFile(FILE_BUTTON, createInvalidFile)],
+      'camera-denied': [setSwitch('denyCamera'), tapButton(/^Take a photo/)],
+      grid: [tapButton(/^Blank grid/)],
+      'grid-error': [fillField('Width', '2001'), tapButton('Create grid')],
+      'file-error': [
+        tapButton('Close'),
+        tapButton('Discard'),
+        chooseFile(FILE_BUTTON, createInvalidFile),
+      ],
     },
   },
   {
@@ -42,20 +46,20 @@ export const PLAN_SCENARIOS: Scenario[] = [
         waitForText('Continue'),
       ],
       straighten: [tapRadio('Straighten')],
-      calibrate: [tapRadio('Crop'), tap('Continue'), waitForText('Set scale')],
-      'length-error': [fill('Real length', '0'), tap('Set scale')],
-      length: [tapPlan(1, 1), tapPlan(19, 1), fill('Real length', '18')],
+      calibrate: [tapRadio('Crop'), tapButton('Continue'), waitForText('Set scale')],
+      'length-error': [fillField('Real length', '0'), tapButton('Set scale')],
+      length: [tapPlan(1, 1), tapPlan(19, 1), fillField('Real length', '18')],
     },
   },
   {
     name: 'add-pdf',
     options: { projects: [EMPTY_PROJECT] },
     states: {
-      pages: [...OPEN_ADD_PLAN, chooseFile(FILE_BUTTON, createPlanPdf), tap('Select all')],
-      'crop-pages': [tap('Crop first'), tap('Rotate')],
-      'drawing-scale': [tap('Add 4 plans'), tapRadio('1:100')],
-      'check-length': [tap('Check a length')],
-      'check-result': [tapPlan(2, 2), tapPlan(16, 2), fill('Real length', '18')],
+      pages: [...OPEN_ADD_PLAN, chooseFile(FILE_BUTTON, createPlanPdf), tapButton('Select all')],
+      'crop-pages': [tapButton('Crop first'), tapButton('Rotate')],
+      'drawing-scale': [tapButton('Add 4 plans'), tapRadio('1:100')],
+      'check-length': [tapButton('Check a length')],
+      'check-result': [tapPlan(2, 2), tapPlan(16, 2), fillField('Real length', '18')],
     },
   },
   {
@@ -63,23 +67,27 @@ export const PLAN_SCENARIOS: Scenario[] = [
     options: { samples: 'shop' },
     states: {
       sources: [
-        tap(/^High Street shop/),
-        tap('Actions for Ground floor'),
+        tapButton(/^High Street shop/),
+        tapButton('Actions for Ground floor'),
         tapMenuItem('Replace image'),
       ],
       'current-plan': [
         chooseFile(FILE_BUTTON, createPlanImage),
-        tap('Continue'),
+        tapButton('Continue'),
         waitForText('Next'),
       ],
-      'new-image': [tap('Next')],
+      'new-image': [tapButton('Next')],
     },
   },
   {
     name: 'resize-grid',
     options: { projects: [BLANK_PLAN_PROJECT] },
     states: {
-      sheet: [tap(/^Bakery/), tap('Actions for Ground floor'), tapMenuItem('Resize grid')],
+      sheet: [
+        tapButton(/^Bakery/),
+        tapButton('Actions for Ground floor'),
+        tapMenuItem('Resize grid'),
+      ],
     },
   },
 ];
